@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const MOBILE_DIRECTORY = fileURLToPath(new URL('./apps/mobile', import.meta.url));
+
+export default defineConfig({
+    test: {
+        projects: [
+            {
+                resolve: { alias: { '@': MOBILE_DIRECTORY } },
+                test: {
+                    name: 'rules',
+                    include: ['{packages,apps/mobile}/**/__tests__/*.test.ts'],
+                    exclude: ['**/node_modules/**', 'apps/mobile/services/**'],
+                },
+            },
+            'apps/server',
+        ],
+    },
+});
