@@ -1,0 +1,44 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** Runs queries, on the pool or in a transaction. */
+export type Executor = Omit<NodePgDatabase, 'transaction'>;
+export type Database = Executor & { $client: pg.Pool };
+
+/** A lost connection also rejects the client's queries, which is where it is reported. */
+function ignoreConnectionError(): void {}
+
+export function createDatabase(databaseUrl: string): Database {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+    });
+    // An 'error' event without a listener would end the process.
+    pool.on('error', ignoreConnectionError);
+    pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+    return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Replaces Drizzle's pooled `transaction`, which leaks its connection when BEGIN fails. */
+export async function runTransaction<Result>(
+    database: Database,
+    callback: (transaction: Executor) => Promise<Result>
+): Promise<Result> {
+    const client = await database.$client.connect();
+    try {
+        return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
+    } finally {
+        client.release();
+    }
+}
+
+/** Returns the row of a statement that always yields one, such as `insert ... returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+    const [row] = rows;
+    if (row === undefined) throw new Error('expected one row, received none');
+    return row;
+}

@@ -1,0 +1,147 @@
+CREATE TYPE "public"."user_role" AS ENUM('collector', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."catalogue_entity" AS ENUM('brand', 'series', 'item');--> statement-breakpoint
+CREATE TYPE "public"."ownership_status" AS ENUM('owned', 'wanted', 'none');--> statement-breakpoint
+CREATE SEQUENCE "public"."brand_id_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."item_id_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."series_id_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"handle" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"avatar_media_id" uuid,
+	"bio" text DEFAULT '' NOT NULL,
+	"role" "user_role" DEFAULT 'collector' NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"following_count" integer DEFAULT 0 NOT NULL,
+	"owned_count" integer DEFAULT 0 NOT NULL,
+	"shows_trade_list" boolean DEFAULT false NOT NULL,
+	"is_posting_suspended" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "users_handle_format" CHECK ("users"."handle" ~ '^[a-z0-9_]{3,20}$')
+);
+--> statement-breakpoint
+CREATE TABLE "brands" (
+	"id" text PRIMARY KEY DEFAULT 'br_' || nextval('brand_id_sequence') NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"sort_name" text NOT NULL,
+	"logo_media_id" uuid,
+	"series_count" integer DEFAULT 0 NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "brands_name_unique" UNIQUE("name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "catalogue_changes" (
+	"entity_id" text PRIMARY KEY NOT NULL,
+	"entity" "catalogue_entity" NOT NULL,
+	"version" bigserial NOT NULL,
+	CONSTRAINT "catalogue_changes_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
+CREATE TABLE "item_images" (
+	"item_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"media_id" uuid NOT NULL,
+	CONSTRAINT "item_images_item_id_position_pk" PRIMARY KEY("item_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "item_merges" (
+	"source_item_id" text PRIMARY KEY NOT NULL,
+	"target_item_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" text PRIMARY KEY DEFAULT 'it_' || nextval('item_id_sequence') NOT NULL,
+	"series_id" text NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"is_secret" boolean DEFAULT false NOT NULL,
+	"rarity_text" text,
+	"position" integer NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "items_name_unique" UNIQUE("series_id","name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" text PRIMARY KEY DEFAULT 'se_' || nextval('series_id_sequence') NOT NULL,
+	"brand_id" text NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"cover_media_id" uuid,
+	"tint_color" text,
+	"release_year" integer,
+	"item_count" integer DEFAULT 0 NOT NULL,
+	"secret_count" integer DEFAULT 0 NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "series_name_unique" UNIQUE("brand_id","name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"source_hash" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"is_transparent" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ownership" (
+	"user_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"status" "ownership_status" NOT NULL,
+	"quantity" integer NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" bigserial NOT NULL,
+	CONSTRAINT "ownership_user_id_item_id_pk" PRIMARY KEY("user_id","item_id"),
+	CONSTRAINT "ownership_quantity_range" CHECK ("ownership"."quantity" between 0 and 99),
+	CONSTRAINT "ownership_owned_has_quantity" CHECK (("ownership"."status" = 'owned') = ("ownership"."quantity" > 0))
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_avatar_media_id_media_id_fk" FOREIGN KEY ("avatar_media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brands" ADD CONSTRAINT "brands_logo_media_id_media_id_fk" FOREIGN KEY ("logo_media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_images" ADD CONSTRAINT "item_images_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_images" ADD CONSTRAINT "item_images_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_merges" ADD CONSTRAINT "item_merges_target_item_id_items_id_fk" FOREIGN KEY ("target_item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_cover_media_id_media_id_fk" FOREIGN KEY ("cover_media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownership" ADD CONSTRAINT "ownership_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownership" ADD CONSTRAINT "ownership_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_avatar_index" ON "users" USING btree ("avatar_media_id");--> statement-breakpoint
+CREATE INDEX "item_images_media_index" ON "item_images" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "item_merges_target_index" ON "item_merges" USING btree ("target_item_id");--> statement-breakpoint
+CREATE INDEX "series_cover_index" ON "series" USING btree ("cover_media_id");--> statement-breakpoint
+CREATE INDEX "media_uploader_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "ownership_version_index" ON "ownership" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "ownership_item_index" ON "ownership" USING btree ("item_id");

@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './catalogue';
+export * from './media';
+export * from './ownership';
+export * from './system';
