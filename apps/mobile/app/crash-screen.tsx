@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            icon="bandage-outline"
+            title={t('crash.title')}
+            message={t('crash.message')}
+            action={{ label: t('retry'), onPress: resetErrorBoundary }}
+        />
+    );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement, ReactNode } from 'react';
+import { OverlayHost } from '@/components/overlay-host';
+
+/** Surrounds the root stack, inside the navigation container: overlays here can navigate. */
+export function RootLayout({ children }: { children: ReactNode }): ReactElement {
+    return <OverlayHost>{children}</OverlayHost>;
+}

@@ -1,0 +1,14 @@
+import { startSessionRefresh } from '@/features/auth';
+import { setIsOnline } from '@/lib/connectivity';
+import { combineSubscriptions } from '@/lib/subscriptions';
+import type { DeviceServices, Unsubscribe } from '@/services/types';
+import { startQueryCache } from './start-query-cache';
+
+/** Starts the background work of every feature. It runs before the session is restored. */
+export function startFeatures(services: DeviceServices): Unsubscribe {
+    return combineSubscriptions([
+        services.connectivity.subscribe(setIsOnline),
+        startQueryCache(),
+        startSessionRefresh(),
+    ]);
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+    return (
+        <View style={styles.row}>
+            <Icon name="alert-circle" size={17} color="destructive" />
+            <Text
+                role="alert"
+                aria-live="polite"
+                variant="footnote"
+                color="destructive"
+                style={styles.message}
+            >
+                {message}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 }, message: { flex: 1 } });

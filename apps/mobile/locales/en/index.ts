@@ -1,0 +1,12 @@
+export { auth } from './auth';
+export { catalogue } from './catalogue';
+export { collection } from './collection';
+export { common } from './common';
+export { feed } from './feed';
+export { identify } from './identify';
+export { moderation } from './moderation';
+export { ownership } from './ownership';
+export { poster } from './poster';
+export { profile } from './profile';
+export { settings } from './settings';
+export { spreadsheet } from './spreadsheet';
