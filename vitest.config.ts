@@ -11,7 +11,14 @@ export default defineConfig({
                 test: {
                     name: 'rules',
                     include: ['{packages,apps/mobile}/**/__tests__/*.test.ts'],
-                    exclude: ['**/node_modules/**', 'apps/mobile/services/**'],
+                    exclude: ['**/node_modules/**', 'apps/mobile/{config,services}/**'],
+                },
+            },
+            {
+                test: {
+                    name: 'phone-build',
+                    include: ['apps/mobile/config/__tests__/*.test.ts'],
+                    hookTimeout: 600_000,
                 },
             },
             'apps/server',

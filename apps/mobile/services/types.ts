@@ -29,13 +29,15 @@ export interface TokenStorage {
     deleteToken(): Promise<void>;
 }
 
+export type CropperOptions = { size: Size; isCircular: boolean };
+
 export interface PhotoPicker {
     /** Reads the camera permission without prompting. */
     hasCameraPermission(): Promise<boolean>;
     takePhoto(): Promise<PhotoPickResult>;
     pickPhotos(maxCount: number): Promise<PhotoPickResult>;
     /** Picks one photo and opens the native cropper with the aspect ratio of `size`. */
-    pickCroppedPhoto(options: { size: Size; isCircular: boolean }): Promise<PhotoPickResult>;
+    pickCroppedPhoto(options: CropperOptions): Promise<PhotoPickResult>;
 }
 
 export type ImageRenderOptions = {
@@ -48,7 +50,10 @@ export type ImageRenderOptions = {
 };
 
 export interface ImageEditor {
-    /** Writes an upright temporary copy of `image` without metadata. */
+    /**
+     * Writes an upright temporary copy of `image` without metadata. A remote `image.uri` is read
+     * through the disk cache. The size of `image` is used only to place `crop`.
+     */
     renderImage(image: LocalImage, options: ImageRenderOptions): Promise<LocalImage>;
     readPixels(image: LocalImage, maxSide: number): Promise<Bitmap>;
 }
@@ -101,6 +106,11 @@ export interface SystemSettings {
     openSettings(): Promise<void>;
 }
 
+export interface SystemAppearance {
+    /** Sets the colour scheme of system UI inside the app: the keyboard, pickers and share sheet. */
+    setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface Haptics {
     playImpact(): void;
     playSuccess(): void;
@@ -128,6 +138,7 @@ export type DeviceServices = {
     files: Files;
     clipboard: Clipboard;
     systemSettings: SystemSettings;
+    systemAppearance: SystemAppearance;
     haptics: Haptics;
     connectivity: Connectivity;
     push: PushService;

@@ -1,0 +1,68 @@
+import { beforeAll, expect, test } from 'vitest';
+import { runExpo } from './run-expo';
+
+type Introspection = {
+    locales: Record<string, { ios: Record<string, string> }>;
+    ios: { infoPlist: Record<string, unknown> };
+    _internal: {
+        modResults: {
+            android: {
+                manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } };
+                gradleProperties: unknown[];
+            };
+        };
+    };
+};
+
+let config: Introspection;
+
+beforeAll(async () => {
+    config = JSON.parse(await runExpo('config', '--type', 'introspect', '--json'));
+});
+
+function getUsageDescriptions() {
+    const entries = Object.entries(config.ios.infoPlist).filter(
+        // expo-dev-client removes the local network entry from a release build.
+        ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription'
+    );
+    return Object.fromEntries(entries);
+}
+
+test('iOS declares only the camera and photo library permissions', () => {
+    expect(Object.keys(getUsageDescriptions()).sort()).toEqual([
+        'NSCameraUsageDescription',
+        'NSPhotoLibraryAddUsageDescription',
+        'NSPhotoLibraryUsageDescription',
+    ]);
+});
+
+test("iOS shows the app's own permission strings, not a plugin's defaults", () => {
+    expect(getUsageDescriptions()).toEqual(config.locales.en.ios);
+});
+
+test.each(['zh-Hans', 'ja'])('every iOS permission string is translated to %s', (locale) => {
+    for (const key of Object.keys(getUsageDescriptions())) {
+        expect(config.locales[locale].ios[key]).toMatch(/\p{Script=Han}/u);
+    }
+});
+
+test('Android declares only the permissions that the app uses', () => {
+    const permissions = config._internal.modResults.android.manifest.manifest['uses-permission']
+        .filter((element) => element.$['tools:node'] !== 'remove')
+        .map((element) => element.$['android:name']);
+
+    expect(permissions.sort()).toEqual([
+        'android.permission.CAMERA',
+        'android.permission.INTERNET',
+        'android.permission.VIBRATE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+    ]);
+});
+
+test("Android's AsyncStorage may grow to 64 MB", () => {
+    expect(config._internal.modResults.android.gradleProperties).toContainEqual({
+        type: 'property',
+        key: 'AsyncStorage_db_size_in_MB',
+        value: '64',
+    });
+});

@@ -1,0 +1,60 @@
+import { waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { connectivity } from '../connectivity';
+
+const WIFI = { type: 'wifi', isConnected: true };
+const NO_NETWORK = { type: 'none', isConnected: false };
+let mockNetworkState = WIFI;
+
+// Only the native module is replaced, so NetInfo's own reachability code runs.
+jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+    __esModule: true,
+    default: {
+        configure: () => {},
+        getCurrentState: async () => mockNetworkState,
+        addListener: () => {},
+        removeListeners: () => {},
+    },
+}));
+
+const listener = jest.fn();
+let unsubscribe: () => void;
+
+function emitNetworkState(state: typeof WIFI) {
+    mockNetworkState = state;
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+}
+
+beforeEach(async () => {
+    global.fetch = jest.fn();
+    emitNetworkState(WIFI);
+    unsubscribe = connectivity.subscribe(listener);
+    await waitFor(() => expect(listener).toHaveBeenCalled());
+});
+
+afterEach(() => unsubscribe());
+
+test('reports the current state and then each change', () => {
+    emitNetworkState(NO_NETWORK);
+
+    expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test('does not report a change between two working networks', () => {
+    emitNetworkState({ type: 'cellular', isConnected: true });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('sends no reachability request', () => {
+    expect(global.fetch).not.toHaveBeenCalled();
+});
+
+test('reports a change that happened while the app was suspended', async () => {
+    mockNetworkState = NO_NETWORK;
+    const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.calls[0];
+
+    onAppStateChange('active');
+
+    await waitFor(() => expect(listener).toHaveBeenLastCalledWith(false));
+});

@@ -1,0 +1,3 @@
+export * from './fake-api';
+export * from './fake-services';
+export * from './render-screen';
