@@ -1,0 +1,62 @@
+import type { Page, Route } from '@playwright/test';
+import { STORAGE_KEYS, TOKEN_KEY } from '../../dev/browser/preview-settings';
+import type { Account } from './accounts';
+import { getAddress } from './environment';
+import { emulatePhone, PHONES } from './phones';
+
+const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
+const LAUNCH_TIMEOUT_MS = 60_000;
+
+/** Runs `navigate` and waits for the first screen. A bundler error is reported with its message. */
+async function launchApp(page: Page, navigate: () => Promise<unknown>): Promise<void> {
+    const [bundle] = await Promise.all([
+        page.waitForResponse((response) => response.request().resourceType() === 'script', {
+            timeout: LAUNCH_TIMEOUT_MS,
+        }),
+        navigate(),
+    ]);
+    if (bundle.status() >= 400) {
+        const response = await page.request.get(bundle.url());
+        throw new Error(`The bundle failed to build: ${(await response.json()).message}`);
+    }
+    await page.locator('#root').getByText(/\S/).first().waitFor({ state: 'attached' });
+}
+
+/** Opens the app on a new device, signed in to `account` or as a visitor. Call it once per page. */
+export async function openApp(page: Page, account?: Account): Promise<void> {
+    // An unanswered socket keeps a running Metro from reloading the page when a file changes.
+    await page.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
+    await page.addInitScript(
+        ({ apiUrlKey, apiUrl, tokenKey, token }) => {
+            const isFirstLaunch = window === window.top && !sessionStorage.getItem(apiUrlKey);
+            if (!isFirstLaunch) return;
+            sessionStorage.setItem(apiUrlKey, apiUrl);
+            if (token) localStorage.setItem(tokenKey, token);
+        },
+        {
+            apiUrlKey: STORAGE_KEYS.apiUrl,
+            apiUrl: getAddress('E2E_API_URL'),
+            tokenKey: TOKEN_KEY,
+            token: account?.token,
+        }
+    );
+    await emulatePhone(page, PHONES.standard);
+    await launchApp(page, () => page.goto(getAddress('E2E_APP_URL')));
+}
+
+/** Kills and relaunches the app, keeping its storage. Like a phone, it also launches offline. */
+export async function restartApp(page: Page): Promise<void> {
+    const bundledFiles = `${getAddress('E2E_APP_URL')}/**`;
+    const serveFile = async (route: Route): Promise<void> =>
+        route.fulfill({ response: await route.fetch({ timeout: LAUNCH_TIMEOUT_MS }) });
+    await page.route(bundledFiles, serveFile);
+    await launchApp(page, () => page.reload());
+    await page.evaluate(() => document.fonts.ready);
+    await page.unroute(bundledFiles, serveFile);
+}
+
+/** Switches aeroplane mode on or off. */
+export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+    await page.context().setOffline(isOffline);
+    await page.waitForFunction((isOnline) => navigator.onLine === isOnline, !isOffline);
+}

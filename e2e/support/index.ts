@@ -1,0 +1,12 @@
+export { expect } from '@playwright/test';
+export * from './accounts';
+export * from './api';
+export * from './app';
+export * from './catalogue';
+export { queryDatabase } from './database';
+export * from './device';
+export * from './environment';
+export * from './fixtures';
+export * from './paths';
+export * from './phones';
+export * from './screenshots';
