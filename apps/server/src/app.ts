@@ -8,11 +8,21 @@ import {
     type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
+import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerBlockRoutes } from './features/blocks/routes';
+import { registerCatalogueRoutes } from './features/catalogue/routes';
+import { registerCommunityRoutes } from './features/community/routes';
+import { registerFollowRoutes } from './features/follows/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerOwnershipRoutes } from './features/ownership/routes';
+import { registerProfileRoutes } from './features/profiles/routes';
+import { registerRealtime } from './features/realtime/hub';
 import { registerAccessControl } from './http/access';
 import { handleError, handleUnknownRoute } from './http/errors';
 import { registerHealthRoute } from './http/health';
 import { createLoggerOptions } from './http/logger';
+import { registerOpenApi } from './http/openapi';
 import { registerRateLimits } from './http/rate-limit';
 import type { App } from './http/types';
 
@@ -36,9 +46,19 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     await app.register(multipart);
     registerAccessControl(app, dependencies);
     registerRateLimits(app, dependencies);
+    registerRealtime(app, dependencies);
 
+    await registerOpenApi(app, dependencies);
     registerHealthRoute(app, dependencies);
+    registerAuthRoutes(app, dependencies);
+    registerCatalogueRoutes(app, dependencies);
+    registerOwnershipRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
+    registerCommunityRoutes(app, dependencies);
+    registerProfileRoutes(app, dependencies);
+    registerFollowRoutes(app, dependencies);
+    registerBlockRoutes(app, dependencies);
+    registerAccountDeletionRoutes(app, dependencies);
 
     return app;
 }

@@ -13,6 +13,7 @@ export const httpEnvironmentSchema = storageEnvironmentSchema.extend({
     HOST: z.string().default('127.0.0.1'),
     RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
     TRUSTED_PROXIES: z.string().optional(),
+    CONTACT_EMAIL: z.email().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type HttpEnvironment = z.infer<typeof httpEnvironmentSchema>;
@@ -45,6 +46,7 @@ export function createSettings(environment: HttpEnvironment): Settings {
         publicUrl: getPublicUrl(environment),
         rateLimitMultiplier: environment.RATE_LIMIT_MULTIPLIER,
         trustedProxies: environment.TRUSTED_PROXIES,
+        contactEmail: environment.CONTACT_EMAIL,
         logLevel: environment.LOG_LEVEL,
     };
 }

@@ -12,6 +12,8 @@ export type Settings = {
     rateLimitMultiplier: number;
     /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
     trustedProxies?: string;
+    /** The operator's address, shown with the community guidelines. */
+    contactEmail?: string;
     logLevel: string;
 };
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createNameKey } from '@boxling/contract';
 import sharp from 'sharp';
 import { getOnlyRow } from '../src/database/client';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../src/database/schema';
 import type { StorageDependencies } from '../src/dependencies';
 import { createSession } from '../src/features/auth/sessions';
-import { createNameKey } from '../src/features/catalogue/name-key';
 import { storeImage } from '../src/features/media/service';
 
 export type TestUser = UserRow & { token: string };

@@ -64,3 +64,8 @@ export const catalogueChangePageSchema = createPageSchema(catalogueChangeSchema)
     isReset: z.boolean(),
 });
 export type CatalogueChangePage = z.infer<typeof catalogueChangePageSchema>;
+
+/** Names that differ only in case, spacing or character width have the same key. */
+export function createNameKey(name: string): string {
+    return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+}

@@ -23,5 +23,5 @@ export function isUnreferenced(idColumn: PgColumn): SQL {
     const conditions = listRestrictingColumns(idColumn).map(
         (column) => sql`not exists (select from ${column.table} where ${column} = ${idColumn})`
     );
-    return sql.join(conditions, sql` and `);
+    return sql`(${sql.join(conditions, sql` and `)})`;
 }

@@ -43,11 +43,13 @@ export function registerAccessControl(app: App, dependencies: Dependencies): voi
     app.decorateRequest('viewer', null);
 
     app.addHook('onRoute', ({ method, url, config }) => {
-        if (!config?.access) throw new Error(`route ${method} ${url} declares no config.access`);
+        // A CORS preflight carries no credentials.
+        if (config?.access || method === 'OPTIONS') return;
+        throw new Error(`route ${method} ${url} declares no config.access`);
     });
 
     app.addHook('onRequest', async (request) => {
-        // Only the handler of unknown routes has no access level.
+        // Only preflights and unknown routes have no access level.
         const { access = 'anonymous' } = request.routeOptions.config;
         if (access === 'anonymous') return;
         const token = getBearerToken(request);

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { not, sql } from 'drizzle-orm';
 import {
     bigserial,
     boolean,
@@ -9,7 +9,7 @@ import {
     pgTable,
     primaryKey,
     text,
-    unique,
+    uniqueIndex,
     uuid,
 } from 'drizzle-orm/pg-core';
 import { media } from './media';
@@ -18,16 +18,20 @@ export const brandIdSequence = pgSequence('brand_id_sequence');
 export const seriesIdSequence = pgSequence('series_id_sequence');
 export const itemIdSequence = pgSequence('item_id_sequence');
 
-export const brands = pgTable('brands', {
-    id: text().primaryKey().default(sql`'br_' || nextval('brand_id_sequence')`),
-    name: text().notNull(),
-    /** `name` in the form in which names are compared; see `createNameKey`. */
-    nameKey: text().notNull().unique('brands_name_unique'),
-    sortName: text().notNull(),
-    logoMediaId: uuid().references(() => media.id),
-    seriesCount: integer().notNull().default(0),
-    isArchived: boolean().notNull().default(false),
-});
+export const brands = pgTable(
+    'brands',
+    {
+        id: text().primaryKey().default(sql`'br_' || nextval('brand_id_sequence')`),
+        name: text().notNull(),
+        /** `name` in the form in which names are compared; see `createNameKey`. */
+        nameKey: text().notNull(),
+        sortName: text().notNull(),
+        logoMediaId: uuid().references(() => media.id),
+        seriesCount: integer().notNull().default(0),
+        isArchived: boolean().notNull().default(false),
+    },
+    (table) => [uniqueIndex('brands_name_index').on(table.nameKey).where(not(table.isArchived))]
+);
 export type BrandRow = typeof brands.$inferSelect;
 
 export const series = pgTable(
@@ -47,7 +51,10 @@ export const series = pgTable(
         isArchived: boolean().notNull().default(false),
     },
     (table) => [
-        unique('series_name_unique').on(table.brandId, table.nameKey),
+        uniqueIndex('series_name_index')
+            .on(table.brandId, table.nameKey)
+            .where(not(table.isArchived)),
+        index('series_brand_index').on(table.brandId),
         index('series_cover_index').on(table.coverMediaId),
     ]
 );
@@ -67,7 +74,12 @@ export const items = pgTable(
         position: integer().notNull(),
         isArchived: boolean().notNull().default(false),
     },
-    (table) => [unique('items_name_unique').on(table.seriesId, table.nameKey)]
+    (table) => [
+        uniqueIndex('items_name_index')
+            .on(table.seriesId, table.nameKey)
+            .where(not(table.isArchived)),
+        index('items_series_index').on(table.seriesId, table.position),
+    ]
 );
 export type ItemRow = typeof items.$inferSelect;
 
