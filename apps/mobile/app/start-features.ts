@@ -1,4 +1,5 @@
 import { startSessionRefresh } from '@/features/auth';
+import { startOwnershipSync } from '@/features/ownership';
 import { setIsOnline } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
 import type { DeviceServices, Unsubscribe } from '@/services/types';
@@ -10,5 +11,6 @@ export function startFeatures(services: DeviceServices): Unsubscribe {
         services.connectivity.subscribe(setIsOnline),
         startQueryCache(),
         startSessionRefresh(),
+        startOwnershipSync(),
     ]);
 }

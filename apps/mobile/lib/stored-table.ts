@@ -10,7 +10,7 @@ export interface KeyValueStorage {
 }
 
 /** Keys with this prefix hold data that can be downloaded again. */
-export const CACHE_KEY_PREFIX = 'cache/';
+export const CACHE_KEY_PREFIX = 'boxling:cache/';
 
 const SHARDS_PER_READ = 8;
 
@@ -27,12 +27,14 @@ type StoredTableOptions<Header, Row extends TableRow> = {
     getRow(id: string): Row | undefined;
 };
 
+type RowsListener<Header, Row> = (rows: Row[], header: Header | null) => void;
+
+/** `isIntact` is false if the header or a shard is absent, corrupt or of another version. */
+type LoadResult<Header> = { header: Header | null; isIntact: boolean };
+
 export type StoredTable<Header, Row> = {
-    /**
-     * Passes the rows to `onRows` a few shards at a time. `isIntact` is false if the header or a
-     * shard is absent, corrupt or of another format version. Rejects if storage cannot be read.
-     */
-    load(onRows: (rows: Row[]) => void): Promise<{ header: Header | null; isIntact: boolean }>;
+    /** Reads a few shards at a time, to keep the UI responsive. Rejects if storage fails. */
+    load(onRows: RowsListener<Header, Row>): Promise<LoadResult<Header>>;
     /** Writes the shards of `changedIds` and of earlier failed saves, then the header. */
     save(changedIds: Iterable<string>): Promise<void>;
     erase(): Promise<void>;
@@ -91,9 +93,9 @@ export function createStoredTable<Header, Row extends TableRow>(
         return [shardKeyPrefix + shardName, JSON.stringify({ version, rows })];
     }
 
-    async function readTable(
-        onRows: (rows: Row[]) => void
-    ): Promise<{ header: Header | null; isIntact: boolean }> {
+    async function readTable(onRows: RowsListener<Header, Row>): Promise<LoadResult<Header>> {
+        const [headerEntry] = await storage.multiGet([headerKey]);
+        const stored = parseEntry(headerSchema, headerEntry?.[1] ?? null);
         const keys = await listKeys(storage, shardKeyPrefix);
         let validShardCount = 0;
         for (let start = 0; start < keys.length; start += SHARDS_PER_READ) {
@@ -103,11 +105,9 @@ export function createStoredTable<Header, Row extends TableRow>(
                 if (!shard) continue;
                 validShardCount += 1;
                 for (const row of shard.rows) registerId(row[0]);
-                onRows(shard.rows);
+                onRows(shard.rows, stored?.header ?? null);
             }
         }
-        const [headerEntry] = await storage.multiGet([headerKey]);
-        const stored = parseEntry(headerSchema, headerEntry?.[1] ?? null);
         if (!stored) return { header: null, isIntact: false };
         const expectedShardCount = Math.max(stored.shardCount, keys.length);
         return { header: stored.header, isIntact: validShardCount === expectedShardCount };

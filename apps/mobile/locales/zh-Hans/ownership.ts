@@ -1,4 +1,10 @@
 import type * as en from '../en';
 import type { Translation } from '../translation';
 
-export const ownership: Translation<typeof en.ownership> = {};
+export const ownership: Translation<typeof en.ownership> = {
+    removedCopies: '已移除全部 {{count}} 个',
+    markedOwned_other: '已将 {{count}} 款标记为已拥有',
+    alreadyOwned: '这些你都已拥有',
+    saveFailed: '无法在此手机上保存更改，请清理存储空间。',
+    syncFailed_other: '{{count}} 项更改未能同步',
+};

@@ -1,0 +1,38 @@
+export { compareNames } from '@/lib/natural-order';
+export { normalizeSearchText } from '@/lib/search-text';
+export * from '../hooks/use-catalogue';
+export * from '../hooks/use-progress';
+export * from '../hooks/use-resources';
+export { type BoxOdds, computeBoxOdds } from '../rules/box-odds';
+export type { Catalogue, ItemDetails } from '../rules/catalogue';
+export { computeSeriesProgress, type ItemFilter, type SeriesProgress } from '../rules/progress';
+export type { SearchResults } from '../rules/search';
+export {
+    SERIES_SORT_ORDERS,
+    type SeriesSortOrder,
+    sortTrackedSeries,
+    TRACKED_SORT_ORDERS,
+    type TrackedSortOrder,
+} from '../rules/series-order';
+export {
+    type CollectionTotals,
+    computeCollectionTotals,
+    type TrackedSeries,
+} from '../rules/tracked-series';
+export {
+    getBrand,
+    getBrandSeries,
+    getBrands,
+    getCatalogue,
+    getItem,
+    getItemDetails,
+    getSeries,
+    getSeriesItems,
+    getSeriesProgress,
+    getTrackedSeries,
+    loadItemDetails,
+    refreshCatalogue,
+    searchCatalogue,
+} from '../store';
+export { onSeriesCompleted } from './completion';
+export { startCatalogueSync } from './start-catalogue-sync';

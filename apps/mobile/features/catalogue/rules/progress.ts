@@ -1,0 +1,69 @@
+import type { Item, Series } from '@boxling/contract';
+import type { OwnershipRecords } from '@/features/ownership';
+
+/** Shown as "ownedCount / totalCount". An owned secret adds one to both. */
+export type SeriesProgress = {
+    ownedCount: number;
+    totalCount: number;
+    ownedSecretCount: number;
+    missingCount: number;
+    isComplete: boolean;
+};
+
+export type ItemFilter = 'all' | 'owned' | 'missing';
+
+function isOwned(item: Item, records: OwnershipRecords): boolean {
+    return records.get(item.id)?.status === 'owned';
+}
+
+/** True for the items that a complete series requires. */
+export function isRegularItem(item: Item): boolean {
+    return !item.isSecret && !item.isArchived;
+}
+
+/** `items` may be incomplete: regular items that are not cached yet count as missing. */
+export function computeSeriesProgress(
+    series: Pick<Series, 'itemCount'> | undefined,
+    items: readonly Item[],
+    records: OwnershipRecords
+): SeriesProgress {
+    let cachedRegularCount = 0;
+    let ownedRegularCount = 0;
+    let ownedSecretCount = 0;
+    for (const item of items) {
+        if (item.isArchived) continue;
+        if (!item.isSecret) cachedRegularCount += 1;
+        if (!isOwned(item, records)) continue;
+        if (item.isSecret) ownedSecretCount += 1;
+        else ownedRegularCount += 1;
+    }
+    const regularCount = Math.max(series?.itemCount ?? 0, cachedRegularCount);
+    return {
+        ownedCount: ownedRegularCount + ownedSecretCount,
+        totalCount: regularCount + ownedSecretCount,
+        ownedSecretCount,
+        missingCount: regularCount - ownedRegularCount,
+        isComplete: regularCount > 0 && ownedRegularCount === regularCount,
+    };
+}
+
+export function getOwnedFraction({ ownedCount, totalCount }: SeriesProgress): number {
+    return totalCount === 0 ? 0 : ownedCount / totalCount;
+}
+
+/** Orders by fewest missing items, then by the larger owned fraction. */
+export function compareClosestFirst(left: SeriesProgress, right: SeriesProgress): number {
+    return (
+        left.missingCount - right.missingCount || getOwnedFraction(right) - getOwnedFraction(left)
+    );
+}
+
+export function filterItems(
+    items: readonly Item[],
+    filter: ItemFilter,
+    records: OwnershipRecords
+): readonly Item[] {
+    if (filter === 'all') return items;
+    if (filter === 'owned') return items.filter((item) => isOwned(item, records));
+    return items.filter((item) => isRegularItem(item) && !isOwned(item, records));
+}

@@ -1,0 +1,55 @@
+import type { Series } from '@boxling/contract';
+import { sortByName } from '@/lib/natural-order';
+import { memoizeByIdentity } from './memoize';
+import { compareClosestFirst, getOwnedFraction } from './progress';
+import type { TrackedSeries } from './tracked-series';
+
+export const SERIES_SORT_ORDERS = ['newest', 'name', 'progress'] as const;
+export type SeriesSortOrder = (typeof SERIES_SORT_ORDERS)[number];
+
+const sortSeriesByName = memoizeByIdentity((series: readonly Series[]): readonly Series[] =>
+    sortByName(series, ({ name }) => name)
+);
+
+/** A series without a release year sorts as the oldest. */
+function compareNewestFirst(left: Series, right: Series): number {
+    return (right.releaseYear ?? 0) - (left.releaseYear ?? 0);
+}
+
+/** Ties keep their natural name order. */
+export function sortSeries(
+    series: readonly Series[],
+    order: SeriesSortOrder,
+    trackedSeries: readonly TrackedSeries[]
+): readonly Series[] {
+    const sortedSeries = sortSeriesByName(series).slice();
+    if (order === 'name') return sortedSeries;
+    if (order === 'newest') return sortedSeries.sort(compareNewestFirst);
+    const fractions = new Map(
+        trackedSeries.map((tracked) => [tracked.series.id, getOwnedFraction(tracked.progress)])
+    );
+    return sortedSeries.sort(
+        (left, right) => (fractions.get(right.id) ?? 0) - (fractions.get(left.id) ?? 0)
+    );
+}
+
+export const TRACKED_SORT_ORDERS = ['closest', 'recent', 'name', 'newest'] as const;
+export type TrackedSortOrder = (typeof TRACKED_SORT_ORDERS)[number];
+
+type TrackedComparator = (left: TrackedSeries, right: TrackedSeries) => number;
+
+const TRACKED_COMPARATORS: Record<Exclude<TrackedSortOrder, 'name'>, TrackedComparator> = {
+    closest: (left, right) => compareClosestFirst(left.progress, right.progress),
+    recent: (left, right) => right.updatedAt - left.updatedAt,
+    newest: (left, right) => compareNewestFirst(left.series, right.series),
+};
+
+/** `trackedSeries` must be in natural name order, which ties then keep. */
+export function sortTrackedSeries(
+    trackedSeries: readonly TrackedSeries[],
+    order: TrackedSortOrder
+): readonly TrackedSeries[] {
+    return order === 'name'
+        ? trackedSeries
+        : trackedSeries.slice().sort(TRACKED_COMPARATORS[order]);
+}

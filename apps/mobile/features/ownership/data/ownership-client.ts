@@ -1,0 +1,137 @@
+import { LIMITS } from '@boxling/contract';
+import pLimit from 'p-limit';
+import type { StoreApi } from 'zustand/vanilla';
+import { hasErrorCode } from '@/lib/api-error';
+import type { AppliedEdit, OwnershipEdit, OwnershipRecord } from '../rules/ownership';
+import { resetAttempts } from '../rules/retry';
+import { createBackoff } from './backoff';
+import { createLocalOwnership, type LocalOwnershipOptions } from './local-ownership';
+import type { OwnershipState } from './ownership-state';
+import { pullRecords } from './pull';
+import { computePushUpdates, getHttpStatus, type PushOutcome, sendRecords } from './push';
+import type { OwnershipTransport } from './transport';
+
+export type OwnershipClientOptions = LocalOwnershipOptions & {
+    transport: OwnershipTransport;
+    isOnline(): boolean;
+};
+
+/** One account's collection on one device: local records, the queue and their sync. */
+export type OwnershipClient = {
+    store: StoreApi<OwnershipState>;
+    /** Applies `edits` synchronously, then saves and sends them in the background. */
+    applyEdits(edits: readonly OwnershipEdit[]): AppliedEdit[];
+    /** Pulls, then sends the pending changes without their backoff. Rejects if the pull fails. */
+    synchronize(): Promise<void>;
+    /** Sends the pending changes without their backoff; never rejects. */
+    flushQueue(): Promise<void>;
+    /** Makes the failed change of `itemId`, or every failed change, pending again. */
+    requeueFailed(itemId?: string): void;
+    /** Drops the queued change of `itemId`; the next pull restores the server's record. */
+    discardChange(itemId: string): void;
+    /** Stops all requests and writes. The stored queue remains for the account's next client. */
+    close(): void;
+    /** Erases the account's stored data. Call `close` first. */
+    erase(): Promise<void>;
+};
+
+function isSessionError(error: unknown): boolean {
+    return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'handle_required');
+}
+
+export function createOwnershipClient(options: OwnershipClientOptions): OwnershipClient {
+    const { transport, getTime } = options;
+    const local = createLocalOwnership(options);
+    const { store } = local;
+    const backoff = createBackoff(() => void schedulePush());
+    // Requests never overlap, so a response is never older than the last one applied.
+    const runInOrder = pLimit(1);
+    let isClosed = false;
+
+    function canSend(): boolean {
+        return !isClosed && options.isOnline();
+    }
+
+    function getNextBatch(): OwnershipRecord[] {
+        return Array.from(store.getState().queue.values())
+            .filter((record) => record.syncState === 'pending' && !backoff.isDelayed(record))
+            .slice(0, LIMITS.ownershipBatchSize);
+    }
+
+    function commitOutcomes(outcomes: readonly PushOutcome[]): void {
+        const updates = computePushUpdates(store.getState().records, outcomes);
+        backoff.delayRecords(
+            updates.flatMap(([, record]) => (record?.syncState === 'pending' ? [record] : []))
+        );
+        local.commitUpdates(updates);
+    }
+
+    async function pullChanges(): Promise<void> {
+        store.setState({ hasPullError: false });
+        try {
+            await pullRecords(local, transport, getTime);
+        } catch (error) {
+            store.setState({ hasPullError: true });
+            throw error;
+        }
+    }
+
+    async function pushChanges(): Promise<void> {
+        await local.loaded;
+        while (canSend()) {
+            const batch = getNextBatch();
+            if (batch.length === 0) return;
+            try {
+                // Edits made before the first pull are rebased by it, so it must come first.
+                if (store.getState().hasPulled) commitOutcomes(await sendRecords(transport, batch));
+                else await pullChanges();
+            } catch (error) {
+                if (!canSend() || isSessionError(error)) return;
+                commitOutcomes(batch.map((sent) => ({ sent, httpStatus: getHttpStatus(error) })));
+            }
+        }
+    }
+
+    function schedulePush(): Promise<void> {
+        return runInOrder(pushChanges);
+    }
+
+    function flushQueue(): Promise<void> {
+        backoff.cancelDelays();
+        return schedulePush();
+    }
+
+    return {
+        store,
+        flushQueue,
+        erase: local.erase,
+        applyEdits(edits) {
+            const appliedEdits = local.applyEdits(edits);
+            void schedulePush();
+            return appliedEdits;
+        },
+        synchronize: () =>
+            runInOrder(async () => {
+                await local.loaded;
+                if (!isClosed) await pullChanges();
+            }).finally(flushQueue),
+        requeueFailed(itemId) {
+            const failedRecords = Array.from(store.getState().queue.values())
+                .filter((record) => record.syncState === 'failed')
+                .filter((record) => itemId === undefined || record.itemId === itemId);
+            local.commitUpdates(
+                failedRecords.map((record) => [record.itemId, resetAttempts(record)])
+            );
+        },
+        discardChange(itemId) {
+            if (!store.getState().queue.has(itemId)) return;
+            // Runs after any pull in flight, which would otherwise store its cursor again.
+            void runInOrder(() => local.commitUpdates([[itemId, null]], { cursor: null }));
+        },
+        close() {
+            isClosed = true;
+            backoff.cancelDelays();
+            local.close();
+        },
+    };
+}

@@ -1,0 +1,56 @@
+import type { OwnershipRecord, OwnershipRecords } from '../rules/ownership';
+
+export type OwnershipState = {
+    records: OwnershipRecords;
+    /** The pending and failed records. One entry per item coalesces repeated edits. */
+    queue: OwnershipRecords;
+    cursor: string | null;
+    /** Server time minus device time. */
+    clockOffsetMs: number;
+    /** True once the device has downloaded the account's collection. */
+    hasPulled: boolean;
+    hasPullError: boolean;
+    /** True once device storage has been read. */
+    isLoaded: boolean;
+    hasSaveError: boolean;
+};
+
+/** A null record deletes the item's entry. */
+export type RecordUpdate = readonly [itemId: string, record: OwnershipRecord | null];
+
+export const INITIAL_OWNERSHIP_STATE: OwnershipState = {
+    records: new Map(),
+    queue: new Map(),
+    cursor: null,
+    clockOffsetMs: 0,
+    hasPulled: false,
+    hasPullError: false,
+    isLoaded: false,
+    hasSaveError: false,
+};
+
+export function applyRecordUpdates(
+    state: OwnershipState,
+    updates: readonly RecordUpdate[]
+): Pick<OwnershipState, 'records' | 'queue'> {
+    if (updates.length === 0) return { records: state.records, queue: state.queue };
+    const records = new Map(state.records);
+    const queue = new Map(state.queue);
+    for (const [itemId, record] of updates) {
+        if (record) records.set(itemId, record);
+        else records.delete(itemId);
+        if (record && record.syncState !== 'synced') queue.set(itemId, record);
+        else queue.delete(itemId);
+    }
+    return { records, queue };
+}
+
+export type SyncCounts = { pendingCount: number; failedCount: number };
+
+export function countQueue({ queue }: OwnershipState): SyncCounts {
+    let failedCount = 0;
+    for (const record of queue.values()) {
+        if (record.syncState === 'failed') failedCount += 1;
+    }
+    return { pendingCount: queue.size - failedCount, failedCount };
+}

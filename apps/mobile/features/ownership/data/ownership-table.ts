@@ -1,0 +1,58 @@
+import { ownershipStatusSchema } from '@boxling/contract';
+import { z } from 'zod';
+import { createStoredTable, type KeyValueStorage, type StoredTable } from '@/lib/stored-table';
+import type { OwnershipRecord } from '../rules/ownership';
+import type { OwnershipState } from './ownership-state';
+
+const FORMAT_VERSION = 1;
+
+const headerSchema = z.object({
+    cursor: z.string().nullable(),
+    clockOffsetMs: z.number(),
+    hasPulled: z.boolean(),
+});
+type OwnershipHeader = z.infer<typeof headerSchema>;
+
+/** A row holds the value and its queue state, so one write stores both or neither. */
+const rowSchema = z.tuple([
+    z.string(),
+    ownershipStatusSchema,
+    z.number(),
+    z.string(),
+    z.number(),
+    z.enum(['pending', 'synced', 'failed']),
+    z.number(),
+]);
+type OwnershipRow = z.infer<typeof rowSchema>;
+
+function encodeRecord(record: OwnershipRecord): OwnershipRow {
+    const { itemId, status, quantity, note, updatedAt, syncState, attempts } = record;
+    return [itemId, status, quantity, note, updatedAt, syncState, attempts];
+}
+
+export function decodeRecord(row: OwnershipRow): OwnershipRecord {
+    const [itemId, status, quantity, note, updatedAt, syncState, attempts] = row;
+    return { itemId, status, quantity, note, updatedAt, syncState, attempts };
+}
+
+export function createOwnershipTable(
+    storage: KeyValueStorage,
+    userId: string,
+    getState: () => OwnershipState
+): StoredTable<OwnershipHeader, OwnershipRow> {
+    return createStoredTable({
+        storage,
+        keyPrefix: `boxling:ownership/${userId}/`,
+        formatVersion: FORMAT_VERSION,
+        headerSchema,
+        rowSchema,
+        getHeader() {
+            const { cursor, clockOffsetMs, hasPulled } = getState();
+            return { cursor, clockOffsetMs, hasPulled };
+        },
+        getRow(itemId) {
+            const record = getState().records.get(itemId);
+            return record && encodeRecord(record);
+        },
+    });
+}
