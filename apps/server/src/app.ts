@@ -12,12 +12,16 @@ import { registerAccountDeletionRoutes } from './features/account-deletion/route
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
 import { registerCatalogueRoutes } from './features/catalogue/routes';
+import { registerCommentRoutes } from './features/comments/routes';
 import { registerCommunityRoutes } from './features/community/routes';
 import { registerFollowRoutes } from './features/follows/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerOwnershipRoutes } from './features/ownership/routes';
+import { registerPostListRoutes } from './features/posts/list-routes';
+import { registerPostRoutes } from './features/posts/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerRealtime } from './features/realtime/hub';
+import { registerReportRoutes } from './features/reports/routes';
 import { registerAccessControl } from './http/access';
 import { handleError, handleUnknownRoute } from './http/errors';
 import { registerHealthRoute } from './http/health';
@@ -54,6 +58,10 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     registerCatalogueRoutes(app, dependencies);
     registerOwnershipRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
+    registerPostRoutes(app, dependencies);
+    registerPostListRoutes(app, dependencies);
+    registerCommentRoutes(app, dependencies);
+    registerReportRoutes(app, dependencies);
     registerCommunityRoutes(app, dependencies);
     registerProfileRoutes(app, dependencies);
     registerFollowRoutes(app, dependencies);
