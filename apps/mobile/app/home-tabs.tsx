@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Screen } from '@/components/screen';
 import { SignInPrompt } from '@/features/auth';
+import { CatalogueScreen, catalogueScreens } from '@/features/catalogue';
 import { TabBar } from './tab-bar';
 
 const Pending = () => (
@@ -9,11 +11,16 @@ const Pending = () => (
     </Screen>
 );
 
+const CatalogueStack = createNativeStackNavigator({
+    screenOptions: { headerShown: false },
+    screens: { Catalogue: CatalogueScreen, ...catalogueScreens },
+});
+
 export const HomeTabs = createBottomTabNavigator({
     screenOptions: { headerShown: false, freezeOnBlur: true },
     tabBar: (props) => <TabBar {...props} />,
     screens: {
-        CatalogueTab: Pending,
+        CatalogueTab: CatalogueStack,
         Collection: Pending,
         Identify: Pending,
         Feed: Pending,

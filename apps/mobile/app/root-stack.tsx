@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { authScreens } from '@/features/auth';
+import { catalogueScreens } from '@/features/catalogue';
 import { HomeTabs } from './home-tabs';
+import { ItemRoute } from './item-route';
 import { RootLayout } from './root-layout';
 
 export const RootStack = createNativeStackNavigator({
@@ -8,7 +10,9 @@ export const RootStack = createNativeStackNavigator({
     layout: ({ children }) => <RootLayout>{children}</RootLayout>,
     screens: {
         Home: HomeTabs,
+        Item: ItemRoute,
         ...authScreens,
+        ...catalogueScreens,
     },
 });
 

@@ -1,4 +1,5 @@
 import { startSessionRefresh } from '@/features/auth';
+import { startCatalogueSync } from '@/features/catalogue';
 import { startOwnershipSync } from '@/features/ownership';
 import { setIsOnline } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
@@ -12,5 +13,6 @@ export function startFeatures(services: DeviceServices): Unsubscribe {
         startQueryCache(),
         startSessionRefresh(),
         startOwnershipSync(),
+        startCatalogueSync(services),
     ]);
 }

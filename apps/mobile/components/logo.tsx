@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-type LogoProps = { size: number; color: string; faceColor: string };
+type LogoProps = { size: number | `${number}%`; color: string; faceColor: string };
 
 /** The Boxling mark: a box with a face under a lifted lid. */
 export function Logo({ size, color, faceColor }: LogoProps): ReactElement {

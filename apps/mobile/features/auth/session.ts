@@ -64,13 +64,13 @@ export async function beginSession({ token, user }: Session): Promise<void> {
 
 /** Ends the session and erases the account's data from this phone. Works offline. */
 export async function signOut(): Promise<void> {
-    const { token, user } = useSessionStore.getState();
-    if (token === null || user === null) return;
+    const { token, user: sessionUser } = useSessionStore.getState();
+    const user = sessionUser ?? (await readStoredAccount());
     await tokenStorage?.deleteToken();
     setSession({ token: null, user: null });
     // A token that cannot be revoked now no longer exists on the phone and expires on the server.
-    revokeToken(token).catch(() => undefined);
-    await notifySignOut({ userId: user.id, reason: 'requested' });
+    if (token !== null) revokeToken(token).catch(() => undefined);
+    if (user) await notifySignOut({ userId: user.id, reason: 'requested' });
     await deleteStoredAccount();
 }
 

@@ -1,1 +1,96 @@
-export const catalogue = {};
+export const catalogue = {
+    regular: 'Regular',
+    secret: 'Secret',
+    complete: 'Complete',
+    completeWithSecret: 'Complete with secret',
+    celebration: 'Series complete!',
+    almostThere: 'Almost there',
+    makePoster: 'Make poster',
+    retrySync: 'Not synced: {{name}}. Retry',
+    seriesCount: '{{count}} series',
+    completeCount: '{{count}} complete',
+    figureCount_one: '{{count}} figure',
+    figureCount_other: '{{count}} figures',
+    toggle: { owned: 'Owned: {{name}}', wanted: 'Wanted: {{name}}' },
+    sections: { brand: 'Brands', series: 'Series', item: 'Figures' },
+    sort: { title: 'Sort series', newest: 'Newest first', name: 'Name', progress: 'Progress' },
+    filter: { all: 'All', owned: 'Owned', missing: 'Missing' },
+    search: {
+        placeholder: 'Brands, series and figures',
+        title: 'Search the catalogue',
+        message: 'Try a figure’s name, its series, or both.',
+        noResults: 'Nothing for “{{query}}”',
+        noResultsHint: 'Check the spelling, or try fewer words.',
+        incomplete:
+            'Part of the catalogue isn’t on this phone yet. Connect once to search all of it.',
+        truncated: 'The best {{shown}} of {{total}} figures. Add a word to narrow it down.',
+    },
+    emptyCatalogue: {
+        title: 'The catalogue is empty',
+        message: 'Brands appear here as soon as a moderator adds them.',
+        action: 'Check again',
+    },
+    emptyBrand: {
+        title: 'No series yet',
+        message: 'They appear here as soon as a moderator adds them.',
+    },
+    failure: {
+        offline: {
+            title: 'Offline',
+            message: 'This isn’t on your phone yet. Connect once and it stays for next time.',
+        },
+        error: {
+            title: 'That didn’t load',
+            message: 'Something went wrong on our side. Try again.',
+        },
+        notFound: {
+            title: 'No longer in the catalogue',
+            message: 'A moderator removed it. Go back to keep browsing.',
+        },
+    },
+    series: {
+        sizeWithSecrets_one: '{{regularCount}} + {{count}} secret',
+        sizeWithSecrets_other: '{{regularCount}} + {{count}} secrets',
+        poster: 'Poster of whole series',
+        selectPieces: 'Select pieces',
+        stopSelecting: 'Stop selecting',
+        markOwned: 'Mark owned',
+        markAllOwned: 'Mark all regular figures owned',
+        wantAllMissing: 'Want all missing figures',
+        markedWanted_one: '{{count}} figure added to Wanted',
+        markedWanted_other: '{{count}} figures added to Wanted',
+        nothingToWant: 'You already own or want all of these.',
+        empty: {
+            all: {
+                title: 'No figures yet',
+                message: 'They appear here as soon as a moderator adds them.',
+            },
+            owned: {
+                title: 'None owned yet',
+                message: 'Switch to All and tick the figures you have.',
+            },
+            missing: {
+                title: 'Nothing missing',
+                message: 'You own every regular figure in this series.',
+            },
+        },
+    },
+    item: {
+        owned: { on: 'Owned', off: 'Own' },
+        wanted: { on: 'Wanted', off: 'Want' },
+        quantity: 'Quantity',
+        increase: 'Increase quantity',
+        decrease: 'Decrease quantity',
+        spareCount_one: '{{count}} spare to trade',
+        spareCount_other: '{{count}} spares to trade',
+        noSpares: 'No spares',
+        note: 'Private note',
+        notePlaceholder: 'Where you found it, what you paid…',
+        noteSignIn: 'Sign in to add one',
+        post: 'Post about this',
+        archived:
+            'This figure from {{series}} has left the catalogue. It stays in your collection.',
+        syncPending: 'Saved on this phone. It syncs when you’re back online.',
+        syncFailed: 'Saved on this phone, but it couldn’t be synced.',
+    },
+};

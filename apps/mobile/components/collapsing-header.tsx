@@ -1,0 +1,85 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Animated, {
+    type SharedValue,
+    useAnimatedReaction,
+    useAnimatedStyle,
+    withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createThemedStyles, MIN_TOUCH_SIZE, MOTION, SCREEN_MARGIN } from '@/theme';
+import { BackButton, HEADER_HEIGHT } from './header';
+
+type CollapsingHeaderProps = {
+    scrollOffset: SharedValue<number>;
+    /** Height of the cover from the top of the screen. */
+    coverHeight: number;
+    action?: ReactNode;
+    /** Shown between the buttons once the cover has scrolled away. */
+    children: ReactNode;
+};
+
+/** Buttons that float over a cover image and gain an opaque bar when it scrolls away. */
+export function CollapsingHeader({
+    scrollOffset,
+    coverHeight,
+    action,
+    children,
+}: CollapsingHeaderProps): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const [isCollapsed, setIsCollapsed] = useState(false);
+    const height = insets.top + HEADER_HEIGHT;
+
+    useAnimatedReaction(
+        () => scrollOffset.get() > coverHeight - height,
+        (isPastCover, wasPastCover) => {
+            if (isPastCover !== wasPastCover) scheduleOnRN(setIsCollapsed, isPastCover);
+        }
+    );
+    const fadeStyle = useAnimatedStyle(() => ({
+        opacity: withTiming(isCollapsed ? 1 : 0, { duration: MOTION.shortMs }),
+    }));
+
+    return (
+        <View
+            style={[
+                styles.bar,
+                !isCollapsed && styles.transparentBar,
+                { height, paddingTop: insets.top },
+            ]}
+        >
+            <Animated.View style={[styles.background, fadeStyle]} />
+            <BackButton />
+            <Animated.View style={[styles.content, fadeStyle]}>
+                {isCollapsed && children}
+            </Animated.View>
+            <View style={styles.action}>{action}</View>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    bar: {
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        right: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: SCREEN_MARGIN - 2,
+    },
+    transparentBar: { pointerEvents: 'box-none' },
+    background: {
+        position: 'absolute',
+        inset: 0,
+        borderBottomWidth: 1,
+        borderBottomColor: colors.separator,
+        backgroundColor: colors.background,
+        pointerEvents: 'none',
+    },
+    content: { flex: 1, pointerEvents: 'none' },
+    action: { minWidth: MIN_TOUCH_SIZE },
+}));

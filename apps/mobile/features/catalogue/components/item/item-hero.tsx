@@ -1,0 +1,35 @@
+import type { Item } from '@boxling/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ImagePager } from '@/components/image-pager';
+import { ImagePlaceholder } from '../image-placeholder';
+import { useSeriesTint } from '../use-series-tint';
+
+export function ItemHero({ item, height }: { item: Item; height: number }): ReactElement {
+    const { width } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const backgroundColor = useSeriesTint(item.seriesId);
+    return (
+        <View style={[styles.hero, { height, backgroundColor, paddingTop: insets.top }]}>
+            {item.imageUrls.length === 0 ? (
+                <ImagePlaceholder backgroundColor={backgroundColor} />
+            ) : (
+                <ImagePager
+                    urls={item.imageUrls}
+                    label={item.name}
+                    width={width}
+                    height={height - insets.top}
+                    indicator="dots"
+                    contentFit="contain"
+                    pageStyle={styles.page}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    hero: { alignItems: 'center', justifyContent: 'center' },
+    page: { paddingTop: 8, paddingBottom: 32 },
+});

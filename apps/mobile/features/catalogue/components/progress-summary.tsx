@@ -1,0 +1,56 @@
+import type { Series } from '@boxling/contract';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { useSeriesProgress } from '../data';
+import { ProgressBar } from './progress-bar';
+
+type ProgressSummaryProps = {
+    series: Series;
+    /** Secondary text after the name, such as the year or the brand. */
+    detail?: string;
+    isLarge?: boolean;
+    style?: StyleProp<ViewStyle>;
+};
+
+/** A series' name with its live "n / N" and progress bar. */
+export function ProgressSummary({
+    series,
+    detail,
+    isLarge = false,
+    style,
+}: ProgressSummaryProps): ReactElement {
+    const progress = useSeriesProgress(series.id);
+    return (
+        <View style={[styles.summary, style]}>
+            <View style={styles.row}>
+                <Text
+                    variant={isLarge ? 'headline' : 'bodyStrong'}
+                    numberOfLines={3}
+                    style={styles.name}
+                >
+                    {series.name}
+                    {detail !== undefined && (
+                        <Text variant="footnote" color="mutedForeground">{`  ${detail}`}</Text>
+                    )}
+                </Text>
+                {progress.isComplete && !isLarge && <Icon name="trophy" size={14} color="gold" />}
+                <Text
+                    variant={isLarge ? 'bodyStrong' : 'footnoteStrong'}
+                    color={isLarge ? 'foreground' : 'mutedForeground'}
+                    isTabular
+                >
+                    {`${progress.ownedCount} / ${progress.totalCount}`}
+                </Text>
+            </View>
+            <ProgressBar progress={progress} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { gap: 8, justifyContent: 'space-between' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    name: { flex: 1 },
+});

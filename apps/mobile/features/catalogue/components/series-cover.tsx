@@ -1,0 +1,20 @@
+import type { MediaSize, Series } from '@boxling/contract';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { RemoteImage } from '@/components/remote-image';
+import { ImagePlaceholder } from './image-placeholder';
+import { useSeriesTint } from './use-series-tint';
+
+type SeriesCoverProps = { series: Series; size?: MediaSize; style?: StyleProp<ViewStyle> };
+
+export function SeriesCover({ series, size, style }: SeriesCoverProps): ReactElement {
+    const backgroundColor = useSeriesTint(series.id);
+    return (
+        <RemoteImage
+            url={series.coverUrl}
+            size={size}
+            fallback={<ImagePlaceholder backgroundColor={backgroundColor} />}
+            style={[{ backgroundColor }, style]}
+        />
+    );
+}

@@ -1,0 +1,145 @@
+import type { Item } from '@boxling/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { SelectionMark } from '@/components/selection-mark';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { retryChange, useOwnership } from '@/features/ownership';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
+import { ItemImage } from '../item-image';
+import { OwnershipToggle } from '../ownership-toggle';
+import { RarityBadge } from '../rarity-badge';
+
+export const TILE_MARGIN = 4;
+
+type ItemTileProps = {
+    item: Item;
+    mutesUnowned: boolean;
+    /** Undefined outside multi-select. */
+    isSelected: boolean | undefined;
+    onSelect: (itemId: string) => void;
+};
+
+export const ItemTile = memo(function ItemTile({
+    item,
+    mutesUnowned,
+    isSelected,
+    onSelect,
+}: ItemTileProps): ReactElement {
+    const { t } = useTranslation(['catalogue', 'common']);
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const { status, quantity, syncState } = useOwnership(item.id);
+    const isSelecting = isSelected !== undefined;
+
+    function handlePress(): void {
+        if (isSelecting) onSelect(item.id);
+        else navigation.navigate('Item', { itemId: item.id });
+    }
+
+    return (
+        <View style={styles.tile}>
+            <Touchable
+                role={isSelecting ? 'checkbox' : 'button'}
+                aria-checked={isSelected}
+                aria-label={item.isSecret ? `${item.name}, ${t('secret')}` : item.name}
+                onPress={handlePress}
+                onLongPress={() => onSelect(item.id)}
+                style={styles.body}
+            >
+                <ItemImage
+                    item={item}
+                    isMuted={mutesUnowned && status !== 'owned'}
+                    style={styles.image}
+                />
+                <View style={styles.badges}>
+                    <RarityBadge item={item} style={styles.rarity} />
+                    {quantity > 1 && <Badge label={`×${quantity}`} tone="solid" size="small" />}
+                </View>
+                <View style={styles.caption}>
+                    <Text variant="footnoteStrong" isCentered numberOfLines={2} style={styles.name}>
+                        {item.name}
+                    </Text>
+                </View>
+                {isSelecting && (
+                    <View style={styles.controls}>
+                        <SelectionMark isSelected={isSelected} />
+                    </View>
+                )}
+            </Touchable>
+            {!isSelecting && (
+                <View style={styles.controls}>
+                    <OwnershipToggle item={item} status="owned" style={styles.toggle} />
+                    <OwnershipToggle item={item} status="wanted" style={styles.toggle} />
+                </View>
+            )}
+            {syncState === 'failed' && !isSelecting && (
+                <Touchable
+                    aria-label={t('retrySync', { name: item.name })}
+                    onPress={() => retryChange(item.id)}
+                    style={styles.retry}
+                >
+                    <Badge label={t('common:retry')} icon="alert-circle" tone="destructive" />
+                </Touchable>
+            )}
+            {isSelected && <View style={styles.outline} />}
+        </View>
+    );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+    tile: {
+        flexGrow: 1,
+        margin: TILE_MARGIN,
+        overflow: 'hidden',
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.card,
+    },
+    body: { flexGrow: 1 },
+    image: { width: '100%', aspectRatio: 0.88, paddingTop: 16 },
+    badges: {
+        position: 'absolute',
+        top: 5,
+        left: 5,
+        right: 5,
+        flexDirection: 'row',
+        justifyContent: 'space-between',
+        gap: 2,
+    },
+    rarity: { flexShrink: 1 },
+    caption: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingTop: 8,
+        paddingHorizontal: 3,
+        marginBottom: -4,
+    },
+    name: { fontSize: 12, lineHeight: 15, letterSpacing: -0.2 },
+    controls: {
+        height: MIN_TOUCH_SIZE,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    toggle: { flex: 1 },
+    retry: {
+        position: 'absolute',
+        top: '32%',
+        left: 0,
+        right: 0,
+        height: MIN_TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    outline: {
+        position: 'absolute',
+        inset: 0,
+        borderRadius: RADIUS.card,
+        borderWidth: 2,
+        borderColor: colors.foreground,
+        pointerEvents: 'none',
+    },
+}));

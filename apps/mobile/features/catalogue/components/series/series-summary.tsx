@@ -1,0 +1,82 @@
+import type { Series } from '@boxling/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
+import { useBrand, useSeriesProgress } from '../../data';
+import { CompletionBadge } from '../completion-badge';
+import { ProgressBar } from '../progress-bar';
+import { SeriesCover } from '../series-cover';
+
+const PANEL_OVERLAP = 20;
+
+type SeriesSummaryProps = { series: Series; coverHeight: number; children: ReactNode };
+
+/** The cover, name and progress at the top of Series detail, followed by `children`. */
+export function SeriesSummary({ series, coverHeight, children }: SeriesSummaryProps): ReactElement {
+    const { t } = useTranslation('catalogue');
+    const styles = useStyles();
+    const brand = useBrand(series.brandId);
+    const progress = useSeriesProgress(series.id);
+    const size =
+        series.secretCount > 0
+            ? t('series.sizeWithSecrets', {
+                  regularCount: series.itemCount,
+                  count: series.secretCount,
+              })
+            : t('figureCount', { count: series.itemCount });
+    return (
+        <View>
+            <View>
+                <SeriesCover series={series} size="large" style={{ height: coverHeight }} />
+                <CompletionBadge seriesId={series.id} style={styles.badge} />
+            </View>
+            <View style={styles.panel}>
+                <View style={styles.titleRow}>
+                    <View style={styles.names}>
+                        <Text role="heading" variant="largeTitle" isCompact style={styles.title}>
+                            {series.name}
+                        </Text>
+                        <Text variant="footnote" color="mutedForeground">
+                            {[brand?.name, series.releaseYear, size].filter(Boolean).join(' · ')}
+                        </Text>
+                    </View>
+                    <Text
+                        testID="series-progress"
+                        variant="title"
+                        isCompact
+                        isTabular
+                        style={styles.title}
+                    >
+                        {progress.ownedCount}
+                        <Text
+                            variant="title"
+                            color="mutedForeground"
+                            isCompact
+                            style={styles.title}
+                        >{` / ${progress.totalCount}`}</Text>
+                    </Text>
+                </View>
+                <ProgressBar progress={progress} style={styles.progressBar} />
+                {children}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    badge: { position: 'absolute', left: SCREEN_MARGIN, bottom: PANEL_OVERLAP + 10 },
+    panel: {
+        marginTop: -PANEL_OVERLAP,
+        padding: SCREEN_MARGIN,
+        paddingBottom: 4,
+        borderTopLeftRadius: PANEL_OVERLAP,
+        borderTopRightRadius: PANEL_OVERLAP,
+        backgroundColor: colors.background,
+    },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    names: { flex: 1 },
+    title: { fontSize: 24, lineHeight: 29 },
+    progressBar: { marginTop: 10, marginBottom: 10 },
+}));

@@ -1,0 +1,15 @@
+export { BrandLogo } from './components/brand-logo';
+export { CompletionBadge } from './components/completion-badge';
+export { ItemImage } from './components/item-image';
+export { ItemRow } from './components/item-row';
+export { OwnershipToggle } from './components/ownership-toggle';
+export { ProgressBar } from './components/progress-bar';
+export { ProgressSummary } from './components/progress-summary';
+export { RarityBadge } from './components/rarity-badge';
+export { SeriesCelebration } from './components/series-celebration';
+export { SeriesCover } from './components/series-cover';
+export { useSeriesTint } from './components/use-series-tint';
+export * from './data';
+export { catalogueScreens } from './routes';
+export { CatalogueScreen } from './screens/catalogue-screen';
+export { ItemScreen } from './screens/item-screen';
