@@ -16,6 +16,7 @@ import { registerCommentRoutes } from './features/comments/routes';
 import { registerCommunityRoutes } from './features/community/routes';
 import { registerFollowRoutes } from './features/follows/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerModerationRoutes } from './features/moderation/routes';
 import { registerOwnershipRoutes } from './features/ownership/routes';
 import { registerPostListRoutes } from './features/posts/list-routes';
 import { registerPostRoutes } from './features/posts/routes';
@@ -62,6 +63,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     registerPostListRoutes(app, dependencies);
     registerCommentRoutes(app, dependencies);
     registerReportRoutes(app, dependencies);
+    registerModerationRoutes(app, dependencies);
     registerCommunityRoutes(app, dependencies);
     registerProfileRoutes(app, dependencies);
     registerFollowRoutes(app, dependencies);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { userSchema } from './account';
-import { catalogueIdSchema, cursorQuerySchema } from './common';
+import { handleSchema, userSchema } from './account';
+import { catalogueIdSchema, createPageSchema, uuidSchema } from './common';
 import { LIMITS } from './limits';
 import { createRequiredTextSchema, createTextSchema } from './text';
 
@@ -11,6 +11,11 @@ export const profileSchema = userSchema.extend({
     followsViewer: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+export const profilePageSchema = createPageSchema(profileSchema);
+
+/** Parameters of `/follows/:userId` and `/blocks/:userId`. */
+export const relationParamsSchema = z.object({ userId: uuidSchema.toLowerCase() });
 
 export const profileTextSchema = z.object({
     displayName: createRequiredTextSchema(LIMITS.displayNameLength),
@@ -34,8 +39,11 @@ export const handlePrefixSchema = z
     .max(LIMITS.handleMaxLength)
     .regex(/^\w+$/);
 
-/** Query of `GET /users`. */
-export const userSearchQuerySchema = cursorQuerySchema.extend({ handle: handlePrefixSchema });
+/** Query of `GET /users`. The cursor is the last handle of the previous page. */
+export const userSearchQuerySchema = z.object({
+    handle: handlePrefixSchema,
+    cursor: handleSchema.optional(),
+});
 
 /** Query of `DELETE /me`. With `eraseContent`, posts and comments are erased, not anonymised. */
 export const accountDeletionQuerySchema = z.object({

@@ -1,5 +1,6 @@
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
+import { blocks } from '../../database/schema';
 
 /** A subquery for the users whom `userId` has blocked or is blocked by. */
 function selectHiddenUserIds(userId: string): SQL {
@@ -35,4 +36,32 @@ export async function isBlockedEitherWay(
 export async function listHiddenUserIds(executor: Executor, userId: string): Promise<string[]> {
     const { rows } = await executor.execute<{ id: string }>(selectHiddenUserIds(userId));
     return rows.map(({ id }) => id);
+}
+
+function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
+    return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+}
+
+export async function hasBlocked(
+    executor: Executor,
+    blockerId: string,
+    blockedId: string
+): Promise<boolean> {
+    return (await executor.$count(blocks, matchBlock(blockerId, blockedId))) > 0;
+}
+
+export async function insertBlock(
+    executor: Executor,
+    blockerId: string,
+    blockedId: string
+): Promise<void> {
+    await executor.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
+}
+
+export async function deleteBlock(
+    executor: Executor,
+    blockerId: string,
+    blockedId: string
+): Promise<void> {
+    await executor.delete(blocks).where(matchBlock(blockerId, blockedId));
 }
