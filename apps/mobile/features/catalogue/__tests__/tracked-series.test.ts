@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+    createCatalogue,
+    createLineUp,
+    createRecords,
+    createSeriesFixture,
+} from '@/test/catalogue-fixtures';
+import { sortSeries, sortTrackedSeries } from '../rules/series-order';
+import {
+    computeCollectionTotals,
+    createTrackedSeriesSelector,
+    listAlmostThereSeries,
+} from '../rules/tracked-series';
+
+const catalogue = createCatalogue([
+    createSeriesFixture(1, createLineUp(6, 1), { name: 'Series 10', releaseYear: 2026 }),
+    createSeriesFixture(2, createLineUp(2), { name: 'Series 2', releaseYear: 2024 }),
+    createSeriesFixture(3, [{ isArchived: true }, {}], { name: 'Éclair' }),
+]);
+
+function selectTracked(entries: Parameters<typeof createRecords>[0]) {
+    return createTrackedSeriesSelector()(catalogue, createRecords(entries));
+}
+
+function listIds(entries: readonly { id: string }[] = []) {
+    return entries.map(({ id }) => id);
+}
+
+describe('tracked series', () => {
+    test('Missing holds the unowned regular items, wanted or not', () => {
+        const [tracked] = selectTracked(['it_101', { itemId: 'it_102', status: 'wanted' }]);
+        expect(listIds(tracked?.missingItems)).toEqual([
+            'it_102',
+            'it_103',
+            'it_104',
+            'it_105',
+            'it_106',
+        ]);
+    });
+
+    test('a series with only wanted items has nothing missing', () => {
+        expect(selectTracked([{ itemId: 'it_107', status: 'wanted' }])).toMatchObject([
+            { wantedItems: [{ isSecret: true }], missingItems: [] },
+        ]);
+    });
+
+    test('an archived item stays in the collection', () => {
+        expect(listIds(selectTracked(['it_301'])[0]?.ownedItems)).toEqual(['it_301']);
+    });
+
+    test('removals and unknown items are not tracked', () => {
+        expect(selectTracked([{ itemId: 'it_101', status: 'none' }, 'it_999'])).toEqual([]);
+    });
+
+    test('an edit keeps the identity of the other series', () => {
+        const selectSeries = createTrackedSeriesSelector();
+        const [before] = selectSeries(catalogue, createRecords(['it_101', 'it_201']));
+        const [after] = selectSeries(catalogue, createRecords(['it_101', 'it_102', 'it_201']));
+        expect(after).toBe(before);
+    });
+
+    test('an incremental update equals a full computation', () => {
+        const entriesArbitrary = fc.array(
+            fc.record({
+                itemId: fc.constantFrom(...catalogue.items.keys()),
+                status: fc.constantFrom('owned', 'wanted', 'none'),
+                quantity: fc.integer({ min: 1, max: 3 }),
+            })
+        );
+        const selectSeries = createTrackedSeriesSelector();
+        fc.assert(
+            fc.property(entriesArbitrary, (entries) => {
+                expect(selectSeries(catalogue, createRecords(entries))).toEqual(
+                    selectTracked(entries)
+                );
+            }),
+            { seed: 1 }
+        );
+    });
+});
+
+test('totals count figures, copies, complete series and secrets', () => {
+    const tracked = selectTracked([
+        'it_107',
+        'it_201',
+        { itemId: 'it_202', quantity: 3 },
+        { itemId: 'it_101', status: 'wanted' },
+    ]);
+    expect(computeCollectionTotals(tracked)).toEqual({
+        figureCount: 3,
+        copyCount: 5,
+        spareCount: 2,
+        completeSeriesCount: 1,
+        secretCount: 1,
+        wantedCount: 1,
+        missingCount: 6,
+    });
+});
+
+describe('Almost there', () => {
+    test('lists the closest series first', () => {
+        const tracked = selectTracked(['it_101', 'it_102', 'it_103', 'it_104', 'it_105', 'it_201']);
+        expect(listIds(listAlmostThereSeries(tracked))).toEqual(['se_1', 'se_2']);
+    });
+
+    test('omits complete series and those less than half owned', () => {
+        expect(listAlmostThereSeries(selectTracked(['it_101', 'it_201', 'it_202']))).toEqual([]);
+    });
+});
+
+test.each([
+    ['name', ['se_3', 'se_2', 'se_1']],
+    ['newest', ['se_1', 'se_2', 'se_3']],
+    ['progress', ['se_2', 'se_1', 'se_3']],
+] as const)('series sort by %s', (order, expectedIds) => {
+    const sorted = sortSeries(
+        [...catalogue.series.values()],
+        order,
+        selectTracked(['it_101', 'it_201'])
+    );
+    expect(listIds(sorted)).toEqual(expectedIds);
+});
+
+test.each([
+    ['closest', ['se_2', 'se_3', 'se_1']],
+    ['recent', ['se_1', 'se_3', 'se_2']],
+] as const)('tracked series sort by %s', (order, expectedIds) => {
+    const tracked = selectTracked([{ itemId: 'it_101', updatedAt: 9 }, 'it_201', 'it_301']);
+    expect(sortTrackedSeries(tracked, order).map(({ series }) => series.id)).toEqual(expectedIds);
+});
