@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { authScreens } from '@/features/auth';
 import { catalogueScreens } from '@/features/catalogue';
+import { identifyScreens } from '@/features/identify';
+import { posterScreens } from '@/features/poster';
+import { spreadsheetScreens } from '@/features/spreadsheet';
 import { HomeTabs } from './home-tabs';
 import { ItemRoute } from './item-route';
 import { RootLayout } from './root-layout';
@@ -13,6 +16,9 @@ export const RootStack = createNativeStackNavigator({
         Item: ItemRoute,
         ...authScreens,
         ...catalogueScreens,
+        ...posterScreens,
+        ...identifyScreens,
+        ...spreadsheetScreens,
     },
 });
 

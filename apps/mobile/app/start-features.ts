@@ -1,6 +1,7 @@
 import { startSessionRefresh } from '@/features/auth';
 import { startCatalogueSync } from '@/features/catalogue';
 import { startOwnershipSync } from '@/features/ownership';
+import { startPosterCleanup } from '@/features/poster';
 import { setIsOnline } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
 import type { DeviceServices, Unsubscribe } from '@/services/types';
@@ -14,5 +15,6 @@ export function startFeatures(services: DeviceServices): Unsubscribe {
         startSessionRefresh(),
         startOwnershipSync(),
         startCatalogueSync(services),
+        startPosterCleanup(services),
     ]);
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { usePieceActions } from '../hooks/use-piece-actions';
+import type { PosterDraftState } from '../hooks/use-poster-draft';
+
+export function NoPieces({ state }: { state: PosterDraftState }): ReactElement {
+    const { t } = useTranslation('poster');
+    const { setPieces } = usePieceActions(state);
+    if (state.initialPieces.length > 0) {
+        const restoreAction = {
+            label: t('empty.restore'),
+            onPress: (): void => setPieces(state.initialPieces),
+        };
+        return (
+            <EmptyState
+                title={t('empty.removedTitle')}
+                message={t('empty.removedMessage')}
+                secondaryAction={restoreAction}
+            />
+        );
+    }
+    if (state.draft.kind === 'trade') {
+        return (
+            <EmptyState
+                icon="swap-horizontal"
+                title={t('empty.tradeTitle')}
+                message={t('empty.tradeMessage')}
+            />
+        );
+    }
+    return <EmptyState title={t('empty.removedTitle')} message={t('empty.unavailableMessage')} />;
+}

@@ -1,0 +1,2 @@
+export { posterScreens } from './routes';
+export { startPosterCleanup } from './store';

@@ -1,0 +1,71 @@
+import { getSizedImageUrl, MEDIA_SIZES, type MediaSize } from '@boxling/contract';
+import type { PlacedPiece } from './content';
+import { EXPORT_PIXELS_PER_UNIT } from './geometry';
+
+export const MAX_CONCURRENT_LOADS = 6;
+/** After this long, unfinished images load their thumbnails, which are usually cached. */
+export const THUMBNAIL_FALLBACK_MS = 8000;
+/** After this long, unfinished images become placeholders. */
+export const IMAGE_TIMEOUT_MS = 12_000;
+
+export type ImageLoad = {
+    itemId: string;
+    /** The current URL, then its fallbacks. */
+    urls: string[];
+    status: 'queued' | 'loading' | 'displayed' | 'failed' | 'absent';
+};
+
+export type ImageQueueEvent =
+    | { type: 'displayed' | 'failed'; itemId: string; url: string }
+    | { type: 'thumbnailFallback' }
+    | { type: 'timeout' };
+
+/** Returns the smallest stored size that covers `sidePixels`. */
+export function selectMediaSize(sidePixels: number): MediaSize {
+    return sidePixels > MEDIA_SIZES.thumbnail ? 'large' : 'thumbnail';
+}
+
+export function isLoadSettled({ status }: ImageLoad): boolean {
+    return status !== 'queued' && status !== 'loading';
+}
+
+function createLoad({ item, cell }: PlacedPiece): ImageLoad {
+    const [imageUrl] = item.imageUrls;
+    if (!imageUrl) return { itemId: item.id, urls: [], status: 'absent' };
+    const size = selectMediaSize(cell.figure.width * EXPORT_PIXELS_PER_UNIT);
+    const urls = new Set([
+        getSizedImageUrl(imageUrl, size),
+        getSizedImageUrl(imageUrl, 'thumbnail'),
+    ]);
+    return { itemId: item.id, urls: [...urls], status: 'queued' };
+}
+
+function startQueuedLoads(loads: ImageLoad[]): ImageLoad[] {
+    const activeLoads = loads.filter((load) => !isLoadSettled(load)).slice(0, MAX_CONCURRENT_LOADS);
+    return loads.map((load) =>
+        load.status === 'queued' && activeLoads.includes(load)
+            ? { ...load, status: 'loading' }
+            : load
+    );
+}
+
+function applyEvent(load: ImageLoad, event: ImageQueueEvent): ImageLoad {
+    if (isLoadSettled(load)) return load;
+    if (event.type === 'timeout') return { ...load, status: 'failed' };
+    // Queued loads start too, so that a stalled download cannot hold back a cached thumbnail.
+    if (event.type === 'thumbnailFallback')
+        return { ...load, urls: load.urls.slice(-1), status: 'loading' };
+
+    const [currentUrl, ...fallbackUrls] = load.urls;
+    if (event.itemId !== load.itemId || event.url !== currentUrl) return load;
+    if (event.type === 'failed' && fallbackUrls.length > 0) return { ...load, urls: fallbackUrls };
+    return { ...load, status: event.type };
+}
+
+export function createImageQueue(pieces: PlacedPiece[]): ImageLoad[] {
+    return startQueuedLoads(pieces.map(createLoad));
+}
+
+export function reduceImageQueue(loads: ImageLoad[], event: ImageQueueEvent): ImageLoad[] {
+    return startQueuedLoads(loads.map((load) => applyEvent(load, event)));
+}

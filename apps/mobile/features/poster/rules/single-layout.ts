@@ -1,0 +1,35 @@
+import { type Arrangement, centerRect, type PosterCell, type Rect } from './geometry';
+import { createHeading, HEADING_HEIGHT, type Sections } from './rows';
+
+const NAME_FONT_SIZE = 50;
+const NAME_HEIGHT = 72;
+const CAPTION_HEIGHT = 100;
+/** Limits on the arch's height divided by its width. */
+const ARCH_RATIO = { min: 0.92, max: 1.24 };
+
+/** The arch fills the cell above its caption. */
+export function getArchRect({ frame }: PosterCell): Rect {
+    return { ...frame, height: frame.height - CAPTION_HEIGHT };
+}
+
+export function arrangeSingle(area: Rect, { hasHeadings }: Sections): Arrangement {
+    const headingHeight = hasHeadings ? HEADING_HEIGHT : 0;
+    const maxArchHeight = area.height - headingHeight - CAPTION_HEIGHT;
+    const archWidth = Math.min(area.width * 0.88, maxArchHeight / ARCH_RATIO.min);
+    const archHeight = Math.min(maxArchHeight, archWidth * ARCH_RATIO.max);
+    const archY = area.y + headingHeight + (maxArchHeight - archHeight) / 2;
+    const frame = centerRect(area, archY, archWidth, archHeight + CAPTION_HEIGHT);
+    const figureSide = Math.min(archWidth, archHeight * 0.92);
+    const nameY = archY + frame.height - NAME_HEIGHT;
+    const cell = {
+        frame,
+        figure: centerRect(frame, archY + archHeight * 0.98 - figureSide, figureSide, figureSide),
+        name: { ...frame, y: nameY, height: NAME_HEIGHT, fontSize: NAME_FONT_SIZE },
+        seriesName: null,
+    };
+    return {
+        cells: [cell],
+        headings: hasHeadings ? [createHeading(area, area.y)] : [],
+        shelves: [],
+    };
+}

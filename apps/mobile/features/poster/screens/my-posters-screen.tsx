@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
+import { Header } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { useBottomInset } from '@/components/use-bottom-inset';
+import { SignInPrompt, useCurrentUser } from '@/features/auth';
+import { SCREEN_MARGIN } from '@/theme';
+import { PosterTile, TILE_MARGIN } from '../components/poster-tile';
+import { usePosterStore } from '../store';
+
+const COLUMN_COUNT = 2;
+const LIST_PADDING = SCREEN_MARGIN - TILE_MARGIN;
+
+function PosterList(): ReactElement {
+    const { t } = useTranslation('poster');
+    const navigation = useNavigation();
+    const posters = usePosterStore((state) => state.posters);
+    const tileWidth = (useWindowDimensions().width - 2 * LIST_PADDING) / COLUMN_COUNT;
+    const paddingBottom = useBottomInset() + LIST_PADDING;
+
+    function openCatalogue(): void {
+        navigation.navigate('Home', { screen: 'CatalogueTab' }, { pop: true });
+    }
+
+    if (posters.length === 0) {
+        return (
+            <EmptyState
+                icon="images-outline"
+                title={t('saved.emptyTitle')}
+                message={t('saved.emptyMessage')}
+                action={{ label: t('saved.browse'), onPress: openCatalogue }}
+            />
+        );
+    }
+    return (
+        <FlashList
+            data={posters}
+            keyExtractor={(poster) => poster.id}
+            renderItem={({ item }) => <PosterTile poster={item} width={tileWidth} />}
+            numColumns={COLUMN_COUNT}
+            // An edited poster moves to the top, where it must come into view.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}
+        />
+    );
+}
+
+export function MyPostersScreen(): ReactElement {
+    const { t } = useTranslation('poster');
+    const user = useCurrentUser();
+    return (
+        <Screen>
+            <Header title={t('saved.title')} />
+            {user ? (
+                <PosterList />
+            ) : (
+                <SignInPrompt
+                    icon="images-outline"
+                    title={t('signIn.title')}
+                    message={t('signIn.message')}
+                />
+            )}
+        </Screen>
+    );
+}
