@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Screen } from '@/components/screen';
 import { SignInPrompt } from '@/features/auth';
 import { CatalogueScreen, catalogueScreens } from '@/features/catalogue';
+import { IdentifyScreen } from '@/features/identify';
 import { TabBar } from './tab-bar';
 
 const Pending = () => (
@@ -22,7 +23,7 @@ export const HomeTabs = createBottomTabNavigator({
     screens: {
         CatalogueTab: CatalogueStack,
         Collection: Pending,
-        Identify: Pending,
+        Identify: IdentifyScreen,
         Feed: Pending,
         MyProfile: Pending,
     },

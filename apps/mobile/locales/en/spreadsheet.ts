@@ -1,1 +1,105 @@
-export const spreadsheet = {};
+export const spreadsheet = {
+    // An export is written with these two groups, so the import must recognise each of them.
+    columns: {
+        figure: 'Figure',
+        series: 'Series',
+        brand: 'Brand',
+        status: 'Status',
+        owned: 'Owned',
+        wanted: 'Wanted',
+        quantity: 'Quantity',
+        note: 'Note',
+        itemId: 'Boxling ID',
+    },
+    statuses: { owned: 'Owned', wanted: 'Wanted', none: 'Not owned' },
+    export: { empty: 'Nothing to export yet. Mark a figure as owned or wanted first.' },
+    example: {
+        firstSeries: 'bakery',
+        secondSeries: 'Deep Sea',
+        firstFigure: 'butter toast',
+        secondFigure: 'melon bun',
+        thirdFigure: 'Moon Jelly',
+    },
+    pick: {
+        title: 'Import a spreadsheet',
+        heading: 'Bring your list with you',
+        message: 'One figure to a row, from Excel, Numbers, Google Sheets or a Boxling export.',
+        signedOut: 'Sign in to add the figures in a spreadsheet to your collection.',
+        format: 'Save it as CSV UTF-8, up to {{megabytes}} MB',
+        names: 'Names don’t have to be exact',
+        preview: 'You see every change before it’s made',
+        submit: 'Choose a file',
+    },
+    fileErrors: {
+        too_large:
+            'That file is larger than {{megabytes}} MB. Split it into smaller CSV files and import them one by one.',
+        not_utf8:
+            'That file isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”, then choose the new file.',
+        empty: 'That file has no figures in it. Check that you saved the right sheet.',
+        invalid_quotes:
+            'Line {{line}} has a stray quotation mark. Remove it, or save the file again from your spreadsheet app.',
+        unreadable: 'That file couldn’t be opened. Save it to this phone and choose it again.',
+    },
+    mapping: {
+        title: 'Check the columns',
+        rowCount_one: '{{count}} row, on line {{line}}',
+        rowCount_other: '{{count}} rows, from line {{line}}',
+        heading: 'What each column holds',
+        unnamed: 'Column {{number}}',
+        ignored: 'Ignore',
+        question: 'What is in “{{header}}”?',
+        defaultStatus: 'Mark every figure as',
+        figureRequired: 'Choose the column with the figures’ names.',
+        submit: 'Preview',
+    },
+    tabs: { added: 'New', changed: 'Changed', ambiguous: 'To choose', skipped: 'Unmatched' },
+    emptyTabs: {
+        added: 'No new figures',
+        changed: 'None of your figures change',
+        ambiguous: 'Nothing to choose',
+        skipped: 'No unmatched rows',
+    },
+    preview: {
+        title: 'Preview',
+        owned: 'Own {{quantity}}',
+        before: 'Was: {{value}}',
+        noteChanged: 'New note',
+        noteRemoved: 'Note removed',
+        line: 'Line {{line}}',
+        unnamed: 'No name',
+        choose: 'Choose',
+        hint: 'Nothing changes until you import.',
+        upToDate: 'Your collection already matches this file.',
+        undecided_one: '{{count}} row is left out until you choose its figure.',
+        undecided_other: '{{count}} rows are left out until you choose their figures.',
+        submit_one: 'Import {{count}} figure',
+        submit_other: 'Import {{count}} figures',
+        nothing: 'Nothing to import',
+        downloadRequired:
+            'The catalogue and your collection have to download once before your file can be matched.',
+    },
+    skipReasons: {
+        notFound: 'Not found in the catalogue',
+        invalidCell:
+            '“{{cell}}” isn’t a status or quantity. Use owned, wanted, yes, no or a whole number.',
+        quantityTooLarge: 'The quantity can be {{maxQuantity}} at most.',
+        noteTooLong: 'Shorten the note to {{maxLength}} characters.',
+        statusConflict: 'Has a quantity but isn’t marked as owned. Change one of the two.',
+    },
+    choice: {
+        title: 'Which figure is it?',
+        singleTitle: 'Is it this figure?',
+        message: 'Line {{line}} says “{{text}}”.',
+        truncated:
+            'Showing {{shown}} of {{total}}. Add the series to this row to narrow them down.',
+        skip: 'Leave this row out',
+    },
+    done: {
+        title: 'Import complete',
+        heading_one: '{{count}} figure imported',
+        heading_other: '{{count}} figures imported',
+        message: 'Your collection is up to date on this phone, and syncs whenever you’re online.',
+        openCollection: 'View collection',
+        undone: 'Import undone',
+    },
+};

@@ -1,0 +1,2 @@
+export { identifyScreens } from './routes';
+export { IdentifyScreen } from './screens/identify-screen';

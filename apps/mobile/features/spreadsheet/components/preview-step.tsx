@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OwnershipEdit } from '@/features/ownership';
+import { useImportPlan } from '../hooks/use-import-plan';
+import type { Spreadsheet } from '../rules/columns';
+import type { ImportRow } from '../rules/match-rows';
+import { ChoiceSheet } from './choice-sheet';
+import { PreviewList } from './preview-list';
+import { PREVIEW_TABS, PreviewTabs } from './preview-tabs';
+import { StepAction } from './step-action';
+
+type PreviewStepProps = { spreadsheet: Spreadsheet; onConfirm: (edits: OwnershipEdit[]) => void };
+
+export function PreviewStep({ spreadsheet, onConfirm }: PreviewStepProps): ReactElement {
+    const { t } = useTranslation('spreadsheet');
+    const { plan, choices, chooseItem } = useImportPlan(spreadsheet);
+    const [tab, setTab] = useState(PREVIEW_TABS.find((name) => plan[name].length > 0) ?? 'added');
+    // The row stays set while the sheet animates out.
+    const [sheet, setSheet] = useState<{ row: ImportRow; isOpen: boolean }>();
+    const changes = [...plan.added, ...plan.changed];
+    const undecidedCount = plan.ambiguous.filter((row) => !choices.has(row.lineNumber)).length;
+
+    function getHint(): string {
+        if (undecidedCount > 0) return t('preview.undecided', { count: undecidedCount });
+        const isUpToDate = changes.length === 0 && plan.skipped.length === 0;
+        return t(isUpToDate ? 'preview.upToDate' : 'preview.hint');
+    }
+
+    return (
+        <>
+            <PreviewTabs plan={plan} value={tab} onChange={setTab} />
+            <PreviewList
+                plan={plan}
+                tab={tab}
+                choices={choices}
+                onOpenRow={(row) => setSheet({ row, isOpen: true })}
+            />
+            <StepAction
+                label={
+                    changes.length > 0
+                        ? t('preview.submit', { count: changes.length })
+                        : t('preview.nothing')
+                }
+                hint={getHint()}
+                disabled={changes.length === 0}
+                onPress={() =>
+                    onConfirm(changes.map(({ item, after }) => ({ itemId: item.id, ...after })))
+                }
+            />
+            {sheet && (
+                <ChoiceSheet
+                    key={sheet.row.lineNumber}
+                    {...sheet}
+                    chosenItem={choices.get(sheet.row.lineNumber)}
+                    onChoose={(item) => chooseItem(sheet.row.lineNumber, item)}
+                    onClose={() => setSheet({ ...sheet, isOpen: false })}
+                />
+            )}
+        </>
+    );
+}

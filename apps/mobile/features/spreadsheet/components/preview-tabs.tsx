@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { createThemedStyles, RADIUS, SCREEN_MARGIN } from '@/theme';
+import type { ImportPlan } from '../rules/import-plan';
+
+export type PreviewTab = keyof ImportPlan;
+
+export const PREVIEW_TABS: PreviewTab[] = ['added', 'changed', 'ambiguous', 'skipped'];
+
+type PreviewTabsProps = {
+    plan: ImportPlan;
+    value: PreviewTab;
+    onChange: (tab: PreviewTab) => void;
+};
+
+export function PreviewTabs({ plan, value, onChange }: PreviewTabsProps): ReactElement {
+    const { t } = useTranslation('spreadsheet');
+    const styles = useStyles();
+    return (
+        <View role="tablist" style={styles.tabs}>
+            {PREVIEW_TABS.map((tab) => {
+                const isSelected = tab === value;
+                const label = t(`tabs.${tab}`);
+                return (
+                    <Touchable
+                        key={tab}
+                        role="tab"
+                        aria-label={`${label}: ${plan[tab].length}`}
+                        aria-selected={isSelected}
+                        onPress={() => onChange(tab)}
+                        style={[styles.tab, isSelected && styles.selected]}
+                    >
+                        <Text
+                            variant="title"
+                            color={isSelected ? 'inverseForeground' : 'foreground'}
+                            isCompact
+                            isTabular
+                        >
+                            {plan[tab].length}
+                        </Text>
+                        <Text
+                            variant="captionStrong"
+                            color={isSelected ? 'inverseForeground' : 'mutedForeground'}
+                            isCentered
+                            isCompact
+                        >
+                            {label}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    tabs: {
+        flexDirection: 'row',
+        gap: 6,
+        paddingTop: 4,
+        paddingBottom: 12,
+        paddingHorizontal: SCREEN_MARGIN,
+    },
+    tab: {
+        flex: 1,
+        alignItems: 'center',
+        paddingVertical: 10,
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.card,
+    },
+    selected: { backgroundColor: colors.foreground },
+}));

@@ -1,0 +1,2 @@
+export { useExportCollection } from './hooks/use-export-collection';
+export { spreadsheetScreens } from './routes';

@@ -1,0 +1,67 @@
+import type { Item } from '@boxling/contract';
+import { distance } from 'fastest-levenshtein';
+import type { Catalogue } from '@/features/catalogue';
+import { createBaseKey, createNameKey, createUnmarkedKey } from './name-keys';
+
+export type NameEntry = { item: Item; key: string; unmarkedKey: string };
+
+/** The items that are not archived, by three keys. */
+export type NameIndex = Record<
+    'byUnmarkedKey' | 'byBaseKey' | 'bySeriesId',
+    Map<string, NameEntry[]>
+>;
+
+/** One typing error is tolerated per this many characters, up to `MAX_EDIT_DISTANCE`. */
+const CHARACTERS_PER_EDIT = 4;
+const MAX_EDIT_DISTANCE = 2;
+
+function appendEntry(groups: Map<string, NameEntry[]>, key: string, entry: NameEntry): void {
+    const group = groups.get(key);
+    if (group) group.push(entry);
+    else groups.set(key, [entry]);
+}
+
+export function buildNameIndex(catalogue: Catalogue): NameIndex {
+    const index: NameIndex = {
+        byUnmarkedKey: new Map(),
+        byBaseKey: new Map(),
+        bySeriesId: new Map(),
+    };
+    for (const item of catalogue.items.values()) {
+        if (item.isArchived) continue;
+        const entry = {
+            item,
+            key: createNameKey(item.name),
+            unmarkedKey: createUnmarkedKey(item.name),
+        };
+        appendEntry(index.byUnmarkedKey, entry.unmarkedKey, entry);
+        appendEntry(index.byBaseKey, createBaseKey(item.name), entry);
+        appendEntry(index.bySeriesId, item.seriesId, entry);
+    }
+    return index;
+}
+
+/** Returns the items called `name`. A name marked as secret does not find a regular item. */
+export function findSameNames(index: NameIndex, name: string): NameEntry[] {
+    const unmarkedKey = createUnmarkedKey(name);
+    const entries = index.byUnmarkedKey.get(unmarkedKey) ?? [];
+    if (createNameKey(name) === unmarkedKey) return entries;
+    return entries.filter((entry) => entry.item.isSecret || entry.key !== unmarkedKey);
+}
+
+/** Returns the items whose name differs from `name` only in brackets. */
+export function findNameVariants(index: NameIndex, name: string): NameEntry[] {
+    return index.byBaseKey.get(createBaseKey(name)) ?? [];
+}
+
+/** Returns the items of a series whose name contains `name` or differs by a typing error. */
+export function findSimilarNames(index: NameIndex, name: string, seriesId: string): NameEntry[] {
+    const key = createUnmarkedKey(name);
+    const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(key.length / CHARACTERS_PER_EDIT));
+    return (index.bySeriesId.get(seriesId) ?? []).filter(
+        ({ unmarkedKey }) =>
+            unmarkedKey.includes(key) ||
+            (Math.abs(unmarkedKey.length - key.length) <= maxDistance &&
+                distance(unmarkedKey, key) <= maxDistance)
+    );
+}
