@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { catalogueIdSchema } from './common';
+import { catalogueIdSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
+import { commentSchema, postSchema, reportTargetSchema } from './posts';
 import { createRequiredTextSchema } from './text';
 
 export const catalogueNameSchema = createRequiredTextSchema(LIMITS.catalogueNameLength);
@@ -52,3 +53,20 @@ export const itemMergeSchema = z.object({ targetItemId: catalogueIdSchema });
 /** Response of deleting a brand, series or item. Tracked or tagged items are archived instead. */
 export const deletionResultSchema = z.object({ archivedItemCount: z.int() });
 export type DeletionResult = z.infer<typeof deletionResultSchema>;
+
+/** The open reports of one post or comment. */
+export const reportGroupSchema = reportTargetSchema.extend({
+    /** The reported post, or the post of the reported comment. */
+    post: postSchema,
+    comment: commentSchema.nullable(),
+    isAuthorSuspended: z.boolean(),
+    reportCount: z.int(),
+    /** Distinct reasons, the most frequent first. */
+    reasons: z.array(z.object({ reason: z.string(), count: z.int() })),
+    firstReportedAt: timestampSchema,
+});
+export type ReportGroup = z.infer<typeof reportGroupSchema>;
+
+/** Response of `GET /reports/count`: the posts and comments that have an open report. */
+export const reportCountSchema = z.object({ count: z.int() });
+export type ReportCount = z.infer<typeof reportCountSchema>;

@@ -73,3 +73,8 @@ export async function updateItem(
     edit.markItem(stored);
     edit.markItem(updated);
 }
+
+/** Keeps collectors from tracking or tagging the matching items until the transaction ends. */
+export function lockItems(transaction: Executor, condition: SQL | undefined): Promise<ItemRow[]> {
+    return transaction.select().from(items).where(condition).orderBy(items.id).for('update');
+}

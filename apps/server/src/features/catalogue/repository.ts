@@ -1,11 +1,13 @@
-import type { Brand, Item, Series } from '@boxling/contract';
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { Brand, Item, Page, Series } from '@boxling/contract';
+import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { brands, itemMerges, items, series } from '../../database/schema';
 import { ApiError } from '../../http/errors';
 import type { MediaStorage } from '../media/storage';
 
 export type CatalogueSource = { database: Executor; mediaStorage: MediaStorage };
+
+const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 /** The media ids of the selected item's images, in order. */
 export const itemMediaIds = sql<string[]>`array(
@@ -97,4 +99,30 @@ export async function getItem(source: CatalogueSource, id: string): Promise<Item
         await findItems(source, eq(items.id, sql`coalesce(${mergeTarget}, ${id})`)),
         id
     );
+}
+
+export async function listBrands(source: CatalogueSource): Promise<Page<Brand>> {
+    const data = await findBrands(source, not(brands.isArchived));
+    data.sort((left, right) => compareNames(left.sortName, right.sortName));
+    return { data, nextCursor: null };
+}
+
+export async function listBrandSeries(
+    source: CatalogueSource,
+    brandId: string
+): Promise<Page<Series>> {
+    const data = await findSeries(source, and(eq(series.brandId, brandId), not(series.isArchived)));
+    // An unknown parent is `not_found`, not an empty list.
+    if (data.length === 0) await getBrand(source, brandId);
+    data.sort((left, right) => compareNames(left.name, right.name));
+    return { data, nextCursor: null };
+}
+
+export async function listSeriesItems(
+    source: CatalogueSource,
+    seriesId: string
+): Promise<Page<Item>> {
+    const data = await findItems(source, and(eq(items.seriesId, seriesId), not(items.isArchived)));
+    if (data.length === 0) await getSeries(source, seriesId);
+    return { data, nextCursor: null };
 }

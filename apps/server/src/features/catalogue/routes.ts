@@ -7,17 +7,21 @@ import {
     itemSchema,
     seriesSchema,
 } from '@boxling/contract';
-import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
-import { brands, items, series } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import type { App } from '../../http/types';
 import { listCatalogueChanges } from './list-changes';
-import { findBrands, findItems, findSeries, getBrand, getItem, getSeries } from './repository';
+import {
+    getBrand,
+    getItem,
+    getSeries,
+    listBrandSeries,
+    listBrands,
+    listSeriesItems,
+} from './repository';
 
 const config = { access: 'anonymous' } as const;
 const params = z.object({ id: catalogueIdSchema });
-const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 function registerListRoutes(app: App, dependencies: Dependencies): void {
     app.get(
@@ -26,11 +30,7 @@ function registerListRoutes(app: App, dependencies: Dependencies): void {
             config,
             schema: { summary: 'List brands', response: { 200: createPageSchema(brandSchema) } },
         },
-        async () => {
-            const data = await findBrands(dependencies, not(brands.isArchived));
-            data.sort((left, right) => compareNames(left.sortName, right.sortName));
-            return { data, nextCursor: null };
-        }
+        () => listBrands(dependencies)
     );
 
     app.get(
@@ -43,16 +43,7 @@ function registerListRoutes(app: App, dependencies: Dependencies): void {
                 response: { 200: createPageSchema(seriesSchema) },
             },
         },
-        async ({ params: { id } }) => {
-            const data = await findSeries(
-                dependencies,
-                and(eq(series.brandId, id), not(series.isArchived))
-            );
-            // An unknown parent is `not_found`, not an empty list.
-            if (data.length === 0) await getBrand(dependencies, id);
-            data.sort((left, right) => compareNames(left.name, right.name));
-            return { data, nextCursor: null };
-        }
+        (request) => listBrandSeries(dependencies, request.params.id)
     );
 
     app.get(
@@ -65,14 +56,7 @@ function registerListRoutes(app: App, dependencies: Dependencies): void {
                 response: { 200: createPageSchema(itemSchema) },
             },
         },
-        async ({ params: { id } }) => {
-            const data = await findItems(
-                dependencies,
-                and(eq(items.seriesId, id), not(items.isArchived))
-            );
-            if (data.length === 0) await getSeries(dependencies, id);
-            return { data, nextCursor: null };
-        }
+        (request) => listSeriesItems(dependencies, request.params.id)
     );
 }
 

@@ -4,7 +4,7 @@ import { computeSha256 } from '../../hash';
 import { ApiError } from '../../http/errors';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-const WEBP_OPTIONS = { quality: 84, effort: 2, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 84, effort: 2 };
 const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 /** An image is a cut-out when at least this fraction of its pixels is transparent. */
 const MIN_TRANSPARENT_FRACTION = 0.05;

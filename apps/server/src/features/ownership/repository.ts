@@ -18,6 +18,7 @@ export async function lockCurrentItemIds(
         .select({ id: items.id })
         .from(items)
         .where(isAnyOf(items.id, itemIds))
+        .orderBy(items.id)
         .for('key share');
     const currentIds = new Map(rows.map(({ id }) => [id, id]));
     const absentIds = itemIds.filter((id) => !currentIds.has(id));

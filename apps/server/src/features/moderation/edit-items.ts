@@ -1,0 +1,122 @@
+import { createNameKey, type ItemFields, type ItemInput } from '@boxling/contract';
+import { and, eq, not } from 'drizzle-orm';
+import type { Database, Executor } from '../../database/client';
+import { itemMerges, items } from '../../database/schema';
+import { ApiError } from '../../http/errors';
+import { editCatalogue } from '../catalogue/edit-catalogue';
+import {
+    findStoredItems,
+    getNextPosition,
+    insertItems,
+    lockItems,
+    type StoredItem,
+    updateItem,
+} from '../catalogue/item-writes';
+import { requireFound } from '../catalogue/repository';
+import { transferOwnership } from '../ownership/service';
+import { moveTags } from '../posts/tags';
+import { getActiveSeries } from './edit-parents';
+import { resolveImages } from './images';
+
+export async function getActiveItem(executor: Executor, id: string): Promise<StoredItem> {
+    const isMatch = and(eq(items.id, id), not(items.isArchived));
+    return requireFound(await findStoredItems(executor, isMatch), id);
+}
+
+async function getSeriesItems(executor: Executor, seriesId: string): Promise<StoredItem[]> {
+    await getActiveSeries(executor, seriesId);
+    return findStoredItems(executor, eq(items.seriesId, seriesId));
+}
+
+/** Appends `newItems`. One with the name of an archived item restores it, with its owners. */
+export function appendItems(
+    database: Database,
+    moderatorId: string,
+    seriesId: string,
+    newItems: ItemFields[]
+): Promise<void> {
+    if (new Set(newItems.map(({ name }) => createNameKey(name))).size < newItems.length) {
+        throw new ApiError('name_taken', 'two of the items have the same name');
+    }
+    return editCatalogue(database, async (edit) => {
+        const seriesItems = await getSeriesItems(edit.transaction, seriesId);
+        const nextPosition = getNextPosition(seriesItems);
+        for (const [index, { imageUrls, ...fields }] of newItems.entries()) {
+            const mediaIds = await resolveImages(edit.transaction, moderatorId, imageUrls, []);
+            const values = { ...fields, seriesId, mediaIds, position: nextPosition + index };
+            const nameKey = createNameKey(fields.name);
+            const archived = seriesItems.find(
+                (item) => item.isArchived && item.nameKey === nameKey
+            );
+            if (archived) {
+                if (mediaIds.length === 0) values.mediaIds = archived.mediaIds;
+                await updateItem(edit, archived, values);
+            } else {
+                await insertItems(edit, [values]);
+            }
+        }
+    });
+}
+
+export function writeItem(
+    database: Database,
+    moderatorId: string,
+    id: string,
+    { imageUrls, ...fields }: ItemInput
+): Promise<void> {
+    return editCatalogue(database, async (edit) => {
+        const { transaction } = edit;
+        const stored = await getActiveItem(transaction, id);
+        const mediaIds = await resolveImages(transaction, moderatorId, imageUrls, stored.mediaIds);
+        const position =
+            fields.seriesId === stored.seriesId
+                ? stored.position
+                : getNextPosition(await getSeriesItems(transaction, fields.seriesId));
+        await updateItem(edit, stored, { ...fields, mediaIds, position });
+    });
+}
+
+export function reorderItems(
+    database: Database,
+    seriesId: string,
+    itemIds: string[]
+): Promise<void> {
+    return editCatalogue(database, async (edit) => {
+        const seriesItems = await getSeriesItems(edit.transaction, seriesId);
+        const activeItems = seriesItems.filter(({ isArchived }) => !isArchived);
+        const positions = new Map(itemIds.map((id, position) => [id, position]));
+        for (const item of activeItems) {
+            const position = positions.get(item.id);
+            if (position === undefined || itemIds.length !== activeItems.length) {
+                throw new ApiError('conflict', 'itemIds must list each item of the series once');
+            }
+            await updateItem(edit, item, { ...item, position });
+        }
+    });
+}
+
+/** Replaces the item `sourceId` by `targetId` in every collection and post, and deletes it. */
+export function mergeItem(database: Database, sourceId: string, targetId: string): Promise<void> {
+    if (sourceId === targetId)
+        throw new ApiError('invalid_request', 'targetItemId must be another item');
+    return editCatalogue(database, async (edit) => {
+        const { transaction } = edit;
+        const source = await getActiveItem(transaction, sourceId);
+        const target = await getActiveItem(transaction, targetId);
+        await lockItems(transaction, eq(items.id, sourceId));
+
+        await transferOwnership(transaction, sourceId, targetId);
+        await moveTags(transaction, sourceId, targetId);
+        await transaction
+            .update(itemMerges)
+            .set({ targetItemId: targetId })
+            .where(eq(itemMerges.targetItemId, sourceId));
+        await transaction
+            .insert(itemMerges)
+            .values({ sourceItemId: sourceId, targetItemId: targetId });
+        await transaction.delete(items).where(eq(items.id, sourceId));
+        edit.markItem(source);
+        if (target.mediaIds.length === 0)
+            await updateItem(edit, target, { ...target, mediaIds: source.mediaIds });
+    });
+}
