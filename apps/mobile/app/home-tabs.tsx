@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Screen } from '@/components/screen';
 import { SignInPrompt } from '@/features/auth';
 import { CatalogueScreen, catalogueScreens } from '@/features/catalogue';
+import { CollectionScreen } from '@/features/collection';
+import { FeedScreen } from '@/features/feed';
 import { IdentifyScreen } from '@/features/identify';
 import { TabBar } from './tab-bar';
 
@@ -22,9 +24,9 @@ export const HomeTabs = createBottomTabNavigator({
     tabBar: (props) => <TabBar {...props} />,
     screens: {
         CatalogueTab: CatalogueStack,
-        Collection: Pending,
+        Collection: CollectionScreen,
         Identify: IdentifyScreen,
-        Feed: Pending,
+        Feed: FeedScreen,
         MyProfile: Pending,
     },
 });

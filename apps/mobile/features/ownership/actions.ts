@@ -76,3 +76,9 @@ export function markItemsOwned(itemIds: readonly string[]): void {
     if (result.changedCount === 0) showToast(i18n.t('ownership:alreadyOwned'));
     else showUndoToast(i18n.t('ownership:markedOwned', { count: result.changedCount }), result);
 }
+
+export function removeWantedItems(itemIds: readonly string[]): void {
+    const wantedItemIds = itemIds.filter((itemId) => getOwnership(itemId).status === 'wanted');
+    const result = editOwnership(wantedItemIds.map((itemId) => ({ itemId, status: 'none' })));
+    showUndoToast(i18n.t('ownership:removedWanted', { count: result.changedCount }), result);
+}

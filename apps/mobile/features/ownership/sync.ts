@@ -24,6 +24,13 @@ function refreshInBackground(): void {
     refreshOwnership().catch(() => undefined);
 }
 
+/** Picks up edits from other devices and leaves the backoff of queued changes running. */
+export function pullOwnershipInBackground(): void {
+    getOwnershipClient()
+        ?.pullChanges()
+        .catch(() => undefined);
+}
+
 /** Tries once to send every unsynced change; resolves to the number that remain. */
 export async function flushOwnership(): Promise<number> {
     const client = getOwnershipClient();

@@ -21,6 +21,8 @@ export type OwnershipClient = {
     store: StoreApi<OwnershipState>;
     /** Applies `edits` synchronously, then saves and sends them in the background. */
     applyEdits(edits: readonly OwnershipEdit[]): AppliedEdit[];
+    /** Merges the records that other devices have written. Rejects with an `ApiError`. */
+    pullChanges(): Promise<void>;
     /** Pulls, then sends the pending changes without their backoff. Rejects if the pull fails. */
     synchronize(): Promise<void>;
     /** Sends the pending changes without their backoff; never rejects. */
@@ -96,6 +98,13 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
         return runInOrder(pushChanges);
     }
 
+    function schedulePull(): Promise<void> {
+        return runInOrder(async () => {
+            await local.loaded;
+            if (!isClosed) await pullChanges();
+        });
+    }
+
     function flushQueue(): Promise<void> {
         backoff.cancelDelays();
         return schedulePush();
@@ -110,11 +119,8 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
             void schedulePush();
             return appliedEdits;
         },
-        synchronize: () =>
-            runInOrder(async () => {
-                await local.loaded;
-                if (!isClosed) await pullChanges();
-            }).finally(flushQueue),
+        pullChanges: schedulePull,
+        synchronize: () => schedulePull().finally(flushQueue),
         requeueFailed(itemId) {
             const failedRecords = Array.from(store.getState().queue.values())
                 .filter((record) => record.syncState === 'failed')

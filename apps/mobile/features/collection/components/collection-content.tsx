@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SegmentedControl } from '@/components/segmented-control';
+import { useBackButton } from '@/components/use-back-button';
+import {
+    computeCollectionTotals,
+    sortTrackedSeries,
+    type TrackedSeries,
+} from '@/features/catalogue';
+import { useSelection } from '@/lib/use-selection';
+import { SCREEN_MARGIN } from '@/theme';
+import { type CollectionView, getSegment, getViewItems, SEGMENTS } from '../rules/rows';
+import { useSortOrder } from '../store';
+import { CollectionList } from './collection-list';
+import { EmptyView } from './empty-view';
+import { ListHeader } from './list-header';
+import { SelectionActions } from './selection-actions';
+
+const SEGMENT_TOTAL_NAMES = {
+    owned: 'figureCount',
+    wanted: 'wantedCount',
+    missing: 'missingCount',
+} as const;
+
+export function CollectionContent({
+    trackedSeries,
+}: {
+    trackedSeries: readonly TrackedSeries[];
+}): ReactElement {
+    const { t } = useTranslation('collection');
+    const totals = useMemo(() => computeCollectionTotals(trackedSeries), [trackedSeries]);
+    const [view, setView] = useState<CollectionView>(totals.figureCount > 0 ? 'owned' : 'wanted');
+    const sortOrder = useSortOrder(getSegment(view));
+    const selection = useSelection();
+    const isSelecting = selection.selectedIds !== null;
+    useBackButton(useIsFocused() && isSelecting, selection.endSelection);
+
+    const listedSeries = useMemo(() => {
+        const seriesWithItems = trackedSeries.filter(
+            (tracked) => getViewItems(tracked, view).length > 0
+        );
+        return sortTrackedSeries(seriesWithItems, sortOrder);
+    }, [trackedSeries, view, sortOrder]);
+
+    function changeView(nextView: CollectionView): void {
+        selection.endSelection();
+        setView(nextView);
+    }
+
+    return (
+        <>
+            <SegmentedControl
+                options={SEGMENTS.map((segment) => ({
+                    value: segment,
+                    label: `${t(`segments.${segment}`)} ${totals[SEGMENT_TOTAL_NAMES[segment]]}`,
+                }))}
+                value={getSegment(view)}
+                onChange={changeView}
+                style={styles.segments}
+            />
+            <CollectionList
+                key={getSegment(view)}
+                trackedSeries={listedSeries}
+                view={view}
+                selection={selection}
+                emptyState={<EmptyView view={view} ownsItems={totals.figureCount > 0} />}
+                header={
+                    <ListHeader
+                        view={view}
+                        totals={totals}
+                        seriesCount={listedSeries.length}
+                        selection={selection}
+                        onChangeView={changeView}
+                    />
+                }
+            />
+            {isSelecting && (
+                <SelectionActions trackedSeries={listedSeries} view={view} selection={selection} />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    segments: { marginHorizontal: SCREEN_MARGIN, marginBottom: 4 },
+});

@@ -1,0 +1,89 @@
+import type { Series } from '@boxling/contract';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TrackedSeries } from '@/features/catalogue';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+import type { Selection } from '@/lib/use-selection';
+import { SCREEN_MARGIN } from '@/theme';
+import { refreshCollection } from '../hooks/use-collection-status';
+import { useGridLayout } from '../hooks/use-grid-layout';
+import { buildCollectionRows, type CollectionRow, type CollectionView } from '../rules/rows';
+import { OddsSheet } from './odds-sheet';
+import { SeriesCardFooter, SeriesCardHeader, SeriesCardItems } from './series-card';
+
+type CollectionListProps = {
+    trackedSeries: readonly TrackedSeries[];
+    view: CollectionView;
+    selection: Selection;
+    header: ReactElement;
+    emptyState: ReactElement;
+};
+
+export function CollectionList({
+    trackedSeries,
+    view,
+    selection,
+    header,
+    emptyState,
+}: CollectionListProps): ReactElement {
+    const { columnCount } = useGridLayout();
+    const [expandedSeriesIds, setExpandedSeriesIds] = useState<ReadonlySet<string>>(new Set());
+    const [oddsSheet, setOddsSheet] = useState<{ series: Series; isOpen: boolean } | null>(null);
+    const refreshProps = usePullToRefresh(refreshCollection);
+    const listRef = useRef<FlashListRef<CollectionRow>>(null);
+    useScrollToTop(listRef);
+
+    const rows = useMemo(
+        () => buildCollectionRows(trackedSeries, { view, columnCount, expandedSeriesIds }),
+        [trackedSeries, view, columnCount, expandedSeriesIds]
+    );
+    const expandSeries = useCallback(
+        (seriesId: string) => setExpandedSeriesIds((seriesIds) => new Set(seriesIds).add(seriesId)),
+        []
+    );
+    const openOdds = useCallback((series: Series) => setOddsSheet({ series, isOpen: true }), []);
+
+    function renderRow({ item: row }: { item: CollectionRow }): ReactElement {
+        if (row.type === 'header') return <SeriesCardHeader series={row.series} />;
+        if (row.type === 'items')
+            return <SeriesCardItems items={row.items} view={view} selection={selection} />;
+        return (
+            <SeriesCardFooter
+                series={row.series}
+                hiddenCount={row.hiddenCount}
+                hasOdds={row.hasOdds}
+                onExpand={expandSeries}
+                onOpenOdds={openOdds}
+            />
+        );
+    }
+
+    return (
+        <>
+            <FlashList
+                ref={listRef}
+                data={rows}
+                keyExtractor={(row) => row.key}
+                getItemType={(row) => row.type}
+                renderItem={renderRow}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.content}
+                ListHeaderComponent={header}
+                ListEmptyComponent={emptyState}
+                {...refreshProps}
+            />
+            {oddsSheet && (
+                <OddsSheet
+                    {...oddsSheet}
+                    onClose={() => setOddsSheet({ ...oddsSheet, isOpen: false })}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+});

@@ -1,0 +1,110 @@
+import type { Item } from '@boxling/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { Icon } from '@/components/icon';
+import { SelectionMark } from '@/components/selection-mark';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { ItemImage } from '@/features/catalogue';
+import { useOwnership } from '@/features/ownership';
+import { createThemedStyles, RADIUS } from '@/theme';
+import type { CollectionView } from '../rules/rows';
+import { TileAction } from './tile-action';
+
+type CollectionTileProps = {
+    item: Item;
+    view: CollectionView;
+    width: number;
+    /** Undefined outside multi-select. */
+    isSelected: boolean | undefined;
+    onSelect: (itemId: string) => void;
+};
+
+export const CollectionTile = memo(function CollectionTile({
+    item,
+    view,
+    width,
+    isSelected,
+    onSelect,
+}: CollectionTileProps): ReactElement {
+    const { t } = useTranslation(['collection', 'catalogue']);
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const { quantity, syncState } = useOwnership(item.id);
+    const isSelecting = isSelected !== undefined;
+    const labelParts = [
+        item.name,
+        item.isSecret && t('catalogue:secret'),
+        quantity > 0 && t('copyCount', { count: quantity }),
+    ];
+
+    function handlePress(): void {
+        if (isSelecting) onSelect(item.id);
+        else navigation.navigate('Item', { itemId: item.id });
+    }
+
+    return (
+        <View style={{ width }}>
+            <Touchable
+                role={isSelecting ? 'checkbox' : 'button'}
+                aria-checked={isSelected}
+                aria-label={labelParts.filter(Boolean).join(', ')}
+                onPress={handlePress}
+                onLongPress={() => onSelect(item.id)}
+                style={styles.body}
+            >
+                <View>
+                    <ItemImage item={item} style={styles.image} />
+                    {item.isSecret && (
+                        <View style={styles.secretMark}>
+                            <Icon name="sparkles" size={12} color="secretForeground" />
+                        </View>
+                    )}
+                    {quantity > 1 && (
+                        <Badge
+                            label={`×${quantity}`}
+                            tone="solid"
+                            size="small"
+                            style={styles.quantity}
+                        />
+                    )}
+                    {isSelected && <View style={styles.outline} />}
+                    {isSelecting && (
+                        <SelectionMark isSelected={isSelected} style={styles.selectionMark} />
+                    )}
+                </View>
+                <Text variant="captionStrong" isCentered numberOfLines={2}>
+                    {item.name}
+                </Text>
+            </Touchable>
+            {!isSelecting && (
+                <TileAction item={item} view={view} hasFailed={syncState === 'failed'} />
+            )}
+        </View>
+    );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+    body: { gap: 5 },
+    image: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.field },
+    secretMark: {
+        position: 'absolute',
+        top: 4,
+        left: 4,
+        padding: 4,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.secretBackground,
+    },
+    quantity: { position: 'absolute', right: 4, bottom: 4 },
+    selectionMark: { position: 'absolute', top: 4, right: 4 },
+    outline: {
+        position: 'absolute',
+        inset: 0,
+        borderRadius: RADIUS.field,
+        borderWidth: 2,
+        borderColor: colors.foreground,
+    },
+}));

@@ -1,0 +1,1 @@
+export { CollectionScreen } from './screens/collection-screen';
