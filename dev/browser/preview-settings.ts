@@ -9,6 +9,7 @@ export type PermissionName = 'camera' | 'gallery';
  */
 export const STORAGE_KEYS = {
     apiUrl: 'preview:api-url',
+    isOffline: 'preview:is-offline',
     camera: 'preview:camera-permission',
     gallery: 'preview:gallery-permission',
 } as const;

@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { STORAGE_KEYS, TOKEN_KEY } from '../../dev/browser/preview-settings';
 import type { Account } from './accounts';
 import { getAddress } from './environment';
@@ -46,17 +46,24 @@ export async function openApp(page: Page, account?: Account): Promise<void> {
 
 /** Kills and relaunches the app, keeping its storage. Like a phone, it also launches offline. */
 export async function restartApp(page: Page): Promise<void> {
-    const bundledFiles = `${getAddress('E2E_APP_URL')}/**`;
-    const serveFile = async (route: Route): Promise<void> =>
-        route.fulfill({ response: await route.fetch({ timeout: LAUNCH_TIMEOUT_MS }) });
-    await page.route(bundledFiles, serveFile);
+    const isOffline = await page.evaluate(
+        (key) => sessionStorage.getItem(key) === 'true',
+        STORAGE_KEYS.isOffline
+    );
+    // The browser needs the network to load the bundle; the app still reads the stored state.
+    await page.context().setOffline(false);
     await launchApp(page, () => page.reload());
-    await page.evaluate(() => document.fonts.ready);
-    await page.unroute(bundledFiles, serveFile);
+    await page.context().setOffline(isOffline);
 }
 
 /** Switches aeroplane mode on or off. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
     await page.context().setOffline(isOffline);
-    await page.waitForFunction((isOnline) => navigator.onLine === isOnline, !isOffline);
+    await page.evaluate(
+        ({ key, isOffline }) => {
+            sessionStorage.setItem(key, String(isOffline));
+            window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
+        },
+        { key: STORAGE_KEYS.isOffline, isOffline }
+    );
 }

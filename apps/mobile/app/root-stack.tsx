@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { authScreens } from '@/features/auth';
 import { catalogueScreens } from '@/features/catalogue';
+import { feedScreens } from '@/features/feed';
 import { identifyScreens } from '@/features/identify';
 import { posterScreens } from '@/features/poster';
+import { settingsScreens } from '@/features/settings';
 import { spreadsheetScreens } from '@/features/spreadsheet';
 import { HomeTabs } from './home-tabs';
 import { ItemRoute } from './item-route';
@@ -17,8 +19,10 @@ export const RootStack = createNativeStackNavigator({
         ...authScreens,
         ...catalogueScreens,
         ...posterScreens,
+        ...feedScreens,
         ...identifyScreens,
         ...spreadsheetScreens,
+        ...settingsScreens,
     },
 });
 

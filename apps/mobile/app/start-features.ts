@@ -1,7 +1,9 @@
 import { startSessionRefresh } from '@/features/auth';
 import { startCatalogueSync } from '@/features/catalogue';
+import { startFeed } from '@/features/feed';
 import { startOwnershipSync } from '@/features/ownership';
 import { startPosterCleanup } from '@/features/poster';
+import { startSettings } from '@/features/settings';
 import { setIsOnline } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
 import type { DeviceServices, Unsubscribe } from '@/services/types';
@@ -16,5 +18,7 @@ export function startFeatures(services: DeviceServices): Unsubscribe {
         startOwnershipSync(),
         startCatalogueSync(services),
         startPosterCleanup(services),
+        startFeed(services),
+        startSettings(services),
     ]);
 }

@@ -64,7 +64,10 @@ export interface ImageCache {
 }
 
 export interface ViewCapture {
-    /** Captures a mounted view as a temporary PNG of exactly `size` pixels; returns its URI. */
+    /**
+     * Captures a mounted view as a temporary PNG of exactly `size` pixels; returns its URI. The view
+     * must be laid out at `size / PixelRatio.get()` points, with `collapsable={false}`.
+     */
     captureView(view: View, size: Size): Promise<string>;
 }
 

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './catalogue';
 export * from './common';
+export * from './community';
 export * from './csv';
 export * from './errors';
 export * from './identify';

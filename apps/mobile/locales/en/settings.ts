@@ -1,1 +1,90 @@
-export const settings = {};
+export const settings = {
+    title: 'Settings',
+    editProfile: 'Edit profile',
+    signInHint: 'Track your figures and join the community',
+    language: 'Language',
+    appearance: 'Appearance',
+    options: { system: 'System', light: 'Light', dark: 'Dark' },
+    myPosters: 'My posters',
+    importSpreadsheet: 'Import a spreadsheet',
+    exportCollection: 'Export my collection',
+    tradeList: {
+        title: 'Show my trade list',
+        hint: 'Anyone can see your wanted figures and spares on your profile',
+    },
+    blockedCollectors: 'Blocked collectors',
+    moderatorConsole: 'Moderator console',
+    reportCount_one: '{{count}} report',
+    reportCount_other: '{{count}} reports',
+    version: 'Boxling {{version}}',
+    signOut: {
+        title: 'Sign out',
+        confirmTitle: 'Sign out?',
+        confirmMessage:
+            'Your collection is safe in your account. Your posters and drafts will be removed from this phone.',
+        unsyncedTitle_one: '{{count}} change hasn’t synced',
+        unsyncedTitle_other: '{{count}} changes haven’t synced',
+        unsyncedMessage_one:
+            'It is only on this phone. If you sign out now, you’ll lose it, along with your posters and drafts.',
+        unsyncedMessage_other:
+            'They are only on this phone. If you sign out now, you’ll lose them, along with your posters and drafts.',
+        discard: 'Discard and sign out',
+        staySignedIn: 'Stay signed in',
+        done: 'You’re signed out',
+    },
+    deleteAccount: {
+        title: 'Delete account',
+        heading: 'Before you go',
+        intro: 'Deleting @{{handle}} takes effect at once and can’t be undone.',
+        dataTitle: 'Your profile and collection',
+        dataText:
+            'Your e-mail address, profile, figures, notes, follows and blocks are deleted, and so are the posters on this phone.',
+        exportHint: 'Keep a copy as a spreadsheet',
+        contentTitle: 'Your posts and comments',
+        contentAnonymised: 'They stay, with their photos, but no longer show your name.',
+        contentErased: 'Their text and photos are erased. Others see only that they were removed.',
+        eraseContent: 'Erase my posts and comments too',
+        offline: 'Offline. Connect to delete your account.',
+        action: 'Delete my account',
+        confirmTitle: 'Delete your account for good?',
+        confirmAnonymised:
+            'Your collection can’t be recovered. Your posts and comments will stay without your name.',
+        confirmErased: 'Your collection, posts, comments and photos can’t be recovered.',
+        confirm: 'Delete for good',
+        keep: 'Keep my account',
+        done: 'Your account has been deleted',
+        signedOutTitle: 'Sign in first',
+        signedOutMessage: 'Sign in to the account that you want to delete.',
+    },
+    guidelines: {
+        title: 'Community guidelines',
+        heading: 'Keep it a happy shelf',
+        intro: 'Boxling is for showing finds and helping each other finish a set. These rules apply to posts, comments and profiles.',
+        kindness: {
+            title: 'Be kind',
+            text: 'No harassment, hate, threats or sexual content. Every collection is welcome, of one figure or a thousand.',
+        },
+        ownContent: {
+            title: 'Post what’s yours',
+            text: 'Share your own photos and words. No spam, adverts or pretending to be someone else.',
+        },
+        trading: {
+            title: 'Trade honestly',
+            text: 'Describe figures as they are, and never pass off a fake. Boxling doesn’t handle payments or guarantee trades.',
+        },
+        privacy: {
+            title: 'Protect privacy',
+            text: 'Anyone can read posts and comments. Leave out addresses, phone numbers and payment details.',
+        },
+        reporting: {
+            title: 'Report and block',
+            text: 'Use the menu on a post or comment. Moderators remove what breaks these rules and can pause its author’s posting.',
+        },
+    },
+    contact: {
+        title: 'Contact us',
+        copyHint: 'Copies the e-mail address',
+        copied: 'Address copied',
+        unavailable: 'Our contact details didn’t load.',
+    },
+};

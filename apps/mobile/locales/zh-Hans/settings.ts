@@ -1,4 +1,83 @@
 import type * as en from '../en';
 import type { Translation } from '../translation';
 
-export const settings: Translation<typeof en.settings> = {};
+export const settings: Translation<typeof en.settings> = {
+    title: '设置',
+    editProfile: '编辑资料',
+    signInHint: '记录收藏，加入藏家社区',
+    language: '语言',
+    appearance: '外观',
+    options: { system: '跟随系统', light: '浅色', dark: '深色' },
+    myPosters: '我的海报',
+    importSpreadsheet: '导入表格',
+    exportCollection: '导出我的收藏',
+    tradeList: { title: '公开交换清单', hint: '所有人都能在你的主页看到想要的款式和重复款' },
+    blockedCollectors: '已屏蔽的藏家',
+    moderatorConsole: '管理后台',
+    reportCount_other: '{{count}} 条举报',
+    version: 'Boxling {{version}}',
+    signOut: {
+        title: '退出登录',
+        confirmTitle: '要退出登录吗？',
+        confirmMessage: '你的收藏已保存在账号中。此手机上的海报和草稿将被清除。',
+        unsyncedTitle_other: '{{count}} 项更改尚未同步',
+        unsyncedMessage_other: '这些更改只保存在此手机上。现在退出，它们会连同海报和草稿一起丢失。',
+        discard: '放弃更改并退出',
+        staySignedIn: '保持登录',
+        done: '已退出登录',
+    },
+    deleteAccount: {
+        title: '注销账号',
+        heading: '离开之前',
+        intro: '注销 @{{handle}} 会立即生效，且无法撤销。',
+        dataTitle: '你的资料和收藏',
+        dataText:
+            '你的邮箱地址、个人资料、收藏、备注、关注和屏蔽记录都会被删除，此手机上的海报也会被清除。',
+        exportHint: '以表格形式保留一份',
+        contentTitle: '你的动态和评论',
+        contentAnonymised: '内容和照片会保留，但不再显示你的名字。',
+        contentErased: '文字和照片都会被清除，其他人只会看到内容已删除。',
+        eraseContent: '同时清除动态和评论',
+        offline: '当前离线，联网后才能注销账号。',
+        action: '注销我的账号',
+        confirmTitle: '要永久注销账号吗？',
+        confirmAnonymised: '你的收藏将无法恢复。动态和评论会匿名保留。',
+        confirmErased: '你的收藏、动态、评论和照片都将无法恢复。',
+        confirm: '永久注销',
+        keep: '保留账号',
+        done: '你的账号已注销',
+        signedOutTitle: '请先登录',
+        signedOutMessage: '请登录你想注销的账号。',
+    },
+    guidelines: {
+        title: '社区公约',
+        heading: '一起开心收藏',
+        intro: 'Boxling 是晒出战利品、互相帮忙集齐系列的地方。以下规则适用于动态、评论和个人资料。',
+        kindness: {
+            title: '友善待人',
+            text: '禁止骚扰、仇恨、威胁或色情内容。无论只有一款还是上千款，每份收藏都受欢迎。',
+        },
+        ownContent: {
+            title: '发布原创内容',
+            text: '请分享自己的照片和文字。禁止刷屏、广告或冒充他人。',
+        },
+        trading: {
+            title: '诚信交换',
+            text: '如实描述手办，切勿以假充真。Boxling 不经手付款，也不为交换提供担保。',
+        },
+        privacy: {
+            title: '保护隐私',
+            text: '动态和评论所有人可见。请勿留下住址、电话号码或付款信息。',
+        },
+        reporting: {
+            title: '举报与屏蔽',
+            text: '可通过动态或评论的菜单操作。管理员会删除违规内容，并可暂停作者的发布权限。',
+        },
+    },
+    contact: {
+        title: '联系我们',
+        copyHint: '复制邮箱地址',
+        copied: '已复制邮箱地址',
+        unavailable: '未能加载联系方式。',
+    },
+};

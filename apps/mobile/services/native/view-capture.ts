@@ -10,6 +10,8 @@ export const viewCapture: ViewCapture = {
         const path = await captureRef(view, {
             format: 'png',
             result: 'tmpfile',
+            // iOS only. The default strategy can return a blank image for an off-screen view.
+            useRenderInContext: true,
             width: size.width / pixelsPerUnit,
             height: size.height / pixelsPerUnit,
         });

@@ -1,27 +1,19 @@
 import { waitFor } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { connectivity } from '../connectivity';
 
 const WIFI = { type: 'wifi', isConnected: true };
 const NO_NETWORK = { type: 'none', isConnected: false };
-let mockNetworkState = WIFI;
+let networkState = WIFI;
 
-// Only the native module is replaced, so NetInfo's own reachability code runs.
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
-    __esModule: true,
-    default: {
-        configure: () => {},
-        getCurrentState: async () => mockNetworkState,
-        addListener: () => {},
-        removeListeners: () => {},
-    },
-}));
+// Only the native module is a mock, so NetInfo's own reachability code runs.
+NativeModules.RNCNetInfo.getCurrentState.mockImplementation(async () => networkState);
 
 const listener = jest.fn();
 let unsubscribe: () => void;
 
 function emitNetworkState(state: typeof WIFI) {
-    mockNetworkState = state;
+    networkState = state;
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 }
 
@@ -51,7 +43,7 @@ test('sends no reachability request', () => {
 });
 
 test('reports a change that happened while the app was suspended', async () => {
-    mockNetworkState = NO_NETWORK;
+    networkState = NO_NETWORK;
     const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.calls[0];
 
     onAppStateChange('active');

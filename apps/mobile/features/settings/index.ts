@@ -1,0 +1,2 @@
+export { settingsScreens } from './routes';
+export { startSettings } from './start-settings';
