@@ -6,6 +6,7 @@ import { CatalogueScreen, catalogueScreens } from '@/features/catalogue';
 import { CollectionScreen } from '@/features/collection';
 import { FeedScreen } from '@/features/feed';
 import { IdentifyScreen } from '@/features/identify';
+import { MyProfileScreen } from '@/features/profile';
 import { TabBar } from './tab-bar';
 
 const Pending = () => (
@@ -27,6 +28,6 @@ export const HomeTabs = createBottomTabNavigator({
         Collection: CollectionScreen,
         Identify: IdentifyScreen,
         Feed: FeedScreen,
-        MyProfile: Pending,
+        MyProfile: MyProfileScreen,
     },
 });

@@ -4,6 +4,7 @@ import { catalogueScreens } from '@/features/catalogue';
 import { feedScreens } from '@/features/feed';
 import { identifyScreens } from '@/features/identify';
 import { posterScreens } from '@/features/poster';
+import { profileScreens } from '@/features/profile';
 import { settingsScreens } from '@/features/settings';
 import { spreadsheetScreens } from '@/features/spreadsheet';
 import { HomeTabs } from './home-tabs';
@@ -17,6 +18,7 @@ export const RootStack = createNativeStackNavigator({
         Home: HomeTabs,
         Item: ItemRoute,
         ...authScreens,
+        ...profileScreens,
         ...catalogueScreens,
         ...posterScreens,
         ...feedScreens,

@@ -3,6 +3,7 @@ import { startCatalogueSync } from '@/features/catalogue';
 import { startFeed } from '@/features/feed';
 import { startOwnershipSync } from '@/features/ownership';
 import { startPosterCleanup } from '@/features/poster';
+import { startLiveUpdates } from '@/features/profile';
 import { startSettings } from '@/features/settings';
 import { setIsOnline } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
@@ -20,5 +21,6 @@ export function startFeatures(services: DeviceServices): Unsubscribe {
         startPosterCleanup(services),
         startFeed(services),
         startSettings(services),
+        startLiveUpdates(),
     ]);
 }

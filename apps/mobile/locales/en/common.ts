@@ -11,6 +11,7 @@ export const common = {
     more: 'More options',
     clear: 'Clear',
     loading: 'Loading',
+    justNow: 'Just now',
     signIn: 'Sign in',
     openSettings: 'Open settings',
     selectAll: 'Select all',

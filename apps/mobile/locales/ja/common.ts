@@ -14,6 +14,7 @@ export const common: Translation<typeof en.common> = {
     more: 'その他の操作',
     clear: '消去',
     loading: '読み込み中',
+    justNow: 'たった今',
     signIn: 'ログイン',
     openSettings: '設定を開く',
     selectAll: 'すべて選択',

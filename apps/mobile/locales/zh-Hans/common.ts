@@ -14,6 +14,7 @@ export const common: Translation<typeof en.common> = {
     more: '更多选项',
     clear: '清除',
     loading: '加载中',
+    justNow: '刚刚',
     signIn: '登录',
     openSettings: '打开设置',
     selectAll: '全选',

@@ -1,0 +1,114 @@
+import type { Comment, FeedTab, Post } from '@boxling/contract';
+import type { QueryKey } from '@tanstack/react-query';
+import { queryClient } from '@/lib/query-client';
+import type { PagedData } from '@/lib/use-paged-query';
+import { fetchPost } from './api';
+
+export const QUERY_KEYS = {
+    postLists: ['posts'],
+    feeds: ['posts', 'feed'],
+    forFeed: (tab: FeedTab): QueryKey => ['posts', 'feed', tab],
+    forUserPosts: (userId: string): QueryKey => ['posts', 'user', userId],
+    forItemPosts: (itemId: string): QueryKey => ['posts', 'item', itemId],
+    forPost: (postId: string): QueryKey => ['post', postId],
+    forComments: (postId: string): QueryKey => ['comments', postId],
+};
+
+/** Applies `update` to every loaded page of the lists whose key starts with `keyPrefix`. */
+function updatePages<Entry>(
+    keyPrefix: QueryKey,
+    update: (entries: Entry[], pageIndex: number) => Entry[]
+): void {
+    for (const { queryKey, state } of queryClient
+        .getQueryCache()
+        .findAll({ queryKey: keyPrefix })) {
+        queryClient.setQueryData<PagedData<Entry>>(
+            queryKey,
+            (list) =>
+                list && {
+                    ...list,
+                    pages: list.pages.map((page, index) => ({
+                        ...page,
+                        data: update(page.data, index),
+                    })),
+                },
+            // A local edit must not make a stale list count as fresh.
+            { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt }
+        );
+    }
+}
+
+export function findListedPost(postId: string): Post | undefined {
+    return queryClient
+        .getQueriesData<PagedData<Post>>({ queryKey: QUERY_KEYS.postLists })
+        .flatMap(([, list]) => list?.pages ?? [])
+        .flatMap((page) => page.data)
+        .find(({ id }) => id === postId);
+}
+
+/** Fetches a post and copies it into every list that shows it. */
+export async function loadPost(postId: string, signal: AbortSignal): Promise<Post> {
+    const post = await fetchPost(postId, signal);
+    updatePages<Post>(QUERY_KEYS.postLists, (posts) =>
+        posts.map((listedPost) => (listedPost.id === postId ? post : listedPost))
+    );
+    return post;
+}
+
+/** Takes the post, and with it the comment count, from the server. A failure keeps the cache. */
+export async function refreshPost(postId: string): Promise<void> {
+    const queryKey = QUERY_KEYS.forPost(postId);
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.prefetchQuery({
+        queryKey,
+        queryFn: ({ signal }) => loadPost(postId, signal),
+        staleTime: 0,
+    });
+}
+
+export function refreshComments(postId: string): void {
+    const queryKey = QUERY_KEYS.forComments(postId);
+    // Invalidation alone would reuse a first request that is still in flight.
+    queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
+export function invalidateFeeds(): void {
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.feeds });
+}
+
+export function addCachedPost(post: Post): void {
+    removeCachedPost(post.id);
+    updatePages<Post>(QUERY_KEYS.feeds, (posts, pageIndex) =>
+        pageIndex === 0 ? [post, ...posts] : posts
+    );
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.postLists });
+}
+
+export function removeCachedPost(postId: string): void {
+    updatePages<Post>(QUERY_KEYS.postLists, (posts) => posts.filter(({ id }) => id !== postId));
+}
+
+export function removeCachedPostsOfAuthor(userId: string): void {
+    updatePages<Post>(QUERY_KEYS.postLists, (posts) =>
+        posts.filter(({ authorId }) => authorId !== userId)
+    );
+}
+
+/** The cache can hold a comment twice or on any page; `orderComments` corrects both. */
+export function addCachedComment(comment: Comment): void {
+    const queryKey = QUERY_KEYS.forComments(comment.postId);
+    updatePages<Comment>(queryKey, (comments, pageIndex) =>
+        pageIndex === 0 ? [...comments, comment] : comments
+    );
+    // A response that is in flight may predate the comment.
+    if (queryClient.isFetching({ queryKey }) > 0) refreshComments(comment.postId);
+    refreshPost(comment.postId);
+}
+
+export function markCachedCommentDeleted({ id, postId }: Comment): void {
+    const placeholder = { authorId: null, author: null, text: '', deleted: true };
+    updatePages<Comment>(QUERY_KEYS.forComments(postId), (comments) =>
+        comments.map((comment) => (comment.id === id ? { ...comment, ...placeholder } : comment))
+    );
+    refreshPost(postId);
+}

@@ -1,0 +1,103 @@
+import { commentWriteSchema, countCodePoints, LIMITS } from '@boxling/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Avatar } from '@/components/avatar';
+import { BottomBar } from '@/components/bottom-bar';
+import { CharacterCounter } from '@/components/character-counter';
+import { FieldError } from '@/components/field-error';
+import { IconButton } from '@/components/icon-button';
+import { TextInput } from '@/components/text-input';
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useCurrentUser, useRequireSignIn } from '@/features/auth';
+import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { useSendComment } from '../../hooks/use-send-comment';
+
+const COUNTER_THRESHOLD = LIMITS.commentLength - 100;
+
+type CommentInputProps = { postId: string; onSent: () => void };
+
+/** A visitor can type too: Send then asks for sign-in first. */
+export function CommentInput({ postId, onSent }: CommentInputProps): ReactElement {
+    const { t } = useTranslation(['feed', 'common']);
+    const { colors } = useTheme();
+    const styles = useStyles();
+    const user = useCurrentUser();
+    const requireSignIn = useRequireSignIn();
+    const { mutate, isPending } = useSendComment(postId);
+    const [text, setText] = useState('');
+    const { data: body } = commentWriteSchema.safeParse({ text });
+    const length = countCodePoints(text);
+    useDiscardGuard(text.trim() !== '');
+
+    function sendComment(): void {
+        if (!body) return;
+        mutate(body, {
+            onSuccess: () => {
+                // Keeps what was typed during the request.
+                setText((currentText) =>
+                    currentText.startsWith(text) ? currentText.slice(text.length) : currentText
+                );
+                onSent();
+            },
+        });
+    }
+
+    return (
+        <BottomBar style={styles.bar}>
+            {user && (
+                <View style={styles.avatar}>
+                    <Avatar user={user} size={32} />
+                </View>
+            )}
+            <View style={styles.field}>
+                {length > LIMITS.commentLength && (
+                    <FieldError message={t('common:tooLong', { max: LIMITS.commentLength })} />
+                )}
+                {length >= COUNTER_THRESHOLD && (
+                    <CharacterCounter text={text} limit={LIMITS.commentLength} />
+                )}
+                <TextInput
+                    multiline
+                    aria-label={t('comment.add')}
+                    placeholder={t('comment.add')}
+                    value={text}
+                    onChangeText={setText}
+                    numberOfLines={text === '' ? 1 : undefined}
+                    style={styles.input}
+                />
+            </View>
+            {isPending ? (
+                <ActivityIndicator
+                    aria-label={t('comment.sending')}
+                    color={colors.foreground}
+                    style={styles.spinner}
+                />
+            ) : (
+                <IconButton
+                    icon="arrow-up"
+                    label={t('comment.send')}
+                    color="inverseForeground"
+                    background="foreground"
+                    disabled={!body}
+                    onPress={() => requireSignIn(sendComment)}
+                />
+            )}
+        </BottomBar>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    bar: { alignItems: 'flex-end', gap: 8, paddingRight: 12 },
+    avatar: { height: MIN_TOUCH_SIZE, justifyContent: 'center', marginRight: 2 },
+    field: { flex: 1, gap: 4 },
+    input: {
+        maxHeight: 124,
+        paddingTop: 12,
+        paddingBottom: 12,
+        paddingHorizontal: 16,
+        borderRadius: MIN_TOUCH_SIZE / 2,
+        backgroundColor: colors.background,
+    },
+    spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+}));

@@ -1,0 +1,56 @@
+import type { Comment, Post } from '@boxling/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { type PagedQuery, usePagedQuery } from '@/lib/use-paged-query';
+import { useSocketEvent, useSocketRoom } from '@/lib/use-socket';
+import {
+    addCachedComment,
+    findListedPost,
+    loadPost,
+    QUERY_KEYS,
+    refreshComments,
+    refreshPost,
+} from '../cache';
+import { orderComments } from '../rules/lists';
+
+type LivePost = {
+    post: Post | undefined;
+    error: Error | null;
+    comments: PagedQuery<Comment>;
+    reload: () => void;
+};
+
+/** Loads a post and its comments, and keeps both current through the post's socket room. */
+export function useLivePost(postId: string): LivePost {
+    const { data: post, error } = useQuery({
+        queryKey: QUERY_KEYS.forPost(postId),
+        queryFn: ({ signal }) => loadPost(postId, signal),
+        initialData: () => findListedPost(postId),
+        staleTime: 0,
+    });
+    const comments = usePagedQuery<Comment>({
+        queryKey: QUERY_KEYS.forComments(postId),
+        url: `/posts/${postId}/comments`,
+    });
+    const entries = useMemo(() => orderComments(comments.entries), [comments.entries]);
+
+    function reload(): void {
+        refreshPost(postId);
+        refreshComments(postId);
+    }
+
+    function refresh(): void {
+        refreshPost(postId);
+        comments.refresh();
+    }
+
+    useSocketRoom('post', postId, reload);
+    useSocketEvent('comment:new', (comment) => {
+        if (comment.postId === postId) addCachedComment(comment);
+    });
+    useSocketEvent('post:change', (change) => {
+        if (change.postId === postId) reload();
+    });
+
+    return { post, error, comments: { ...comments, entries, refresh }, reload };
+}

@@ -1,0 +1,10 @@
+export { invalidateFeeds } from './cache';
+export { ItemPosts } from './components/item-posts';
+export { PostThumbnail } from './components/post/post-thumbnail';
+export { RelativeTime } from './components/relative-time';
+export { useBlockCollector } from './hooks/use-block-collector';
+export { useUserPosts } from './hooks/use-post-lists';
+export { formatReportReason } from './report-reasons';
+export { feedScreens } from './routes';
+export { FeedScreen } from './screens/feed-screen';
+export { startFeed } from './start';
