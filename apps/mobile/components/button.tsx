@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -16,6 +16,19 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; content: C
     wishlist: { background: 'wishlist', content: 'inverseForeground' },
     destructive: { background: 'destructive', content: 'inverseForeground' },
     link: { content: 'accent' },
+};
+
+/** Below this window width, two buttons fit side by side only with less padding and smaller text. */
+const NARROW_WINDOW_WIDTH = 360;
+
+const METRICS = {
+    regular: { minHeight: 50, paddingHorizontal: 16, fontSize: 16, iconSize: 20 },
+    small: { minHeight: 36, paddingHorizontal: 14, fontSize: 14, iconSize: 17 },
+};
+
+const NARROW_METRICS: typeof METRICS = {
+    regular: { minHeight: 50, paddingHorizontal: 10, fontSize: 15, iconSize: 18 },
+    small: { minHeight: 36, paddingHorizontal: 10, fontSize: 13, iconSize: 15 },
 };
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
@@ -38,7 +51,8 @@ export function Button({
 }: ButtonProps): ReactElement {
     const { colors } = useTheme();
     const { background, content } = VARIANT_COLORS[variant];
-    const isSmall = size === 'small';
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const { fontSize, iconSize, ...pillSize } = (isNarrow ? NARROW_METRICS : METRICS)[size];
     return (
         <Touchable
             aria-label={label}
@@ -50,19 +64,17 @@ export function Button({
             <View
                 style={[
                     styles.pill,
-                    styles[size],
+                    pillSize,
                     background ? { backgroundColor: colors[background] } : styles.link,
                 ]}
             >
                 {isLoading && <ActivityIndicator size="small" color={colors[content]} />}
-                {icon && !isLoading && (
-                    <Icon name={icon} size={isSmall ? 17 : 20} color={content} />
-                )}
+                {icon && !isLoading && <Icon name={icon} size={iconSize} color={content} />}
                 <Text
                     variant="bodyStrong"
                     color={content}
                     isCentered
-                    style={isSmall ? styles.smallLabel : styles.regularLabel}
+                    style={[styles.label, { fontSize }]}
                 >
                     {label}
                 </Text>
@@ -81,9 +93,6 @@ const styles = StyleSheet.create({
         paddingVertical: 4,
         borderRadius: RADIUS.pill,
     },
-    regular: { minHeight: 50, paddingHorizontal: 16 },
-    small: { minHeight: 36, paddingHorizontal: 14 },
     link: { paddingHorizontal: 4 },
-    regularLabel: { flexShrink: 1, fontSize: 16 },
-    smallLabel: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
+    label: { flexShrink: 1 },
 });

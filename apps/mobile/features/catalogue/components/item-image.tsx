@@ -2,7 +2,7 @@ import type { Item } from '@boxling/contract';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RemoteImage } from '@/components/remote-image';
-import { useTheme } from '@/theme';
+import { mixColors, useTheme } from '@/theme';
 import { ImagePlaceholder } from './image-placeholder';
 import { useSeriesTint } from './use-series-tint';
 
@@ -16,7 +16,7 @@ type ItemImageProps = {
 export function ItemImage({ item, isMuted = false, style }: ItemImageProps): ReactElement {
     const { colors } = useTheme();
     const tintColor = useSeriesTint(item.seriesId);
-    const backgroundColor = isMuted ? colors.inset : tintColor;
+    const backgroundColor = isMuted ? mixColors(colors.card, colors.inset, 0.55) : tintColor;
     return (
         <View style={[styles.frame, { backgroundColor }, style]}>
             <RemoteImage

@@ -33,6 +33,7 @@ export function SeriesCelebration(): ReactElement | null {
     if (!series) return null;
     return (
         <View key={series.id} style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <View style={[StyleSheet.absoluteFill, styles.scrim]} />
             <Confetti />
             <CelebrationCard series={series} />
         </View>
@@ -76,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
         overflow: 'hidden',
         pointerEvents: 'none',
     },
+    scrim: { backgroundColor: colors.overlay, opacity: 0.6 },
     card: {
         width: 260,
         padding: 6,

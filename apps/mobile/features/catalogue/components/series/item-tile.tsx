@@ -50,14 +50,21 @@ export const ItemTile = memo(function ItemTile({
                 onLongPress={() => onSelect(item.id)}
                 style={styles.body}
             >
-                <ItemImage
-                    item={item}
-                    isMuted={mutesUnowned && status !== 'owned'}
-                    style={styles.image}
-                />
-                <View style={styles.badges}>
+                <View>
+                    <ItemImage
+                        item={item}
+                        isMuted={mutesUnowned && status !== 'owned'}
+                        style={styles.image}
+                    />
                     <RarityBadge item={item} style={styles.rarity} />
-                    {quantity > 1 && <Badge label={`×${quantity}`} tone="solid" size="small" />}
+                    {quantity > 1 && (
+                        <Badge
+                            label={`×${quantity}`}
+                            tone="solid"
+                            size="small"
+                            style={styles.quantity}
+                        />
+                    )}
                 </View>
                 <View style={styles.caption}>
                     <Text variant="footnoteStrong" isCentered numberOfLines={2} style={styles.name}>
@@ -100,16 +107,8 @@ const useStyles = createThemedStyles((colors) => ({
     },
     body: { flexGrow: 1 },
     image: { width: '100%', aspectRatio: 0.88, paddingTop: 16 },
-    badges: {
-        position: 'absolute',
-        top: 5,
-        left: 5,
-        right: 5,
-        flexDirection: 'row',
-        justifyContent: 'space-between',
-        gap: 2,
-    },
-    rarity: { flexShrink: 1 },
+    rarity: { position: 'absolute', top: 5, left: 5, maxWidth: '92%' },
+    quantity: { position: 'absolute', right: 5, bottom: 5 },
     caption: {
         flexGrow: 1,
         justifyContent: 'center',

@@ -1,0 +1,106 @@
+import { TEST_LOGINS } from '../../dev/server/test-logins';
+import {
+    captureScreen,
+    captureVariant,
+    createAccount,
+    getAddress,
+    getToggle,
+    openApp,
+    openBrand,
+    openItem,
+    openSeries,
+    setOffline,
+    signInAs,
+    test,
+} from '../support';
+
+function tapButton(page, name) {
+    return page.getByRole('button', { name }).click();
+}
+
+test('browsing', async ({ page }) => {
+    await openApp(page, await signInAs(TEST_LOGINS.collector.email));
+    await page.getByText('Almost there').waitFor();
+    await captureScreen(page, 'catalogue/brands');
+
+    await openBrand(page, 'Pomlet');
+    await captureScreen(page, 'catalogue/brand');
+    await tapButton(page, 'Sort series');
+    await captureScreen(page, 'catalogue/brand-sort');
+    await tapButton(page, 'Cancel');
+
+    await tapButton(page, 'Little Bakery');
+    await captureScreen(page, 'catalogue/series');
+    await tapButton(page, 'Butter Toast');
+    await captureScreen(page, 'catalogue/item');
+    await tapButton(page, 'picture 1 of 2');
+    await captureScreen(page, 'catalogue/item-zoom');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Back');
+
+    await tapButton(page, 'Select pieces');
+    await page.getByRole('checkbox', { name: 'Caramel Pudding' }).click();
+    await page.mouse.wheel(0, 2000);
+    await page.getByRole('checkbox', { name: 'Golden Gateau' }).click();
+    await captureScreen(page, 'catalogue/series-selecting');
+});
+
+test('search', async ({ page }) => {
+    await openApp(page, await signInAs(TEST_LOGINS.collector.email));
+    await page.getByRole('searchbox').fill('po');
+    await captureScreen(page, 'catalogue/search');
+    await page.getByRole('searchbox').fill('labubu');
+    await captureScreen(page, 'catalogue/search-empty');
+});
+
+test('completing a series', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSeries(page, 'Pomlet', 'Snow Day');
+    await captureScreen(page, 'catalogue/series-unstarted');
+    await page.getByRole('tab', { name: 'Owned' }).click();
+    await captureScreen(page, 'catalogue/series-filter-empty');
+    await tapButton(page, 'More options');
+    await captureScreen(page, 'catalogue/series-menu');
+    await tapButton(page, 'Mark all regular figures owned');
+    await captureVariant(page, 'catalogue/series-celebration-light');
+    await page.getByText('Series complete!').waitFor({ state: 'hidden' });
+    await captureScreen(page, 'catalogue/series-complete');
+});
+
+test('sync states', async ({ page }) => {
+    await page.route(`${getAddress('E2E_API_URL')}/ownership/*`, (route) =>
+        route.fulfill({ status: 400, json: { code: 'invalid_request', message: 'Rejected' } })
+    );
+    await openApp(page, await createAccount());
+    await openSeries(page, 'Vesperine', 'Night Sky');
+    await getToggle(page, 'Owned', 'Wishing Star').click();
+    await page.getByRole('button', { name: 'Not synced' }).waitFor();
+    await captureScreen(page, 'catalogue/series-sync-failed');
+
+    await tapButton(page, 'Crescent Moon');
+    await captureVariant(page, 'catalogue/item-untracked-light');
+    await setOffline(page, true);
+    await page.getByRole('checkbox', { name: 'Wanted' }).click();
+    await page.getByText('Saved on this phone').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'catalogue/item-offline');
+});
+
+test('loading', async ({ page }) => {
+    await page.route(`${getAddress('E2E_API_URL')}/**`, () => {});
+    await openApp(page);
+    await captureScreen(page, 'catalogue/brands-loading');
+});
+
+test('offline with nothing cached', async ({ page }) => {
+    await page.route(`${getAddress('E2E_API_URL')}/**`, (route) => route.abort());
+    await openApp(page);
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await captureScreen(page, 'catalogue/brands-offline');
+});
+
+test('visitor', async ({ page }) => {
+    await openApp(page);
+    await captureScreen(page, 'catalogue/brands-visitor');
+    await openItem(page, 'Golden Gateau');
+    await captureScreen(page, 'catalogue/item-visitor');
+});
