@@ -3,6 +3,7 @@ import { authScreens } from '@/features/auth';
 import { catalogueScreens } from '@/features/catalogue';
 import { feedScreens } from '@/features/feed';
 import { identifyScreens } from '@/features/identify';
+import { moderationScreens } from '@/features/moderation';
 import { posterScreens } from '@/features/poster';
 import { profileScreens } from '@/features/profile';
 import { settingsScreens } from '@/features/settings';
@@ -24,6 +25,7 @@ export const RootStack = createNativeStackNavigator({
         ...feedScreens,
         ...identifyScreens,
         ...spreadsheetScreens,
+        ...moderationScreens,
         ...settingsScreens,
     },
 });

@@ -1,4 +1,5 @@
 export { invalidateFeeds } from './cache';
+export { AuthorLink, AuthorName } from './components/author-link';
 export { ItemPosts } from './components/item-posts';
 export { PostThumbnail } from './components/post/post-thumbnail';
 export { RelativeTime } from './components/relative-time';

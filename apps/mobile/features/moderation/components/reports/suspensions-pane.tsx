@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
+import { ListGroupCell } from '@/components/list-group';
+import { Text } from '@/components/text';
+import { useSuspendedUsers } from '../../hooks/use-reports';
+import { RowsSkeleton } from '../rows-skeleton';
+import { AuthorRow } from './author-row';
+import { PagedList } from './paged-list';
+
+export function SuspensionsPane(): ReactElement {
+    const { t } = useTranslation('moderation');
+    const query = useSuspendedUsers();
+    return (
+        <PagedList
+            query={query}
+            getKey={({ id }) => id}
+            renderItem={({ item: user, index }) => (
+                <ListGroupCell isFirst={index === 0} isLast={index === query.entries.length - 1}>
+                    <View style={styles.row}>
+                        <AuthorRow author={user} isSuspended>
+                            <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
+                                {user.displayName}
+                            </Text>
+                        </AuthorRow>
+                    </View>
+                </ListGroupCell>
+            )}
+            skeleton={<RowsSkeleton />}
+            emptyState={
+                <EmptyState
+                    isInline
+                    icon="people-outline"
+                    title={t('suspensions.emptyTitle')}
+                    message={t('suspensions.emptyMessage')}
+                />
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 10 } });

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { confirmAction, type SheetAction } from '@/components/action-sheet';
+import { showErrorToast } from '@/components/toast';
+import { useServices } from '@/services/context';
+import type { LocalImage, PhotoPickResult, Size } from '@/services/types';
+
+type ImagePicker = {
+    pickPhotos(maxCount: number): Promise<void>;
+    /** The ways to add images: one cropped to `cropSize`, up to `maxCount` whole, or the camera. */
+    listSources(cropSize: Size, maxCount: number): SheetAction[];
+};
+
+export function useImagePicker(
+    onPicked: (images: [LocalImage, ...LocalImage[]]) => void
+): ImagePicker {
+    const { t } = useTranslation(['moderation', 'common']);
+    const { photoPicker, systemSettings } = useServices();
+
+    async function handleResult(pendingResult: Promise<PhotoPickResult>): Promise<void> {
+        try {
+            const result = await pendingResult;
+            if (result.status === 'picked') onPicked(result.images);
+            if (result.status !== 'denied') return;
+            const shouldOpenSettings = await confirmAction({
+                title: t('images.deniedTitle'),
+                message: t('images.deniedMessage'),
+                confirmLabel: t('common:openSettings'),
+            });
+            if (shouldOpenSettings) await systemSettings.openSettings();
+        } catch (error) {
+            showErrorToast(error);
+        }
+    }
+
+    function pickPhotos(maxCount: number): Promise<void> {
+        return handleResult(photoPicker.pickPhotos(maxCount));
+    }
+
+    function listSources(size: Size, maxCount: number): SheetAction[] {
+        return [
+            {
+                label: t('images.crop'),
+                icon: 'crop-outline',
+                onPress: () =>
+                    handleResult(photoPicker.pickCroppedPhoto({ size, isCircular: false })),
+            },
+            {
+                label: t('images.whole'),
+                icon: 'images-outline',
+                onPress: () => pickPhotos(maxCount),
+            },
+            {
+                label: t('images.camera'),
+                icon: 'camera-outline',
+                onPress: () => handleResult(photoPicker.takePhoto()),
+            },
+        ];
+    }
+
+    return { pickPhotos, listSources };
+}

@@ -1,0 +1,2 @@
+export { useOpenReportCount } from './hooks/use-reports';
+export { moderationScreens } from './routes';

@@ -1,0 +1,144 @@
+import type { Item } from '@boxling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { showActionSheet } from '@/components/action-sheet';
+import { Chip } from '@/components/chip';
+import { Text } from '@/components/text';
+import { useBottomInset } from '@/components/use-bottom-inset';
+import { getSeriesItems } from '@/features/catalogue';
+import { i18n } from '@/lib/i18n';
+import { useServices } from '@/services/context';
+import { SCREEN_MARGIN } from '@/theme';
+import { saveItemOrder } from '../api';
+import { ItemTile, TILE_COLUMN_COUNT, TILE_GAP } from '../components/catalogue/item-tile';
+import { FormScreen } from '../components/forms/form-screen';
+import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
+import { moveEntry } from '../rules/entries';
+
+/** The sortable grid is not virtualised, so a long series is shown one page at a time. */
+const PAGE_SIZE = 60;
+const DRAG_DELAY_MS = 250;
+
+type PageChipsProps = {
+    itemCount: number;
+    pageStart: number;
+    onChange: (pageStart: number) => void;
+};
+
+function PageChips({ itemCount, pageStart, onChange }: PageChipsProps): ReactElement {
+    const starts = Array.from(
+        { length: Math.ceil(itemCount / PAGE_SIZE) },
+        (_, index) => index * PAGE_SIZE
+    );
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.chips}
+        >
+            {starts.map((start) => (
+                <Chip
+                    key={start}
+                    role="radio"
+                    label={`${start + 1}–${Math.min(start + PAGE_SIZE, itemCount)}`}
+                    isSelected={start === pageStart}
+                    onPress={() => onChange(start)}
+                />
+            ))}
+        </ScrollView>
+    );
+}
+
+/** Moves an item without dragging, also across pages. */
+function showMoveMenu(items: readonly Item[], item: Item, onChange: (items: Item[]) => void): void {
+    const index = items.indexOf(item);
+    const moves = [
+        { name: 'first', icon: 'play-skip-back-outline', toIndex: 0 },
+        { name: 'earlier', icon: 'arrow-back', toIndex: index - 1 },
+        { name: 'later', icon: 'arrow-forward', toIndex: index + 1 },
+        { name: 'last', icon: 'play-skip-forward-outline', toIndex: items.length - 1 },
+    ] as const;
+    showActionSheet({
+        title: item.name,
+        actions: moves
+            .filter(({ toIndex }) => toIndex !== index && toIndex in items)
+            .map(({ name, icon, toIndex }) => ({
+                label: i18n.t(`moderation:order.${name}`),
+                icon,
+                onPress: () => onChange(moveEntry(items, item, toIndex)),
+            })),
+    });
+}
+
+export function ReorderItemsScreen({
+    route,
+}: StaticScreenProps<{ seriesId: string }>): ReactElement {
+    const { seriesId } = route.params;
+    const { t } = useTranslation('moderation');
+    const { haptics } = useServices();
+    const scrollRef = useAnimatedRef<Animated.ScrollView>();
+    const paddingBottom = useBottomInset() + SCREEN_MARGIN;
+    const [savedItems] = useState(() => getSeriesItems(seriesId));
+    const [items, setItems] = useState(savedItems);
+    const [pageStart, setPageStart] = useState(0);
+    const pageEnd = pageStart + PAGE_SIZE;
+    const writer = useCatalogueWriter(items.some((item, index) => item !== savedItems[index]));
+
+    function submitOrder(): Promise<void> {
+        const itemIds = items.map(({ id }) => id);
+        return writer.runWrite({
+            sendRequest: () => saveItemOrder(seriesId, itemIds),
+            message: t('form.saved'),
+        });
+    }
+
+    return (
+        <FormScreen title={t('order.title')} isSaving={writer.isPending} onSave={submitOrder}>
+            <Animated.ScrollView
+                ref={scrollRef}
+                contentContainerStyle={[styles.content, { paddingBottom }]}
+            >
+                <Text variant="footnote" color="mutedForeground" isCentered>
+                    {t('order.hint')}
+                </Text>
+                {items.length > PAGE_SIZE && (
+                    <PageChips
+                        itemCount={items.length}
+                        pageStart={pageStart}
+                        onChange={setPageStart}
+                    />
+                )}
+                <Sortable.Grid
+                    key={pageStart}
+                    data={items.slice(pageStart, pageEnd)}
+                    renderItem={({ item, index }) => (
+                        <ItemTile
+                            item={item}
+                            index={pageStart + index}
+                            onPress={() => showMoveMenu(items, item, setItems)}
+                            onLongPress={() => haptics.playImpact()}
+                            delayLongPress={DRAG_DELAY_MS}
+                        />
+                    )}
+                    columns={TILE_COLUMN_COUNT}
+                    columnGap={TILE_GAP}
+                    rowGap={TILE_GAP}
+                    scrollableRef={scrollRef}
+                    dragActivationDelay={DRAG_DELAY_MS}
+                    onDragEnd={({ data }) =>
+                        setItems([...items.slice(0, pageStart), ...data, ...items.slice(pageEnd)])
+                    }
+                />
+            </Animated.ScrollView>
+        </FormScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+    chips: { gap: 8 },
+});
