@@ -1,1 +1,92 @@
-export const profile = {};
+export const profile = {
+    settings: 'Settings',
+    myPosters: 'My posters',
+    moderator: 'Moderator',
+    followsYou: 'Follows you',
+    follow: { label: 'Follow', description: 'Follow {{handle}}' },
+    unfollow: { label: 'Unfollow', description: 'Unfollow {{handle}}' },
+    counts: {
+        value: '{{count, number}}',
+        owned: 'owned',
+        followers_one: 'follower',
+        followers_other: 'followers',
+        following: 'following',
+    },
+    signedOut: {
+        title: 'Make your shelf yours',
+        message: 'Sign in to keep your collection, share your finds and follow other collectors.',
+    },
+    unavailable: {
+        title: 'This profile isn’t available',
+        message: 'The collector may have left Boxling.',
+    },
+    menu: { copyHandle: 'Copy handle', copied: 'Handle copied', block: 'Block collector' },
+    posts: {
+        tab: 'Posts',
+        emptyTitle: 'No posts yet',
+        emptyOwn: 'Show other collectors what was in the box.',
+        emptyOther: 'When @{{handle}} shares a find, it appears here.',
+        compose: 'Post a find',
+    },
+    trade: {
+        tab: 'Trade list',
+        hiddenTitle: 'Your trade list is private',
+        hiddenMessage:
+            'Show your spares and wanted figures to find swaps. Your notes stay private.',
+        show: 'Show on my profile',
+        emptyTitle: 'Nothing to trade yet',
+        emptyOwn: 'Figures that you want, or own more than once, appear here.',
+        emptyOther: '@{{handle}} has no spares or wanted figures right now.',
+        spares: {
+            title: 'Spares',
+            badge: 'You want',
+            matches_one: 'Has {{count}} spare that you want',
+            matches_other: 'Has {{count}} spares that you want',
+        },
+        wanted: { title: 'Wanted', badge: 'Your spare', matches: 'Wants {{count}} of your spares' },
+    },
+    lists: {
+        emptyTitle: 'No one yet',
+        followers: { title: 'Followers', empty: 'New followers appear here.' },
+        following: { title: 'Following', empty: 'Followed collectors appear here.' },
+    },
+    find: {
+        title: 'Find collectors',
+        placeholder: 'Search by handle',
+        promptTitle: 'Who are you looking for?',
+        promptMessage: 'Type the start of a handle to see a collector’s finds and trade list.',
+        emptyTitle: 'No collectors found',
+        emptyMessage:
+            'Check the spelling. A handle has only the letters a–z, digits and underscores.',
+    },
+    blocks: {
+        title: 'Blocked collectors',
+        profileTitle: 'You blocked this collector',
+        effect: 'Blocking hides you from each other and stops follows and comments. They aren’t told.',
+        unblock: 'Unblock',
+        unblockDescription: 'Unblock {{handle}}',
+        unblocked: 'Collector unblocked',
+        emptyTitle: 'No one is blocked',
+        emptyMessage: 'To block a collector, open the menu on their profile, post or comment.',
+    },
+    edit: {
+        title: 'Edit profile',
+        photo: 'Profile photo',
+        addPhoto: 'Add photo',
+        changePhoto: 'Change photo',
+        removePhoto: 'Remove photo',
+        deniedTitle: 'Photo access is off',
+        deniedMessage: 'Allow Boxling to use your photos in Settings, then choose one again.',
+        displayName: 'Display name',
+        displayNameRule: 'Enter a name of up to {{max}} characters.',
+        bio: 'Bio',
+        bioPlaceholder: 'What do you collect?',
+        visibility:
+            'Anyone who looks up @{{handle}} sees your photo, name and bio. Your e-mail address is never shown.',
+    },
+    push: {
+        comment: '{{handle}} commented: {{text}}',
+        follow: '{{handle}} started following you',
+        view: 'View',
+    },
+};

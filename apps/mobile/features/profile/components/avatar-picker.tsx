@@ -1,0 +1,99 @@
+import type { User } from '@boxling/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { confirmAction } from '@/components/action-sheet';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { showErrorToast } from '@/components/toast';
+import { Touchable } from '@/components/touchable';
+import { useServices } from '@/services/context';
+import { createThemedStyles, RADIUS } from '@/theme';
+import type { AvatarChange } from '../hooks/use-update-profile';
+
+const AVATAR_PIXELS = 512;
+const CROPPER_OPTIONS = { size: { width: AVATAR_PIXELS, height: AVATAR_PIXELS }, isCircular: true };
+
+type AvatarPickerProps = {
+    user: User;
+    value: AvatarChange;
+    onChange: (value: AvatarChange) => void;
+};
+
+export function AvatarPicker({ user, value, onChange }: AvatarPickerProps): ReactElement {
+    const { t } = useTranslation(['profile', 'common']);
+    const styles = useStyles();
+    const { photoPicker, imageEditor, systemSettings } = useServices();
+    const avatarUrl = value === undefined ? user.avatarUrl : (value?.uri ?? null);
+
+    async function offerSystemSettings(): Promise<void> {
+        const isAccepted = await confirmAction({
+            title: t('edit.deniedTitle'),
+            message: t('edit.deniedMessage'),
+            confirmLabel: t('common:openSettings'),
+        });
+        if (isAccepted) await systemSettings.openSettings();
+    }
+
+    async function pickAvatar(): Promise<void> {
+        try {
+            const result = await photoPicker.pickCroppedPhoto(CROPPER_OPTIONS);
+            if (result.status === 'denied') await offerSystemSettings();
+            if (result.status !== 'picked') return;
+            onChange(
+                await imageEditor.renderImage(result.images[0], {
+                    maxSide: AVATAR_PIXELS,
+                    format: 'jpeg',
+                })
+            );
+        } catch (error) {
+            showErrorToast(error);
+        }
+    }
+
+    return (
+        <View style={styles.picker}>
+            <Touchable aria-label={t('edit.photo')} onPress={pickAvatar}>
+                <Avatar user={{ handle: user.handle, avatarUrl }} size={104} />
+                <View style={styles.cameraBadge}>
+                    <Icon name="camera" size={17} color="inverseForeground" />
+                </View>
+            </Touchable>
+            <View style={styles.actions}>
+                <Button
+                    size="small"
+                    variant="link"
+                    label={t(avatarUrl ? 'edit.changePhoto' : 'edit.addPhoto')}
+                    onPress={pickAvatar}
+                />
+                {avatarUrl && (
+                    <Button
+                        size="small"
+                        variant="link"
+                        label={t('edit.removePhoto')}
+                        onPress={() => onChange(user.avatarUrl ? null : undefined)}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    picker: { alignItems: 'center', gap: 4, marginBottom: -8 },
+    cameraBadge: {
+        position: 'absolute',
+        right: -3,
+        bottom: -3,
+        width: 38,
+        height: 38,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.pill,
+        borderWidth: 3,
+        borderColor: colors.background,
+        backgroundColor: colors.foreground,
+    },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
+}));

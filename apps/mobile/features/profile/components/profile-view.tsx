@@ -1,0 +1,134 @@
+import type { User } from '@boxling/contract';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '@/components/avatar';
+import { CollapsingHeader } from '@/components/collapsing-header';
+import { PagedListFooter } from '@/components/paged-list-footer';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { UnderlineTabs } from '@/components/underline-tabs';
+import { useBottomInset } from '@/components/use-bottom-inset';
+import { useCurrentUser } from '@/features/auth';
+import { useUserPosts } from '@/features/feed';
+import { useTradeList } from '../hooks/use-trade-list';
+import { buildPostRows, buildTradeRows, type GridRow } from '../rules/grid-rows';
+import { GridRowView } from './grid-row-view';
+import { useBannerHeight } from './profile-banner';
+import { PostsState, TradeListState } from './tab-states';
+import { TradeMatches } from './trade-matches';
+
+type Tab = 'posts' | 'trade';
+
+type ProfileViewProps = {
+    user: User;
+    /** Reloads `user`, for pull to refresh. */
+    onRefresh: () => void;
+    /** Replaces the back button. */
+    leadingButton?: ReactNode;
+    trailingButton: ReactNode;
+    /** The part above the tabs. */
+    children: ReactNode;
+};
+
+export function ProfileView({
+    user,
+    onRefresh,
+    leadingButton,
+    trailingButton,
+    children,
+}: ProfileViewProps): ReactElement {
+    const { t } = useTranslation('profile');
+    const isOwn = useCurrentUser()?.id === user.id;
+    const topInset = useSafeAreaInsets().top;
+    const paddingBottom = useBottomInset();
+    const bannerHeight = useBannerHeight();
+    const scrollOffset = useSharedValue(0);
+    const listRef = useRef<FlashListRef<GridRow>>(null);
+    useScrollToTop(listRef);
+
+    const posts = useUserPosts(user.id);
+    const tradeList = useTradeList(user.id, user.showsTradeList);
+    const tabs: Tab[] = isOwn || user.showsTradeList ? ['posts', 'trade'] : ['posts'];
+    const [selectedTab, setSelectedTab] = useState<Tab>('posts');
+    const tab = tabs.includes(selectedTab) ? selectedTab : 'posts';
+    const rows = useMemo(
+        () =>
+            tab === 'posts'
+                ? buildPostRows(posts.entries)
+                : buildTradeRows(tradeList.sections ?? []),
+        [tab, posts.entries, tradeList.sections]
+    );
+
+    function refreshAll(): void {
+        onRefresh();
+        posts.refresh();
+        tradeList.refresh();
+    }
+
+    return (
+        <Screen isFullBleed background="canvas">
+            <FlashList
+                ref={listRef}
+                data={rows}
+                keyExtractor={(row) => row.key}
+                getItemType={(row) => row.type}
+                renderItem={({ item }) => <GridRowView row={item} />}
+                maintainVisibleContentPosition={{ disabled: true }}
+                onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+                onEndReached={tab === 'posts' ? posts.loadMore : undefined}
+                refreshing={posts.isRefreshing}
+                onRefresh={refreshAll}
+                progressViewOffset={topInset}
+                contentContainerStyle={{ paddingBottom }}
+                ListHeaderComponent={
+                    <>
+                        {children}
+                        {tradeList.sections?.map((section) => (
+                            <TradeMatches
+                                key={section.kind}
+                                section={section}
+                                onPress={() => setSelectedTab('trade')}
+                            />
+                        ))}
+                        <UnderlineTabs
+                            options={tabs.map((value) => ({ value, label: t(`${value}.tab`) }))}
+                            value={tab}
+                            onChange={setSelectedTab}
+                        />
+                    </>
+                }
+                ListEmptyComponent={
+                    tab === 'posts' ? (
+                        <PostsState user={user} isOwn={isOwn} query={posts} />
+                    ) : (
+                        <TradeListState user={user} isOwn={isOwn} query={tradeList} />
+                    )
+                }
+                ListFooterComponent={tab === 'posts' ? <PagedListFooter query={posts} /> : null}
+            />
+            <CollapsingHeader
+                scrollOffset={scrollOffset}
+                coverHeight={bannerHeight}
+                leading={leadingButton}
+                action={trailingButton}
+            >
+                <View style={styles.title}>
+                    <Avatar user={user} size={28} />
+                    <Text variant="headline" isCompact numberOfLines={1} style={styles.name}>
+                        {user.displayName}
+                    </Text>
+                </View>
+            </CollapsingHeader>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+    name: { flexShrink: 1 },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { SignInPrompt, useCurrentUser } from '@/features/auth';
+import { ProfileForm } from '../components/profile-form';
+
+export function EditProfileScreen(): ReactElement {
+    const { t } = useTranslation('profile');
+    const user = useCurrentUser();
+    if (user) return <ProfileForm user={user} />;
+    return (
+        <Screen>
+            <Header title={t('edit.title')} backKind="close" />
+            <SignInPrompt title={t('signedOut.title')} message={t('signedOut.message')} />
+        </Screen>
+    );
+}
