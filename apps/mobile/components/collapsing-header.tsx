@@ -15,6 +15,8 @@ type CollapsingHeaderProps = {
     scrollOffset: SharedValue<number>;
     /** Height of the cover from the top of the screen. */
     coverHeight: number;
+    /** Replaces the back button. */
+    leading?: ReactNode;
     action?: ReactNode;
     /** Shown between the buttons once the cover has scrolled away. */
     children: ReactNode;
@@ -24,6 +26,7 @@ type CollapsingHeaderProps = {
 export function CollapsingHeader({
     scrollOffset,
     coverHeight,
+    leading = <BackButton />,
     action,
     children,
 }: CollapsingHeaderProps): ReactElement {
@@ -51,7 +54,7 @@ export function CollapsingHeader({
             ]}
         >
             <Animated.View style={[styles.background, fadeStyle]} />
-            <BackButton />
+            <View style={styles.action}>{leading}</View>
             <Animated.View style={[styles.content, fadeStyle]}>
                 {isCollapsed && children}
             </Animated.View>
