@@ -38,7 +38,8 @@ export async function listAll<Entry>(api: AxiosInstance, url: string): Promise<E
 
 /** Uploads an image file through `POST /media` and returns its URL. */
 export async function uploadImage(api: AxiosInstance, filePath: string): Promise<string> {
-    const file = new File([await readFile(filePath)], path.basename(filePath));
-    const response = await api.postForm<{ url: string }>('/media', { file });
+    const body = new FormData();
+    body.append('file', new File([await readFile(filePath)], path.basename(filePath)));
+    const response = await api.post<{ url: string }>('/media', body);
     return response.data.url;
 }
