@@ -19,6 +19,12 @@ export function PreviewStep({ spreadsheet, onConfirm }: PreviewStepProps): React
     const [sheet, setSheet] = useState<{ row: ImportRow; isOpen: boolean }>();
     const changes = [...plan.added, ...plan.changed];
     const undecidedCount = plan.ambiguous.filter((row) => !choices.has(row.lineNumber)).length;
+    const counts = {
+        added: plan.added.length,
+        changed: plan.changed.length,
+        ambiguous: undecidedCount,
+        skipped: plan.skipped.length,
+    };
 
     function getHint(): string {
         if (undecidedCount > 0) return t('preview.undecided', { count: undecidedCount });
@@ -28,7 +34,7 @@ export function PreviewStep({ spreadsheet, onConfirm }: PreviewStepProps): React
 
     return (
         <>
-            <PreviewTabs plan={plan} value={tab} onChange={setTab} />
+            <PreviewTabs counts={counts} value={tab} onChange={setTab} />
             <PreviewList
                 plan={plan}
                 tab={tab}

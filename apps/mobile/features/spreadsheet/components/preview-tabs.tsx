@@ -11,12 +11,12 @@ export type PreviewTab = keyof ImportPlan;
 export const PREVIEW_TABS: PreviewTab[] = ['added', 'changed', 'ambiguous', 'skipped'];
 
 type PreviewTabsProps = {
-    plan: ImportPlan;
+    counts: Record<PreviewTab, number>;
     value: PreviewTab;
     onChange: (tab: PreviewTab) => void;
 };
 
-export function PreviewTabs({ plan, value, onChange }: PreviewTabsProps): ReactElement {
+export function PreviewTabs({ counts, value, onChange }: PreviewTabsProps): ReactElement {
     const { t } = useTranslation('spreadsheet');
     const styles = useStyles();
     return (
@@ -28,7 +28,7 @@ export function PreviewTabs({ plan, value, onChange }: PreviewTabsProps): ReactE
                     <Touchable
                         key={tab}
                         role="tab"
-                        aria-label={`${label}: ${plan[tab].length}`}
+                        aria-label={`${label}: ${counts[tab]}`}
                         aria-selected={isSelected}
                         onPress={() => onChange(tab)}
                         style={[styles.tab, isSelected && styles.selected]}
@@ -39,7 +39,7 @@ export function PreviewTabs({ plan, value, onChange }: PreviewTabsProps): ReactE
                             isCompact
                             isTabular
                         >
-                            {plan[tab].length}
+                            {counts[tab]}
                         </Text>
                         <Text
                             variant="captionStrong"
@@ -59,13 +59,16 @@ export function PreviewTabs({ plan, value, onChange }: PreviewTabsProps): ReactE
 const useStyles = createThemedStyles((colors) => ({
     tabs: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         gap: 6,
         paddingTop: 4,
         paddingBottom: 12,
         paddingHorizontal: SCREEN_MARGIN,
     },
     tab: {
-        flex: 1,
+        flexGrow: 1,
+        minWidth: 56,
+        paddingHorizontal: 4,
         alignItems: 'center',
         paddingVertical: 10,
         borderRadius: RADIUS.card,

@@ -8,7 +8,7 @@ import {
     type NameEntry,
     type NameIndex,
 } from './name-index';
-import { createNameKey } from './name-keys';
+import { createNameKey, createNameKeys } from './name-keys';
 import { createSeriesMatcher, type SeriesMatch } from './series-matcher';
 
 /** The cells of a row that say which item it means. Any of them may be blank. */
@@ -50,7 +50,8 @@ function findAgreeingEntries(
     const seriesMatch = matchSeries(reference.series);
     // A brand's words are indexed with its series; a "brand" cell often names a character.
     const brandMatch = matchSeries(reference.brand);
-    let entries = findSameNames(index, reference.figure);
+    const name = createNameKeys(reference.figure);
+    let entries = findSameNames(index, name);
     if (brandMatch && brandMatch.partialIds.size > 0) {
         entries = entries.filter(({ item }) => brandMatch.partialIds.has(item.seriesId));
     } else if (brandMatch && !seriesMatch) {
@@ -59,7 +60,6 @@ function findAgreeingEntries(
     if (!seriesMatch) return entries;
 
     const seriesIds = getBestSeriesIds(seriesMatch);
-    const key = createNameKey(reference.figure);
     entries = entries.filter(({ item }) => seriesIds.has(item.seriesId));
     entries = preferEntries(
         entries,
@@ -67,7 +67,7 @@ function findAgreeingEntries(
     );
     // Spelling tells apart the items of one series, but says nothing about which series is meant.
     if (new Set(entries.map(({ item }) => item.seriesId)).size > 1) return entries;
-    entries = preferEntries(entries, (entry) => entry.key === key);
+    entries = preferEntries(entries, (entry) => entry.key === name.key);
     return preferEntries(entries, ({ item }) => item.name === reference.figure);
 }
 
@@ -77,12 +77,12 @@ function findSuggestedEntries(
     { figure, series }: ItemReference
 ): NameEntry[] {
     const seriesMatch = matchSeries(series);
-    const entries = [...findSameNames(index, figure), ...findNameVariants(index, figure)];
+    const name = createNameKeys(figure);
+    const entries = [...findSameNames(index, name), ...findNameVariants(index, name)];
     if (!seriesMatch) return entries;
     const seriesIds = getBestSeriesIds(seriesMatch);
     if (seriesIds.size <= MAX_SEARCHED_SERIES) {
-        for (const seriesId of seriesIds)
-            entries.push(...findSimilarNames(index, figure, seriesId));
+        for (const seriesId of seriesIds) entries.push(...findSimilarNames(index, name, seriesId));
     }
     return preferEntries(entries, ({ item }) => seriesMatch.partialIds.has(item.seriesId));
 }

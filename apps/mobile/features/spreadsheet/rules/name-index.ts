@@ -1,9 +1,9 @@
 import type { Item } from '@boxling/contract';
 import { distance } from 'fastest-levenshtein';
 import type { Catalogue } from '@/features/catalogue';
-import { createBaseKey, createNameKey, createUnmarkedKey } from './name-keys';
+import { createNameKeys, type NameKeys } from './name-keys';
 
-export type NameEntry = { item: Item; key: string; unmarkedKey: string };
+export type NameEntry = NameKeys & { item: Item };
 
 /** The items that are not archived, by three keys. */
 export type NameIndex = Record<
@@ -29,39 +29,43 @@ export function buildNameIndex(catalogue: Catalogue): NameIndex {
     };
     for (const item of catalogue.items.values()) {
         if (item.isArchived) continue;
-        const entry = {
-            item,
-            key: createNameKey(item.name),
-            unmarkedKey: createUnmarkedKey(item.name),
-        };
+        const entry = { item, ...createNameKeys(item.name) };
         appendEntry(index.byUnmarkedKey, entry.unmarkedKey, entry);
-        appendEntry(index.byBaseKey, createBaseKey(item.name), entry);
+        appendEntry(index.byBaseKey, entry.baseKey, entry);
         appendEntry(index.bySeriesId, item.seriesId, entry);
     }
     return index;
 }
 
 /** Returns the items called `name`. A name marked as secret does not find a regular item. */
-export function findSameNames(index: NameIndex, name: string): NameEntry[] {
-    const unmarkedKey = createUnmarkedKey(name);
+export function findSameNames(index: NameIndex, name: NameKeys): NameEntry[] {
+    const { key, unmarkedKey } = name;
     const entries = index.byUnmarkedKey.get(unmarkedKey) ?? [];
-    if (createNameKey(name) === unmarkedKey) return entries;
+    if (key === unmarkedKey) return entries;
     return entries.filter((entry) => entry.item.isSecret || entry.key !== unmarkedKey);
 }
 
 /** Returns the items whose name differs from `name` only in brackets. */
-export function findNameVariants(index: NameIndex, name: string): NameEntry[] {
-    return index.byBaseKey.get(createBaseKey(name)) ?? [];
+export function findNameVariants(index: NameIndex, name: NameKeys): NameEntry[] {
+    return index.byBaseKey.get(name.baseKey) ?? [];
+}
+
+function isTypingError(typedKey: string, key: string): boolean {
+    const maxDistance = Math.min(
+        MAX_EDIT_DISTANCE,
+        Math.floor(typedKey.length / CHARACTERS_PER_EDIT)
+    );
+    return (
+        Math.abs(typedKey.length - key.length) <= maxDistance &&
+        (typedKey[0] === key[0] || typedKey.at(-1) === key.at(-1)) &&
+        distance(typedKey, key) <= maxDistance
+    );
 }
 
 /** Returns the items of a series whose name contains `name` or differs by a typing error. */
-export function findSimilarNames(index: NameIndex, name: string, seriesId: string): NameEntry[] {
-    const key = createUnmarkedKey(name);
-    const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(key.length / CHARACTERS_PER_EDIT));
+export function findSimilarNames(index: NameIndex, name: NameKeys, seriesId: string): NameEntry[] {
+    const typedKey = name.unmarkedKey;
     return (index.bySeriesId.get(seriesId) ?? []).filter(
-        ({ unmarkedKey }) =>
-            unmarkedKey.includes(key) ||
-            (Math.abs(unmarkedKey.length - key.length) <= maxDistance &&
-                distance(unmarkedKey, key) <= maxDistance)
+        ({ unmarkedKey }) => unmarkedKey.includes(typedKey) || isTypingError(typedKey, unmarkedKey)
     );
 }

@@ -1,6 +1,15 @@
 import { normalizeSearchText } from '@/lib/search-text';
 
-// The patterns apply to normalised text, in which katakana has become hiragana.
+export type NameKeys = {
+    key: string;
+    /** The key without a leading or trailing "secret". */
+    unmarkedKey: string;
+    /** The key without a bracketed suffix such as "(Glow in the Dark)". */
+    baseKey: string;
+};
+
+const OPENING_BRACKET = /[(（[【]/;
+// These patterns apply to normalised text, in which katakana has become hiragana.
 const SECRET_MARKER =
     /^(secret |隐藏款?|隱藏款?|しーくれっと)|( (super )?secret( edition)?| hidden( edition)?|隐藏款?|隱藏款?|しーくれっと)$/g;
 const SERIES_STOP_WORDS =
@@ -11,14 +20,16 @@ export function createNameKey(name: string): string {
     return joinWords(normalizeSearchText(name)) || name.trim();
 }
 
-/** Like `createNameKey`, without a leading or trailing "secret". */
-export function createUnmarkedKey(name: string): string {
-    return joinWords(normalizeSearchText(name).replace(SECRET_MARKER, '')) || createNameKey(name);
-}
-
-/** Like `createNameKey`, without a bracketed suffix such as "(Glow in the Dark)". */
-export function createBaseKey(name: string): string {
-    return createNameKey(name.replace(/[(（[【].*/, ''));
+export function createNameKeys(name: string): NameKeys {
+    const text = normalizeSearchText(name);
+    const key = joinWords(text) || name.trim();
+    const unmarkedText = text.replace(SECRET_MARKER, '');
+    const bracketIndex = name.search(OPENING_BRACKET);
+    return {
+        key,
+        unmarkedKey: unmarkedText === text || unmarkedText === '' ? key : joinWords(unmarkedText),
+        baseKey: bracketIndex > 0 ? createNameKey(name.slice(0, bracketIndex)) : key,
+    };
 }
 
 /** Returns the words and numbers that distinguish a series name. */

@@ -1,0 +1,118 @@
+import type { Ownership } from '@boxling/contract';
+import {
+    type Account,
+    createAccount,
+    expect,
+    findSeries,
+    listAll,
+    markItems,
+    openApp,
+    openSettings,
+    receiveSharedFile,
+    setOffline,
+    test,
+} from './support';
+import { chooseSpreadsheet, openImport, previewSpreadsheet } from './support/spreadsheet-pages';
+
+/** Returns the account's owned and wanted items on the server, by item id. */
+async function fetchCollection(account: Account) {
+    const records = await listAll<Ownership>(account.api, '/me/ownership');
+    return Object.fromEntries(
+        records
+            .filter(({ status }) => status !== 'none')
+            .map(({ itemId, status, quantity, note }) => [itemId, { status, quantity, note }])
+    );
+}
+
+test('an export made offline imports into another account unchanged', async ({
+    page,
+    secondPage,
+}) => {
+    const [source, target] = await Promise.all([createAccount(), createAccount()]);
+    const { items } = await findSeries('Little Bakery');
+    await markItems(source, items.slice(0, 2), 'owned', {
+        quantity: 3,
+        note: '=1+1, "礼物"\n第二行',
+    });
+    await markItems(source, items.slice(-2), 'wanted', { note: '@trade' });
+    await openApp(page, source);
+    await openSettings(page);
+    const exportButton = page.getByRole('button', { name: 'Export my collection' });
+    // The first export waits until the collection has been downloaded.
+    await receiveSharedFile(exportButton);
+    await setOffline(page, true);
+    const file = await receiveSharedFile(exportButton);
+    expect(file.name).toMatch(/^boxling-collection-[\d-]+\.csv$/);
+
+    await openApp(secondPage, target);
+    await openSettings(secondPage);
+    await previewSpreadsheet(secondPage, file.bytes);
+    await secondPage.getByRole('button', { name: 'Import 4 figures' }).click();
+
+    await expect.poll(() => fetchCollection(target)).toEqual(await fetchCollection(source));
+});
+
+test('the preview sorts rows by outcome, and an uncertain row waits for a choice', async ({
+    page,
+}) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await previewSpreadsheet(
+        page,
+        'Set;Name;Have\nlittle bakery;BUTTER TOAST ;x\ndeep sea;moon jely;✓\ndeep sea;Kraken;yes'
+    );
+    await expect(page.getByText('Butter Toast', { exact: true })).toBeVisible();
+
+    await page.getByRole('tab', { name: 'Unmatched: 1' }).click();
+    await expect(page.getByText('Kraken · deep sea')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
+
+    await page.getByRole('tab', { name: 'To choose: 1' }).click();
+    await page.getByRole('button', { name: 'moon jely' }).click();
+    await page.getByRole('radio', { name: 'Moon Jelly' }).click();
+    await expect(page.getByRole('button', { name: 'Import 2 figures' })).toBeVisible();
+});
+
+test('an import applies on confirmation, and Undo restores the collection', async ({ page }) => {
+    const account = await createAccount();
+    const { items } = await findSeries('Deep Sea');
+    await markItems(
+        account,
+        items.filter(({ name }) => name === 'Moon Jelly'),
+        'owned',
+        { quantity: 3 }
+    );
+    const initialCollection = await fetchCollection(account);
+    await openApp(page, account);
+    await openSettings(page);
+    await previewSpreadsheet(page, 'Series,Figure,Qty\nDeep Sea,Moon Jelly,0\nDeep Sea,Octo Cap,2');
+    await expect(page.getByRole('tab', { name: 'Changed: 1' })).toBeVisible();
+    expect(await fetchCollection(account)).toEqual(initialCollection);
+
+    await page.getByRole('button', { name: 'Import 2 figures' }).click();
+    await expect
+        .poll(async () => Object.values(await fetchCollection(account)))
+        .toEqual([{ status: 'owned', quantity: 2, note: '' }]);
+
+    await page.getByRole('button', { name: 'Undo' }).click();
+    await expect.poll(() => fetchCollection(account)).toEqual(initialCollection);
+});
+
+test('an unrecognised column can be assigned, and a plain list imported as wanted', async ({
+    page,
+}) => {
+    const account = await createAccount();
+    await openApp(page, account);
+    await openSettings(page);
+    await openImport(page);
+    await chooseSpreadsheet(page, 'Series,Cutie\nDeep Sea,Moon Jelly');
+    await page.getByRole('button', { name: 'Cutie: Ignore' }).click();
+    await page.getByRole('radio', { name: 'Figure' }).click();
+    await page.getByRole('tab', { name: 'Wanted' }).click();
+    await page.getByRole('button', { name: 'Preview' }).click();
+    await page.getByRole('button', { name: 'Import 1 figure' }).click();
+
+    await expect
+        .poll(async () => Object.values(await fetchCollection(account)))
+        .toEqual([{ status: 'wanted', quantity: 0, note: '' }]);
+});
