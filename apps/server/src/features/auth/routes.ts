@@ -57,7 +57,10 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
         { config: { access: 'signedIn' }, schema: { summary: 'End the current session' } },
         async (request, reply) => {
             const token = getBearerToken(request);
-            if (token) await deleteSession(dependencies, token);
+            if (token) {
+                await deleteSession(dependencies, token);
+                app.realtime.disconnectSession(token);
+            }
             return reply.status(204).send();
         }
     );

@@ -1,15 +1,21 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createSeries, createUser } from '../../../../test/factories';
+import {
+    createSeries,
+    createUser,
+    type TestSeries,
+    type TestUser,
+} from '../../../../test/factories';
 import { getOwnedCount, pullOwnership, putOwnership } from '../../../../test/ownership-requests';
 import { publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
+import type { ItemRow } from '../../../database/schema';
 
 const server = await createTestServer();
 const moderator = await createUser(server, { role: 'moderator' });
-let collector;
-let series;
-let item;
-let otherItem;
+let collector: TestUser;
+let series: TestSeries;
+let item: ItemRow;
+let otherItem: ItemRow;
 
 beforeEach(async () => {
     collector = await createUser(server);

@@ -1,5 +1,6 @@
+import type { Post } from '@boxling/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { createUser } from '../../../../test/factories';
+import { createUser, type TestUser } from '../../../../test/factories';
 import { publishComment, publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
 import { reports } from '../../../database/schema';
@@ -7,8 +8,8 @@ import { REPORT_PAGE_SIZE } from '../report-queue';
 
 const server = await createTestServer();
 const moderator = await createUser(server, { role: 'moderator' });
-let author;
-let post;
+let author: TestUser;
+let post: Post;
 
 beforeEach(async () => {
     await server.database.delete(reports);

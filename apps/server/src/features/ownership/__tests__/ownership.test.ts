@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createSeries, createUser } from '../../../../test/factories';
+import { createSeries, createUser, type TestUser } from '../../../../test/factories';
 import { getOwnedCount, pullOwnership, putOwnership } from '../../../../test/ownership-requests';
 import { createTestServer } from '../../../../test/test-server';
 
@@ -9,7 +9,7 @@ const LATER = '2024-05-01T10:00:00.001Z';
 const server = await createTestServer();
 const { items } = await createSeries(server, { itemCount: 1100 });
 const [item, otherItem] = items;
-let user;
+let user: TestUser;
 
 beforeEach(async () => {
     user = await createUser(server);
