@@ -1,21 +1,20 @@
 import type { Files, PickedDocument } from '@/services/types';
 import { chooseFiles } from './file-chooser';
 import { createFileUri, getFileName, readBlob } from './file-uris';
-
-const CACHE_NAME = 'documents';
+import { FILE_CACHE_NAME } from './preview-settings';
 
 const storedUris = new Map<string, string>();
 
 /** Stored files are kept in Cache Storage, so they survive a reload. */
 export const files: Files = {
     async storeFile(sourceUri: string, relativePath: string): Promise<void> {
-        const cache = await caches.open(CACHE_NAME);
+        const cache = await caches.open(FILE_CACHE_NAME);
         await cache.put(`/${relativePath}`, new Response(await readBlob(sourceUri)));
         storedUris.delete(relativePath);
     },
 
     async findStoredFile(relativePath: string): Promise<string | null> {
-        const response = await caches.match(`/${relativePath}`, { cacheName: CACHE_NAME });
+        const response = await caches.match(`/${relativePath}`, { cacheName: FILE_CACHE_NAME });
         if (!response) return null;
         const fileName = relativePath.slice(relativePath.lastIndexOf('/') + 1);
         const uri = storedUris.get(relativePath) ?? createFileUri(await response.blob(), fileName);
@@ -24,7 +23,7 @@ export const files: Files = {
     },
 
     async deleteStoredPath(relativePath: string): Promise<void> {
-        const cache = await caches.open(CACHE_NAME);
+        const cache = await caches.open(FILE_CACHE_NAME);
         for (const request of await cache.keys()) {
             const { pathname } = new URL(request.url);
             if (`${pathname}/`.startsWith(`/${relativePath}/`)) await cache.delete(request);

@@ -17,6 +17,9 @@ export const STORAGE_KEYS = {
 /** The key of the session token in localStorage. */
 export const TOKEN_KEY = 'preview:token';
 
+/** The name, in Cache Storage, of the app's document directory. */
+export const FILE_CACHE_NAME = 'documents';
+
 /** Shared and saved files become downloads whose names start with these prefixes. */
 export const DOWNLOAD_PREFIXES = { shareSheet: 'shared-', gallery: 'gallery-' } as const;
 

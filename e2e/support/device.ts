@@ -3,6 +3,7 @@ import type { PushMessage } from '@boxling/contract';
 import type { FileChooser, Locator, Page } from '@playwright/test';
 import {
     DOWNLOAD_PREFIXES,
+    FILE_CACHE_NAME,
     type PermissionName,
     STORAGE_KEYS,
     SYSTEM_SETTINGS_TITLE,
@@ -66,4 +67,15 @@ export function readClipboard(page: Page): Promise<string> {
 
 export async function emitPushMessage(page: Page, message: PushMessage): Promise<void> {
     await page.evaluate((pushMessage) => window.boxling.emitPushMessage(pushMessage), message);
+}
+
+/** Returns all stored keys and values as one text, and the paths of the stored files. */
+export function readDeviceStorage(page: Page): Promise<{ text: string; filePaths: string[] }> {
+    return page.evaluate(async (cacheName) => {
+        const requests = await (await caches.open(cacheName)).keys();
+        return {
+            text: JSON.stringify(localStorage),
+            filePaths: requests.map(({ url }) => new URL(url).pathname),
+        };
+    }, FILE_CACHE_NAME);
 }
