@@ -1,7 +1,7 @@
 import type { Comment, FeedTab, Post } from '@boxling/contract';
 import type { QueryKey } from '@tanstack/react-query';
+import { updatePages } from '@/lib/paged-cache';
 import { queryClient } from '@/lib/query-client';
-import type { PagedData } from '@/lib/use-paged-query';
 import { fetchPost } from './api';
 
 export const QUERY_KEYS = {
@@ -13,38 +13,6 @@ export const QUERY_KEYS = {
     forPost: (postId: string): QueryKey => ['post', postId],
     forComments: (postId: string): QueryKey => ['comments', postId],
 };
-
-/** Applies `update` to every loaded page of the lists whose key starts with `keyPrefix`. */
-function updatePages<Entry>(
-    keyPrefix: QueryKey,
-    update: (entries: Entry[], pageIndex: number) => Entry[]
-): void {
-    for (const { queryKey, state } of queryClient
-        .getQueryCache()
-        .findAll({ queryKey: keyPrefix })) {
-        queryClient.setQueryData<PagedData<Entry>>(
-            queryKey,
-            (list) =>
-                list && {
-                    ...list,
-                    pages: list.pages.map((page, index) => ({
-                        ...page,
-                        data: update(page.data, index),
-                    })),
-                },
-            // A local edit must not make a stale list count as fresh.
-            { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt }
-        );
-    }
-}
-
-export function findListedPost(postId: string): Post | undefined {
-    return queryClient
-        .getQueriesData<PagedData<Post>>({ queryKey: QUERY_KEYS.postLists })
-        .flatMap(([, list]) => list?.pages ?? [])
-        .flatMap((page) => page.data)
-        .find(({ id }) => id === postId);
-}
 
 /** Fetches a post and copies it into every list that shows it. */
 export async function loadPost(postId: string, signal: AbortSignal): Promise<Post> {

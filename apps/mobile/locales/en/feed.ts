@@ -4,6 +4,7 @@ export const feed = {
     deletedAccount: 'Former collector',
     itemPosts: 'In collectors’ posts',
     offline: 'Offline. Showing what was loaded earlier.',
+    endOfFeed: 'You’re all caught up',
     tabs: {
         following: 'Following',
         latest: 'Latest',

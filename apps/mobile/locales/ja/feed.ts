@@ -7,6 +7,7 @@ export const feed: Translation<typeof en.feed> = {
     deletedAccount: '退会したコレクター',
     itemPosts: 'みんなの投稿',
     offline: 'オフラインです。読み込み済みの内容を表示しています。',
+    endOfFeed: 'すべて見終わりました',
     tabs: {
         following: 'フォロー中',
         latest: '最新',

@@ -7,6 +7,7 @@ export const feed: Translation<typeof en.feed> = {
     deletedAccount: '已注销的收藏者',
     itemPosts: '相关动态',
     offline: '已离线，正在显示之前加载的内容。',
+    endOfFeed: '已经看完啦',
     tabs: {
         following: '关注',
         latest: '最新',

@@ -110,7 +110,7 @@ function DraftActions({ errorMessage }: { errorMessage: string | undefined }): R
                     >
                         {errorMessage ? t('draft.failed') : t('draft.unfinished')}
                     </Text>
-                    <Text variant="footnote" color="mutedForeground" isCompact numberOfLines={2}>
+                    <Text variant="footnote" color="mutedForeground" isCompact numberOfLines={4}>
                         {errorMessage ?? t('draft.resume')}
                     </Text>
                 </View>

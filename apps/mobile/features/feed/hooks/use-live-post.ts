@@ -1,16 +1,10 @@
 import type { Comment, Post } from '@boxling/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { findListedEntry } from '@/lib/paged-cache';
 import { type PagedQuery, usePagedQuery } from '@/lib/use-paged-query';
 import { useSocketEvent, useSocketRoom } from '@/lib/use-socket';
-import {
-    addCachedComment,
-    findListedPost,
-    loadPost,
-    QUERY_KEYS,
-    refreshComments,
-    refreshPost,
-} from '../cache';
+import { addCachedComment, loadPost, QUERY_KEYS, refreshComments, refreshPost } from '../cache';
 import { orderComments } from '../rules/lists';
 
 type LivePost = {
@@ -22,12 +16,16 @@ type LivePost = {
 
 /** Loads a post and its comments, and keeps both current through the post's socket room. */
 export function useLivePost(postId: string): LivePost {
-    const { data: post, error } = useQuery({
+    const { data, error } = useQuery({
         queryKey: QUERY_KEYS.forPost(postId),
         queryFn: ({ signal }) => loadPost(postId, signal),
-        initialData: () => findListedPost(postId),
+        initialData: () => findListedEntry<Post>(QUERY_KEYS.postLists, postId),
         staleTime: 0,
     });
+    // Signing in resets the cache. Keeping the post keeps the screen, and a typed comment, in place.
+    const [post, setPost] = useState(data);
+    if (data && data !== post) setPost(data);
+
     const comments = usePagedQuery<Comment>({
         queryKey: QUERY_KEYS.forComments(postId),
         url: `/posts/${postId}/comments`,

@@ -9,7 +9,7 @@ import { addCachedComment } from '../cache';
 /** Attempts to send one text share an Idempotency-Key, so a retry or double tap adds one comment. */
 export function useSendComment(postId: string): UseMutationResult<Comment, Error, CommentWrite> {
     const attemptRef = useRef<{ text: string; idempotencyKey: string } | null>(null);
-    return useMutation({
+    return useMutation<Comment, Error, CommentWrite>({
         mutationFn: ({ text }) => {
             if (attemptRef.current?.text !== text) {
                 attemptRef.current = { text, idempotencyKey: randomUUID() };

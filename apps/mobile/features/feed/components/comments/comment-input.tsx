@@ -1,7 +1,7 @@
 import { commentWriteSchema, countCodePoints, LIMITS } from '@boxling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { BottomBar } from '@/components/bottom-bar';
 import { CharacterCounter } from '@/components/character-counter';
@@ -10,10 +10,12 @@ import { IconButton } from '@/components/icon-button';
 import { TextInput } from '@/components/text-input';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useCurrentUser, useRequireSignIn } from '@/features/auth';
-import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { createThemedStyles, MAX_FONT_SCALE, MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import { useSendComment } from '../../hooks/use-send-comment';
 
 const COUNTER_THRESHOLD = LIMITS.commentLength - 100;
+const LINE_HEIGHT = 20;
+const VERTICAL_PADDING = 12;
 
 type CommentInputProps = { postId: string; onSent: () => void };
 
@@ -27,7 +29,9 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
     const { mutate, isPending } = useSendComment(postId);
     const [text, setText] = useState('');
     const { data: body } = commentWriteSchema.safeParse({ text });
-    const length = countCodePoints(text);
+    const { fontScale } = useWindowDimensions();
+    const singleLineHeight =
+        LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE.content) + 2 * VERTICAL_PADDING;
     useDiscardGuard(text.trim() !== '');
 
     function sendComment(): void {
@@ -51,20 +55,14 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
                 </View>
             )}
             <View style={styles.field}>
-                {length > LIMITS.commentLength && (
-                    <FieldError message={t('common:tooLong', { max: LIMITS.commentLength })} />
-                )}
-                {length >= COUNTER_THRESHOLD && (
-                    <CharacterCounter text={text} limit={LIMITS.commentLength} />
-                )}
+                <LengthStatus text={text} />
                 <TextInput
                     multiline
                     aria-label={t('comment.add')}
                     placeholder={t('comment.add')}
                     value={text}
                     onChangeText={setText}
-                    numberOfLines={text === '' ? 1 : undefined}
-                    style={styles.input}
+                    style={[styles.input, text === '' && { height: singleLineHeight }]}
                 />
             </View>
             {isPending ? (
@@ -87,14 +85,32 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
     );
 }
 
+function LengthStatus({ text }: { text: string }): ReactElement | null {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const length = countCodePoints(text);
+    if (length < COUNTER_THRESHOLD) return null;
+    return (
+        <View style={styles.lengthStatus}>
+            <View style={styles.field}>
+                {length > LIMITS.commentLength && (
+                    <FieldError message={t('tooLong', { max: LIMITS.commentLength })} />
+                )}
+            </View>
+            <CharacterCounter text={text} limit={LIMITS.commentLength} />
+        </View>
+    );
+}
+
 const useStyles = createThemedStyles((colors) => ({
     bar: { alignItems: 'flex-end', gap: 8, paddingRight: 12 },
     avatar: { height: MIN_TOUCH_SIZE, justifyContent: 'center', marginRight: 2 },
     field: { flex: 1, gap: 4 },
+    lengthStatus: { flexDirection: 'row', gap: 8 },
     input: {
         maxHeight: 124,
-        paddingTop: 12,
-        paddingBottom: 12,
+        paddingTop: VERTICAL_PADDING,
+        paddingBottom: VERTICAL_PADDING,
         paddingHorizontal: 16,
         borderRadius: MIN_TOUCH_SIZE / 2,
         backgroundColor: colors.background,

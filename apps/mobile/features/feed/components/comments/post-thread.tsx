@@ -17,6 +17,8 @@ import { CommentRow } from './comment-row';
 import { CommentsPlaceholder } from './comments-placeholder';
 
 const KEYBOARD_GAP = 12;
+/** Relative to the first comment, so that the end of the post stays in view. */
+const COMMENTS_SCROLL_TARGET = { offset: -200, skipFirstItemOffset: false, animated: true };
 
 type PostThreadProps = {
     post: Post;
@@ -39,8 +41,12 @@ export function PostThread({ post, comments, showsComments }: PostThreadProps): 
     const shouldRevealComments = showsComments && isListLoaded && comments.entries.length > 0;
 
     useEffect(() => {
-        if (shouldRevealComments)
-            listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.35, animated: true });
+        if (!shouldRevealComments) return;
+        // The list measures its new rows in this frame, and clamps an offset past its end.
+        const frameId = requestAnimationFrame(() =>
+            listRef.current?.scrollToOffset(COMMENTS_SCROLL_TARGET)
+        );
+        return () => cancelAnimationFrame(frameId);
     }, [shouldRevealComments]);
 
     useEffect(() => {

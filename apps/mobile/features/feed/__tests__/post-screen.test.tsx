@@ -1,0 +1,122 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { queryClient } from '@/lib/query-client';
+import { fakeApi, renderScreen, replyWithError, TEST_USER } from '@/test';
+import { PostScreen } from '../screens/post-screen';
+import { COMMENT, POST } from './fixtures';
+
+const POST_URL = `/posts/${POST.id}`;
+const COMMENTS_URL = `${POST_URL}/comments`;
+const params = { postId: POST.id };
+
+beforeEach(() => {
+    fakeApi.onGet(POST_URL).reply(200, POST);
+    fakeApi.onGet(COMMENTS_URL).reply(200, { data: [], nextCursor: null });
+});
+
+const pressButton = async (name: string) =>
+    fireEventAsync.press(await screen.findByRole('button', { name }));
+const typeComment = async (text: string) =>
+    fireEventAsync.changeText(await screen.findByLabelText('Add a comment'), text);
+const pullToRefresh = () =>
+    act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+test('a comment retried after a server error keeps its Idempotency-Key', async () => {
+    fakeApi.onPost(COMMENTS_URL).replyOnce(replyWithError('internal_error'));
+    fakeApi.onPost(COMMENTS_URL).replyOnce(201, COMMENT);
+    await renderScreen(PostScreen, { params });
+    await typeComment('Nice find');
+    await pressButton('Send comment');
+    await screen.findByText(/^Something went wrong on our side/);
+
+    await pressButton('Send comment');
+
+    expect(await screen.findByText('Nice find')).toBeOnTheScreen();
+    const keys = fakeApi.history.post.map(({ headers }) => headers?.['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('a comment of 501 characters cannot be sent', async () => {
+    await renderScreen(PostScreen, { params });
+
+    await typeComment('a'.repeat(501));
+
+    expect(screen.getByRole('button', { name: 'Send comment' })).toBeDisabled();
+});
+
+test('a visitor’s comment leads to sign-in', async () => {
+    const { navigation } = await renderScreen(PostScreen, { params, user: null });
+    await typeComment('Nice find');
+
+    await pressButton('Send comment');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test('a typed comment survives the cache reset of a sign-in', async () => {
+    await renderScreen(PostScreen, { params });
+    await typeComment('Nice find');
+    fakeApi.onGet(POST_URL).networkError();
+    fakeApi.onGet(COMMENTS_URL).networkError();
+
+    await act(() => queryClient.resetQueries());
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Nice find');
+});
+
+test('deleting one’s own comment, once confirmed, leaves a placeholder', async () => {
+    const ownComment = { ...COMMENT, authorId: TEST_USER.id, author: TEST_USER };
+    fakeApi.onGet(COMMENTS_URL).reply(200, { data: [ownComment], nextCursor: null });
+    fakeApi.onDelete(`/comments/${COMMENT.id}`).reply(204);
+    await renderScreen(PostScreen, { params });
+
+    for (const name of ['Comment options', 'Delete comment', 'Delete']) await pressButton(name);
+
+    expect(await screen.findByText('This comment was removed')).toBeOnTheScreen();
+});
+
+test.each([
+    ['collector', 0],
+    ['moderator', 1],
+] as const)(
+    'the menu of another’s post gives a %s %i delete actions',
+    async (role, actionCount) => {
+        await renderScreen(PostScreen, { params, user: { ...TEST_USER, role } });
+
+        await pressButton('Post options');
+
+        await screen.findByRole('button', { name: 'Report post' });
+        expect(screen.queryAllByRole('button', { name: 'Delete post' })).toHaveLength(actionCount);
+    }
+);
+
+test('pull to refresh loads new comments without a socket', async () => {
+    await renderScreen(PostScreen, { params });
+    await screen.findByText('No comments yet');
+    fakeApi.onGet(COMMENTS_URL).reply(200, { data: [COMMENT], nextCursor: null });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Nice find')).toBeOnTheScreen();
+});
+
+test('a failed refresh keeps the comments and shows a toast', async () => {
+    fakeApi.onGet(COMMENTS_URL).reply(200, { data: [COMMENT], nextCursor: null });
+    await renderScreen(PostScreen, { params });
+    await screen.findByText('Nice find');
+    fakeApi.onGet(COMMENTS_URL).reply(replyWithError('internal_error'));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
+    expect(screen.getByText('Nice find')).toBeOnTheScreen();
+});
+
+test('the post of a deleted account names no one', async () => {
+    fakeApi.onGet(POST_URL).reply(200, { ...POST, authorId: null, author: null });
+
+    await renderScreen(PostScreen, { params });
+
+    expect(await screen.findByText('Former collector')).toBeOnTheScreen();
+});
