@@ -4,7 +4,10 @@ import { LIMITS } from './limits';
 import { commentSchema, postSchema, reportTargetSchema } from './posts';
 import { createRequiredTextSchema } from './text';
 
-export const catalogueNameSchema = createRequiredTextSchema(LIMITS.catalogueNameLength);
+/** Line breaks, tabs and repeated spaces, as in pasted text, become one space. */
+export const catalogueNameSchema = createRequiredTextSchema(LIMITS.catalogueNameLength).overwrite(
+    (name) => name.replace(/\s+/g, ' ')
+);
 export const rarityTextSchema = createRequiredTextSchema(LIMITS.rarityTextLength);
 export const releaseYearSchema = z.int().min(LIMITS.minReleaseYear).max(LIMITS.maxReleaseYear);
 

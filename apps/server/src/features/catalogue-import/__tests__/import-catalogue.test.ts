@@ -89,6 +89,12 @@ test('a filled cell updates an item, and a blank cell leaves it', async () => {
     expect((await findItems(server))[0]).toEqual({ ...item, rarityText: '1/6' });
 });
 
+test('a line break in a name becomes a space', async () => {
+    await importRows(['Glubbo,Deep Sea,"Crab \nClaws"']);
+
+    expect(await listItemNames()).toEqual(['Crab Claws']);
+});
+
 test('row order is item order', async () => {
     await importRows(ROWS);
 

@@ -1,0 +1,107 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fakeApi, renderScreen, replyWithError } from '@/test';
+import { createItem } from '@/test/catalogue-fixtures';
+import { AddItemsScreen } from '../screens/add-items-screen';
+import { ConsoleScreen } from '../screens/console-screen';
+import { EditItemScreen } from '../screens/edit-item-screen';
+
+const IMAGES = ['photo.HEIC', 'cut-out.png'].map((name) => ({
+    uri: `file:///${name}`,
+    width: 900,
+    height: 900,
+}));
+
+function pressButton(name) {
+    return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function renderNewItems(names) {
+    fakeApi.onPost('/media').reply(201, { url: 'https://api.test/image' });
+    const rendered = await renderScreen(AddItemsScreen, {
+        params: { seriesId: 'se_1', images: IMAGES },
+    });
+    for (const [index, name] of names.entries()) {
+        fireEvent.changeText(screen.getByLabelText(`Name of figure ${index + 1}`), name);
+    }
+    return rendered;
+}
+
+async function renderRenamedItem(name) {
+    const item = createItem();
+    const rendered = await renderScreen(EditItemScreen, {
+        params: { seriesId: item.seriesId, item },
+    });
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    return rendered;
+}
+
+test('new items get the odds of their kind', async () => {
+    fakeApi.onPost('/series/se_1/items').reply(201);
+    await renderNewItems(['Octo', 'Glow']);
+    fireEvent.changeText(screen.getByLabelText('Regular odds'), '1/12');
+    fireEvent.changeText(screen.getByLabelText('Secret odds'), '1/144');
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Figure 2 is a secret' }));
+
+    await pressButton('Save');
+
+    await screen.findByText('2 figures added');
+    expect(JSON.parse(fakeApi.history.post.at(-1).data).items).toMatchObject([
+        { name: 'Octo', isSecret: false, rarityText: '1/12' },
+        { name: 'Glow', isSecret: true, rarityText: '1/144' },
+    ]);
+});
+
+test('a retried save does not upload its images again', async () => {
+    fakeApi.onPost('/series/se_1/items').replyOnce(replyWithError('service_unavailable'));
+    fakeApi.onPost('/series/se_1/items').reply(201);
+    await renderNewItems(['Octo', 'Glow']);
+    await pressButton('Save');
+    await screen.findByText(/can’t be reached/);
+
+    await pressButton('Save');
+
+    await screen.findByText('2 figures added');
+    expect(fakeApi.history.post.filter(({ url }) => url === '/media')).toHaveLength(2);
+});
+
+test('a repeated name is shown before anything is uploaded', async () => {
+    await renderNewItems(['Octo', 'octo']);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/already has a figure with this name/)).toBeOnTheScreen();
+    expect(fakeApi.history.post).toEqual([]);
+});
+
+test('a name that the server refuses is shown at its field', async () => {
+    fakeApi.onPut('/items/it_1').reply(replyWithError('name_taken'));
+    await renderRenamedItem('Octo');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/already has a figure with this name/)).toBeOnTheScreen();
+});
+
+test('closing a form with unsaved edits asks first', async () => {
+    const { navigation } = await renderRenamedItem('Octo');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute().name).toBe('ScreenUnderTest');
+});
+
+test('an edit survives a visit to the series picker', async () => {
+    await renderRenamedItem('Octo');
+
+    await pressButton('Series');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Octo');
+});
+
+test('a collector sees no console', async () => {
+    await renderScreen(ConsoleScreen);
+
+    expect(screen.getByText('For moderators')).toBeOnTheScreen();
+});
