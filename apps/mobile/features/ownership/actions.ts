@@ -77,6 +77,14 @@ export function markItemsOwned(itemIds: readonly string[]): void {
     else showUndoToast(i18n.t('ownership:markedOwned', { count: result.changedCount }), result);
 }
 
+/** Skips the owned items, whose copies would otherwise be discarded. */
+export function markItemsWanted(itemIds: readonly string[]): void {
+    const unownedItemIds = itemIds.filter((itemId) => getOwnership(itemId).status !== 'owned');
+    const result = editOwnership(unownedItemIds.map((itemId) => ({ itemId, status: 'wanted' })));
+    if (result.changedCount === 0) showToast(i18n.t('ownership:nothingToWant'));
+    else showUndoToast(i18n.t('ownership:markedWanted', { count: result.changedCount }), result);
+}
+
 export function removeWantedItems(itemIds: readonly string[]): void {
     const wantedItemIds = itemIds.filter((itemId) => getOwnership(itemId).status === 'wanted');
     const result = editOwnership(wantedItemIds.map((itemId) => ({ itemId, status: 'none' })));

@@ -57,9 +57,6 @@ export const catalogue = {
         markOwned: 'Mark owned',
         markAllOwned: 'Mark all regular figures owned',
         wantAllMissing: 'Want all missing figures',
-        markedWanted_one: '{{count}} figure added to Wanted',
-        markedWanted_other: '{{count}} figures added to Wanted',
-        nothingToWant: 'You already own or want all of these.',
         empty: {
             all: {
                 title: 'No figures yet',

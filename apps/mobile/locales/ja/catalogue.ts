@@ -58,8 +58,6 @@ export const catalogue: Translation<typeof en.catalogue> = {
         markOwned: '所持にする',
         markAllOwned: 'ノーマルをすべて所持にする',
         wantAllMissing: '未所持をすべて「欲しい」にする',
-        markedWanted_other: '{{count}}種を「欲しい」に追加しました',
-        nothingToWant: 'すべて所持済みか「欲しい」に追加済みです。',
         empty: {
             all: {
                 title: 'フィギュアはまだありません',

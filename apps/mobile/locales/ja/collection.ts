@@ -7,14 +7,14 @@ export const collection: Translation<typeof en.collection> = {
     select: '選択',
     remove: '外す',
     spares: 'ダブり',
-    showMore: 'ほか{{count}}体を表示',
+    showMore: 'ほか{{count}}種を表示',
     markItemOwned: '所持にする：{{name}}',
     archivedSeries: 'カタログへの掲載は終了しました',
     copyCount_other: '{{count}}個',
     segments: { owned: '所持', wanted: '欲しい', missing: '未所持' },
     summary: {
-        wanted_other: '{{seriesCount}}シリーズ・{{count}}体',
-        missing_other: 'あと{{count}}体で{{seriesCount}}シリーズ完成',
+        wanted_other: '{{seriesCount}}シリーズ・{{count}}種',
+        missing_other: 'あと{{count}}種で{{seriesCount}}シリーズ完成',
     },
     totals: {
         figureCount_other: '種類',
@@ -37,7 +37,7 @@ export const collection: Translation<typeof en.collection> = {
     odds: {
         chance_other: 'の確率で次の1箱から出ます',
         title: '「{{series}}」をそろえる',
-        missing: 'ノーマル{{regularCount}}体のうち{{count}}体が未所持です。',
+        missing: 'ノーマル{{regularCount}}種のうち{{count}}種が未所持です。',
         nextBox: '次の1箱で未所持のフィギュアが出る確率',
         singles: {
             title: '1箱ずつ買う',
@@ -52,7 +52,7 @@ export const collection: Translation<typeof en.collection> = {
         opened: {
             title: '交換・開封品を買う',
             detail: '必要なものだけ',
-            amount_other: '{{count}}体',
+            amount_other: '{{count}}種',
         },
         equal: 'ノーマルはすべて同じ確率で出るものとして計算しています。',
         unequal:

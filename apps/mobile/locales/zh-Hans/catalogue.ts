@@ -45,8 +45,6 @@ export const catalogue: Translation<typeof en.catalogue> = {
         markOwned: '标为已拥有',
         markAllOwned: '将全部常规款标为已拥有',
         wantAllMissing: '将缺少的款式全部标为想要',
-        markedWanted_other: '已将 {{count}} 款标为想要',
-        nothingToWant: '这些款式都已拥有或已标为想要。',
         empty: {
             all: { title: '还没有款式', message: '管理员添加后会显示在这里。' },
             owned: { title: '还没有拥有的款式', message: '切换到“全部”，勾选你已有的款式。' },

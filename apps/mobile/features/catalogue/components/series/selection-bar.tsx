@@ -6,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { SelectionToolbar } from '@/components/selection-toolbar';
 import { useRequireSignIn } from '@/features/auth';
-import { markItemsOwned } from '@/features/ownership';
+import { markItemsOwned, markItemsWanted } from '@/features/ownership';
 import type { Selection } from '@/lib/use-selection';
-import { markItemsWanted } from './mark-items-wanted';
 
 type SelectionBarProps = { items: readonly Item[]; selection: Selection };
 

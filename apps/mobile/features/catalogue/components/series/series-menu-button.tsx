@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showActionSheet } from '@/components/action-sheet';
 import { IconButton } from '@/components/icon-button';
 import { useRequireSignIn } from '@/features/auth';
-import { markItemsOwned } from '@/features/ownership';
-import { markItemsWanted } from './mark-items-wanted';
+import { markItemsOwned, markItemsWanted } from '@/features/ownership';
 
 export function SeriesMenuButton({ items }: { items: readonly Item[] }): ReactElement | null {
     const { t } = useTranslation(['catalogue', 'common']);
