@@ -1,0 +1,165 @@
+import type { Page } from '@playwright/test';
+import {
+    captureScreen,
+    createAccount,
+    findSeries,
+    getAddress,
+    markItems,
+    openApp,
+    openTab,
+    setOffline,
+    test,
+} from '../support';
+
+const LONG_SERIES_NAME =
+    'The Monsters × Grand Museum of Natural Curiosities: Tenth Anniversary Collector Series 2';
+
+function tapButton(page: Page, name: string | RegExp) {
+    return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+function getApiUrl(path: string) {
+    return `${getAddress('E2E_API_URL')}${path}`;
+}
+
+async function openSampleCollection(page: Page) {
+    const account = await createAccount();
+    const [deepSea, bakery, band] = await Promise.all(
+        ['Deep Sea', 'Little Bakery', 'Basement Band'].map(findSeries)
+    );
+    await markItems(
+        account,
+        [...deepSea.items.slice(1, 10), ...bakery.items.slice(0, 7), ...band.items.slice(1)],
+        'owned'
+    );
+    await markItems(account, [deepSea.items[0], band.items[0]], 'owned', { quantity: 2 });
+    await markItems(account, [...deepSea.items.slice(10), ...bakery.items.slice(7, 9)], 'wanted');
+    await openApp(page, account);
+    await openTab(page, 'Collection');
+    await page.getByText('Copies').waitFor();
+}
+
+test('Owned', async ({ page }) => {
+    await openSampleCollection(page);
+    await captureScreen(page, 'collection/owned');
+    await page.getByRole('checkbox', { name: 'Spares' }).click();
+    await captureScreen(page, 'collection/spares');
+    await tapButton(page, /Sort series/);
+    await captureScreen(page, 'collection/sort');
+    await tapButton(page, 'Cancel');
+    await tapButton(page, 'More options');
+    await captureScreen(page, 'collection/menu');
+});
+
+test('Wanted', async ({ page }) => {
+    await openSampleCollection(page);
+    await openTab(page, 'Wanted 5');
+    await captureScreen(page, 'collection/wanted');
+    await tapButton(page, 'Select');
+    await tapButton(page, 'Select all');
+    await page.getByRole('checkbox').nth(1).click();
+    await captureScreen(page, 'collection/selecting');
+});
+
+test('Missing, offline', async ({ page }) => {
+    await openSampleCollection(page);
+    await openTab(page, 'Missing 7');
+    await tapButton(page, /chance your next box/);
+    await captureScreen(page, 'collection/odds');
+    await tapButton(page, 'Done');
+    await setOffline(page, true);
+    await page.getByRole('checkbox', { checked: false }).first().click();
+    await captureScreen(page, 'collection/missing');
+    await tapButton(page, '1 to sync');
+    await captureScreen(page, 'collection/sync-pending');
+});
+
+test('a failed change', async ({ page }) => {
+    await page.route(getApiUrl('/ownership/*'), (route) =>
+        route.fulfill({ status: 400, json: { code: 'invalid_request', message: '' } })
+    );
+    await openSampleCollection(page);
+    await openTab(page, 'Missing 7');
+    await page.getByRole('checkbox').first().click();
+    await page.getByText('1 failed').waitFor();
+    await captureScreen(page, 'collection/failed');
+    await tapButton(page, '1 failed');
+    await captureScreen(page, 'collection/sync-failed');
+});
+
+test('signed out', async ({ page }) => {
+    await openApp(page);
+    await openTab(page, 'Collection');
+    await captureScreen(page, 'collection/signed-out');
+});
+
+test('loading, error, offline and empty', async ({ page }) => {
+    let failRequests = () => {};
+    const failure = new Promise<void>((resolve) => {
+        failRequests = resolve;
+    });
+    await page.route(getApiUrl('/me/ownership*'), async (route) => {
+        await failure;
+        await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
+    });
+    await openApp(page, await createAccount());
+    await openTab(page, 'Collection');
+    await captureScreen(page, 'collection/loading');
+    failRequests();
+    await page.getByText('Your collection didn’t load').waitFor();
+    await captureScreen(page, 'collection/error');
+    await setOffline(page, true);
+    await captureScreen(page, 'collection/offline');
+    await page.unroute(getApiUrl('/me/ownership*'));
+    await setOffline(page, false);
+    await page.getByText('Your shelf is waiting').waitFor();
+    await captureScreen(page, 'collection/empty');
+});
+
+test('empty segments', async ({ page }) => {
+    const account = await createAccount();
+    await markItems(account, (await findSeries('Snow Day')).items, 'owned');
+    await openApp(page, account);
+    await openTab(page, 'Collection');
+    await page.getByRole('checkbox', { name: 'Spares' }).click();
+    await captureScreen(page, 'collection/spares-empty');
+    await openTab(page, 'Wanted 0');
+    await captureScreen(page, 'collection/wanted-empty');
+    await openTab(page, 'Missing 0');
+    await captureScreen(page, 'collection/missing-empty');
+});
+
+test('a long name and 1,150 items with no images', async ({ page }) => {
+    const sample = await findSeries('Fruit Market');
+    const series = { ...sample.series, name: LONG_SERIES_NAME, itemCount: 1150 };
+    const items = Array.from({ length: series.itemCount }, (_, position) => ({
+        ...sample.items[position % sample.items.length],
+        id: `it_${position}`,
+        position,
+        imageUrls: [],
+    }));
+    const changes = [
+        { type: 'brand', brand: sample.brand },
+        { type: 'series', series },
+        ...items.map((item) => ({ type: 'item', item })),
+    ];
+    const updatedAt = new Date().toISOString();
+    const records = items
+        .slice(0, 400)
+        .map(({ id }) => ({ itemId: id, status: 'owned', quantity: 12, note: '', updatedAt }));
+    const lastPage = { nextCursor: null, syncCursor: '1', isReset: false, serverTime: updatedAt };
+    await page.route(getApiUrl('/catalogue/changes*'), (route) =>
+        route.fulfill({ json: { ...lastPage, data: changes } })
+    );
+    await page.route(getApiUrl('/me/ownership*'), (route) =>
+        route.fulfill({ json: { ...lastPage, data: records } })
+    );
+    await openApp(page, await createAccount());
+    await openTab(page, 'Collection');
+    await page.getByText('Copies').waitFor();
+    await captureScreen(page, 'collection/large-owned');
+    await openTab(page, 'Missing 750');
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 2000);
+    await captureScreen(page, 'collection/large-missing');
+});
