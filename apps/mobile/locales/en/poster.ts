@@ -16,6 +16,9 @@ export const poster = {
     },
     sections: { all: 'Pieces', wanted: 'Looking for', spare: 'Up for trade' },
     defaultTitles: {
+        item: 'Current obsession',
+        ownedItem: 'On my shelf',
+        wantedItem: 'On my wishlist',
         items: 'My favourites',
         wanted: 'My wishlist',
         owned: 'My collection',

@@ -18,6 +18,9 @@ export const poster: Translation<typeof en.poster> = {
     },
     sections: { all: 'フィギュア', wanted: '探しています', spare: '譲れます' },
     defaultTitles: {
+        item: 'ひとめぼれ',
+        ownedItem: 'お迎えしました',
+        wantedItem: 'お迎えしたい',
         items: 'お気に入り',
         wanted: 'ほしいものリスト',
         owned: 'マイコレクション',

@@ -18,6 +18,9 @@ export const poster: Translation<typeof en.poster> = {
     },
     sections: { all: '款式', wanted: '想要', spare: '可换' },
     defaultTitles: {
+        item: '一眼心动',
+        ownedItem: '已入手',
+        wantedItem: '好想要',
         items: '我的最爱',
         wanted: '我的心愿单',
         owned: '我的收藏',

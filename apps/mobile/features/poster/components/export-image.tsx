@@ -6,10 +6,11 @@ import type { ImageLoad, ImageQueueEvent } from '../rules/image-queue';
 import { PiecePlaceholder } from './canvas/artwork';
 import type { PieceImageProps } from './canvas/canvas-pieces';
 
-type QueuedImageProps = { load: ImageLoad; dispatch: Dispatch<ImageQueueEvent> };
+type QueuedImageProps = { load: ImageLoad; isPhoto: boolean; dispatch: Dispatch<ImageQueueEvent> };
 
 const QueuedImage = memo(function QueuedImage({
     load: { itemId, urls, status },
+    isPhoto,
     dispatch,
 }: QueuedImageProps): ReactElement | null {
     const [url] = urls;
@@ -20,7 +21,7 @@ const QueuedImage = memo(function QueuedImage({
             key={url}
             testID="poster-export-image"
             source={{ uri: url }}
-            contentFit="contain"
+            contentFit={isPhoto ? 'cover' : 'contain'}
             cachePolicy="disk"
             loading="eager"
             // Android decodes at the size of the view by default; iOS needs this flag.
@@ -40,5 +41,7 @@ const QueuedImage = memo(function QueuedImage({
 export function ExportImage({ piece }: PieceImageProps): ReactElement | null {
     const queue = useContext(ImageQueueContext);
     const load = queue?.loads.find(({ itemId }) => itemId === piece.item.id);
-    return queue && load ? <QueuedImage load={load} dispatch={queue.dispatch} /> : null;
+    return queue && load ? (
+        <QueuedImage load={load} isPhoto={piece.isPhoto} dispatch={queue.dispatch} />
+    ) : null;
 }

@@ -28,8 +28,8 @@ function PreviewImage({ piece }: PieceImageProps): ReactElement {
     return (
         <RemoteImage
             url={piece.item.imageUrls[0]}
-            size={selectMediaSize(piece.cell.figure.width * scale * PixelRatio.get())}
-            contentFit="contain"
+            size={selectMediaSize(piece, scale * PixelRatio.get())}
+            contentFit={piece.isPhoto ? 'cover' : 'contain'}
             fallback={<PiecePlaceholder />}
             style={StyleSheet.absoluteFill}
         />

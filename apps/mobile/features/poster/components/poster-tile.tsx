@@ -6,6 +6,7 @@ import { type SheetAction, showActionSheet } from '@/components/action-sheet';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { formatDate } from '@/lib/dates';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { usePosterActions } from '../hooks/use-poster-actions';
 import { usePosterFile } from '../hooks/use-poster-file';
@@ -23,17 +24,13 @@ export function PosterTile({
     poster: SavedPoster;
     width: number;
 }): ReactElement {
-    const { t, i18n } = useTranslation('poster');
+    const { t } = useTranslation('poster');
     const styles = useStyles();
     const navigation = useNavigation();
     const uri = usePosterFile(poster.filePath);
     const { sharePoster, editAction, deleteAction } = usePosterActions(poster.id);
     const imageWidth = width - 2 * (TILE_MARGIN + CARD_PADDING);
     const bounds = { width: imageWidth, height: imageWidth * 1.25 };
-    const date = new Date(poster.generatedAt).toLocaleDateString(i18n.language, {
-        day: 'numeric',
-        month: 'short',
-    });
 
     function showMenu(): void {
         const shareActions: SheetAction[] = uri
@@ -60,7 +57,7 @@ export function PosterTile({
                         {poster.title}
                     </Text>
                     <Text variant="caption" color="mutedForeground" isCompact numberOfLines={1}>
-                        {`${t('pieceCount', { count: poster.itemIds.length })} · ${date}`}
+                        {formatDate(poster.generatedAt)}
                     </Text>
                 </View>
                 <IconButton

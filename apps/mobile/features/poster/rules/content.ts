@@ -9,8 +9,12 @@ import type { PosterDraft } from './poster';
 
 export type PlacedPiece = PosterPiece & {
     cell: PosterCell;
+    /** True when the image is an opaque photo, false for a cut-out or no image. */
+    isPhoto: boolean;
     isMuted: boolean;
     rarityLabel: string;
+    /** The second line of a grid caption. */
+    detailLabel: string;
     countLabel: string | null;
 };
 
@@ -46,11 +50,14 @@ export function createPosterContent(options: ContentOptions, t: Translate): Post
     });
 
     function placePiece(piece: PosterPiece, cell: PosterCell): PlacedPiece {
+        const rarityLabel = formatRarity(piece, t);
         return {
             ...piece,
             cell,
+            isPhoto: piece.item.imageUrls.length > 0 && !piece.item.hasTransparentImage,
             isMuted: progress !== null && !piece.isOwned,
-            rarityLabel: formatRarity(piece, t),
+            rarityLabel,
+            detailLabel: kind === 'series' && rarityLabel !== '' ? rarityLabel : piece.series.name,
             countLabel: kind === 'trade' && piece.spareCount > 1 ? `×${piece.spareCount}` : null,
         };
     }

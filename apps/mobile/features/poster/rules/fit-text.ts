@@ -1,6 +1,6 @@
 import { countCodePoints, LIMITS } from '@boxling/contract';
 import { MIN_FONT_SIZE, type TextBox } from './geometry';
-import { CJK_CHARACTER, estimateTextWidth, splitGraphemes } from './text-width';
+import { CJK_CHARACTER, EMOJI, estimateTextWidth, splitGraphemes } from './text-width';
 
 export const TITLE_LINE_HEIGHT = 1.14;
 
@@ -10,6 +10,8 @@ const MIN_SHRINK_RATIO = 0.75;
 const NO_BREAK_BEFORE =
     /[、。，．！？：；）」』】》・ー～々ぁぃぅぇぉっゃゅょァィゥェォッャュョ!?,.:;)]/;
 const NO_BREAK_AFTER = /[（「『【《(]/;
+const CLAUSE_END = /[、。，！？：,:!?]$/;
+const CLAUSE_BREAK_BONUS = 7;
 const TRAILING_SEPARATORS = /[\s\-–—:;,·&/(×、，：・]+$/;
 
 export type FittedTitle = { lines: string[]; fontSize: number };
@@ -17,7 +19,7 @@ export type FittedTitle = { lines: string[]; fontSize: number };
 function isWordBoundary(previous: string, next: string): boolean {
     if (next === ' ') return true;
     if (NO_BREAK_AFTER.test(previous) || NO_BREAK_BEFORE.test(next)) return false;
-    return CJK_CHARACTER.test(previous) || CJK_CHARACTER.test(next);
+    return CJK_CHARACTER.test(previous + next) || EMOJI.test(previous + next);
 }
 
 /** Lists the proper prefixes of `text` that end between graphemes, shortest first. */
@@ -53,6 +55,14 @@ export function shortenTitle(title: string): string {
     return longestPrefix.replace(TRAILING_SEPARATORS, '');
 }
 
+/** The cost is the difference between the widths of the two lines, in em. */
+function computeBreakCost(text: string, firstLine: string): number {
+    const imbalance = Math.abs(
+        2 * estimateTextWidth(firstLine, 'display') - estimateTextWidth(text, 'display')
+    );
+    return CLAUSE_END.test(firstLine) ? imbalance - CLAUSE_BREAK_BONUS : imbalance;
+}
+
 function fitTitleLines(lines: string[], box: TextBox): FittedTitle {
     const width = Math.max(...lines.map((line) => estimateTextWidth(line, 'display')));
     const height = lines.length * TITLE_LINE_HEIGHT;
@@ -62,14 +72,11 @@ function fitTitleLines(lines: string[], box: TextBox): FittedTitle {
 /** Sets `title` in capitals on one or two lines, whichever allows the larger font in `box`. */
 export function fitTitle(title: string, box: TextBox): FittedTitle {
     const text = collapseWhitespace(title).toUpperCase();
-    const computeImbalance = (prefix: string): number =>
-        Math.abs(2 * estimateTextWidth(prefix, 'display') - estimateTextWidth(text, 'display'));
-
     const oneLine = fitTitleLines([text], box);
     const prefixes = listBreakPrefixes(text);
     if (prefixes.length === 0) return oneLine;
     const firstLine = prefixes.reduce((best, prefix) =>
-        computeImbalance(prefix) <= computeImbalance(best) ? prefix : best
+        computeBreakCost(text, prefix) <= computeBreakCost(text, best) ? prefix : best
     );
     const twoLines = fitTitleLines([firstLine.trim(), text.slice(firstLine.length).trim()], box);
     return twoLines.fontSize > oneLine.fontSize ? twoLines : oneLine;

@@ -21,10 +21,12 @@ export type TextBox = Rect & { fontSize: number };
 export type PosterCell = {
     /** Contains the figure and its captions. */
     frame: Rect;
-    /** The square for the image. */
+    /** The square that contains a cut-out or a placeholder. */
     figure: Rect;
+    /** The area that an opaque photo covers. */
+    photo: Rect;
     name: TextBox | null;
-    seriesName: TextBox | null;
+    detail: TextBox | null;
 };
 
 export type Shelf = { surface: Rect; front: Rect };

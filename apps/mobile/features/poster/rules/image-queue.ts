@@ -20,19 +20,21 @@ export type ImageQueueEvent =
     | { type: 'thumbnailFallback' }
     | { type: 'timeout' };
 
-/** Returns the smallest stored size that covers `sidePixels`. */
-export function selectMediaSize(sidePixels: number): MediaSize {
-    return sidePixels > MEDIA_SIZES.thumbnail ? 'large' : 'thumbnail';
+/** Returns the smallest stored size that is sharp in the cell of `piece`. */
+export function selectMediaSize({ cell, isPhoto }: PlacedPiece, pixelsPerUnit: number): MediaSize {
+    const { height } = isPhoto ? cell.photo : cell.figure;
+    return height * pixelsPerUnit > MEDIA_SIZES.thumbnail ? 'large' : 'thumbnail';
 }
 
 export function isLoadSettled({ status }: ImageLoad): boolean {
     return status !== 'queued' && status !== 'loading';
 }
 
-function createLoad({ item, cell }: PlacedPiece): ImageLoad {
+function createLoad(piece: PlacedPiece): ImageLoad {
+    const { item } = piece;
     const [imageUrl] = item.imageUrls;
     if (!imageUrl) return { itemId: item.id, urls: [], status: 'absent' };
-    const size = selectMediaSize(cell.figure.width * EXPORT_PIXELS_PER_UNIT);
+    const size = selectMediaSize(piece, EXPORT_PIXELS_PER_UNIT);
     const urls = new Set([
         getSizedImageUrl(imageUrl, size),
         getSizedImageUrl(imageUrl, 'thumbnail'),

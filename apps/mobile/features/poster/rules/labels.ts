@@ -20,9 +20,10 @@ export function createDefaultTitle(kind: PosterKind, pieces: PosterPiece[], t: T
     if (kind !== 'items' && kind !== 'series') return t(`defaultTitles.${kind}`);
     const piece = findPieceOfCommonSeries(pieces);
     if (!piece) return t('defaultTitles.items');
-    return shortenTitle(
-        kind === 'items' && pieces.length === 1 ? piece.item.name : piece.series.name
-    );
+    if (kind === 'series' || pieces.length > 1) return shortenTitle(piece.series.name);
+    // The caption and the subtitle already name a single piece and its series.
+    if (piece.isOwned) return t('defaultTitles.ownedItem');
+    return t(piece.isWanted ? 'defaultTitles.wantedItem' : 'defaultTitles.item');
 }
 
 export function createSubtitle(kind: PosterKind, pieces: PosterPiece[], t: Translate): string {

@@ -8,10 +8,11 @@ import { arrangeSingle } from './single-layout';
 
 const SIDE_MARGIN = 72;
 /** Story viewers draw their own controls over the top and bottom of the image. */
-const VERTICAL_MARGINS: Record<PosterSizeName, number> = { post: 52, story: 150, square: 40 };
-const TITLE = { height: 152, fontSize: 124 };
+const VERTICAL_MARGINS: Record<PosterSizeName, number> = { post: 54, story: 150, square: 46 };
+const TITLE = { height: 146, fontSize: 124 };
 const SUBTITLE = { height: 40, fontSize: 32 };
 const FOOTER = { height: 40, fontSize: 30 };
+const TITLE_GAP = 6;
 const CONTENT_GAP = 32;
 
 const ARRANGERS = { single: arrangeSingle, grid: arrangeGrid, shelf: arrangeShelves };
@@ -41,7 +42,7 @@ export function computePosterLayout({
     const margin = VERTICAL_MARGINS[size];
     const column = { x: SIDE_MARGIN, width: width - 2 * SIDE_MARGIN };
     const title = { ...column, ...TITLE, y: margin };
-    const subtitle = { ...column, ...SUBTITLE, y: title.y + title.height };
+    const subtitle = { ...column, ...SUBTITLE, y: title.y + title.height + TITLE_GAP };
     const footer = { ...column, ...FOOTER, y: height - margin - FOOTER.height };
     const contentY = subtitle.y + subtitle.height + CONTENT_GAP;
     const content = { ...column, y: contentY, height: footer.y - CONTENT_GAP - contentY };

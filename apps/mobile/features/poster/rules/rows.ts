@@ -13,7 +13,7 @@ export type Sections = {
     hasHeadings: boolean;
 };
 
-/** Limits on a slot's height divided by its width. */
+/** Each ratio is a slot's height divided by its width. */
 export type SlotShape = { minRatio: number; idealRatio: number; maxRatio: number };
 
 type RowPlan = { columnCount: number; gap: number; slot: Size; height: number; score: number };

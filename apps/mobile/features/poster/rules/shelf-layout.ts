@@ -9,11 +9,11 @@ import {
 } from './geometry';
 import { arrangeRows, type Sections, type SlotShape } from './rows';
 
-const SLOT_SHAPE: SlotShape = { minRatio: 0.75, idealRatio: 1.18, maxRatio: 1.5 };
+const SLOT_SHAPE: SlotShape = { minRatio: 0.75, idealRatio: 1.35, maxRatio: 1.5 };
 const SHELF_OVERHANG = 16;
 const MAX_LABEL_FONT_SIZE = 34;
 /** A smaller slot has no room for a typical name at `MIN_FONT_SIZE`. */
-const MIN_LABELLED_SLOT_SIDE = 150;
+const MIN_LABELLED_SLOT_SIDE = 165;
 
 type ShelfMetrics = { labelSize: number | null; frontHeight: number; figureSide: number };
 
@@ -35,14 +35,16 @@ function computeFrontY(slot: Rect, { figureSide, frontHeight }: ShelfMetrics): n
 function createCell(frame: Rect, metrics: ShelfMetrics): PosterCell {
     const { labelSize, frontHeight, figureSide } = metrics;
     const frontY = computeFrontY(frame, metrics);
+    const photoSide = figureSide * 0.88;
     return {
         frame,
         figure: centerRect(frame, frontY - figureSide, figureSide, figureSide),
+        photo: centerRect(frame, frontY - figureSide * 0.94, photoSide, photoSide),
         name:
             labelSize === null
                 ? null
                 : { ...frame, y: frontY, height: frontHeight, fontSize: labelSize },
-        seriesName: null,
+        detail: null,
     };
 }
 

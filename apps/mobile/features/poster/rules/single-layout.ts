@@ -1,11 +1,12 @@
-import { type Arrangement, centerRect, type PosterCell, type Rect } from './geometry';
+import { type Arrangement, centerRect, insetRect, type PosterCell, type Rect } from './geometry';
 import { createHeading, HEADING_HEIGHT, type Sections } from './rows';
 
 const NAME_FONT_SIZE = 50;
 const NAME_HEIGHT = 72;
 const CAPTION_HEIGHT = 100;
+const ARCH_RIM_WIDTH = 16;
 /** Limits on the arch's height divided by its width. */
-const ARCH_RATIO = { min: 0.92, max: 1.24 };
+const ARCH_RATIO = { min: 1, max: 1.24 };
 
 /** The arch fills the cell above its caption. */
 export function getArchRect({ frame }: PosterCell): Rect {
@@ -19,13 +20,14 @@ export function arrangeSingle(area: Rect, { hasHeadings }: Sections): Arrangemen
     const archHeight = Math.min(maxArchHeight, archWidth * ARCH_RATIO.max);
     const archY = area.y + headingHeight + (maxArchHeight - archHeight) / 2;
     const frame = centerRect(area, archY, archWidth, archHeight + CAPTION_HEIGHT);
-    const figureSide = Math.min(archWidth, archHeight * 0.92);
+    const figureSide = Math.min(archWidth, archHeight * 0.97);
     const nameY = archY + frame.height - NAME_HEIGHT;
     const cell = {
         frame,
-        figure: centerRect(frame, archY + archHeight * 0.98 - figureSide, figureSide, figureSide),
+        figure: centerRect(frame, archY + archHeight * 0.985 - figureSide, figureSide, figureSide),
+        photo: insetRect({ ...frame, height: archHeight }, ARCH_RIM_WIDTH),
         name: { ...frame, y: nameY, height: NAME_HEIGHT, fontSize: NAME_FONT_SIZE },
-        seriesName: null,
+        detail: null,
     };
     return {
         cells: [cell],

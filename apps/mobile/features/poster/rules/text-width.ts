@@ -34,7 +34,7 @@ const UNKNOWN_WIDTH = 1.15;
 
 /** Chinese and Japanese characters, with their punctuation and full-width forms. */
 export const CJK_CHARACTER = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]/;
-const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u;
+export const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u;
 // Hermes has no Intl.Segmenter. This keeps flags, joined emoji and accented letters whole.
 const GRAPHEME =
     /\p{Regional_Indicator}{2}|.(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;

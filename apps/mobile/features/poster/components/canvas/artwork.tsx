@@ -47,7 +47,7 @@ function Drawing({ rect, children }: { rect: Rect; children: ReactNode }): React
     );
 }
 
-export function Arch({ rect }: { rect: Rect }): ReactElement {
+export function Arch({ rect, isSecret }: { rect: Rect; isSecret: boolean }): ReactElement {
     const { palette } = useCanvas();
     const fillId = useId();
     const glowId = useId();
@@ -74,7 +74,7 @@ export function Arch({ rect }: { rect: Rect }): ReactElement {
                     key={sparkle.x}
                     d={SPARKLE_PATH}
                     transform={`translate(${x + sparkle.x * width} ${y + sparkle.y * width}) scale(${(sparkle.radius * width) / 10})`}
-                    fill={palette.lightAccent}
+                    fill={isSecret ? PALETTES.light.gold : palette.accent}
                 />
             ))}
         </Drawing>

@@ -50,7 +50,7 @@ function SingleCaption({ piece, box }: { piece: PlacedPiece; box: TextBox }): Re
 function SinglePiece({ piece, figure }: PieceProps): ReactElement {
     return (
         <>
-            <Arch rect={getArchRect(piece.cell)} />
+            <Arch rect={getArchRect(piece.cell)} isSecret={piece.item.isSecret} />
             {figure}
             {piece.cell.name && <SingleCaption piece={piece} box={piece.cell.name} />}
         </>
@@ -59,7 +59,7 @@ function SinglePiece({ piece, figure }: PieceProps): ReactElement {
 
 function GridPiece({ piece, figure }: PieceProps): ReactElement {
     const { scale, palette } = useCanvas();
-    const { frame, name, seriesName } = piece.cell;
+    const { frame, name, detail } = piece.cell;
     const radius = 8 + Math.min(frame.width, frame.height) * 0.065;
     const cardStyle = piece.isMuted
         ? { borderWidth: 2 * scale, borderColor: palette.accent }
@@ -71,10 +71,10 @@ function GridPiece({ piece, figure }: PieceProps): ReactElement {
             {name && (
                 <FittedLine text={piece.item.name} box={name} font="bold" color={palette.text} />
             )}
-            {seriesName && (
+            {detail && (
                 <FittedLine
-                    text={piece.series.name}
-                    box={seriesName}
+                    text={piece.detailLabel}
+                    box={detail}
                     font="regular"
                     color={palette.mutedText}
                 />

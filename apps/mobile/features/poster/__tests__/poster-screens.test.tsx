@@ -1,0 +1,178 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
+import { signOut } from '@/features/auth';
+import { createFakeServices, fakeApi, renderScreen } from '@/test';
+import { PosterCanvas } from '../components/canvas/poster-canvas';
+import { createDraft } from '../rules/draft';
+import { IMAGE_TIMEOUT_MS } from '../rules/image-queue';
+import { getItemIds } from '../rules/pieces';
+import { PosterBuilderScreen } from '../screens/poster-builder-screen';
+import { SavedPosterScreen } from '../screens/saved-poster-screen';
+import { savePoster, startPosterCleanup, usePosterStore } from '../store';
+import { createPieces, t } from './fixtures';
+
+const DRAW_TIME_MS = 100;
+
+beforeEach(() => {
+    jest.useFakeTimers();
+    usePosterStore.setState({ posters: [] });
+});
+
+afterEach(() => jest.useRealTimers());
+
+async function pressButton(name: string) {
+    await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function advanceTime(durationMs: number) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+describe('the builder', () => {
+    async function renderBuilder(pieceCount: number) {
+        const pieces = createPieces(pieceCount);
+        for (const { item, series, brand } of pieces) {
+            fakeApi.onGet(`/items/${item.id}`).reply(200, item);
+            fakeApi.onGet(`/series/${series.id}`).reply(200, series);
+            fakeApi.onGet(`/brands/${brand.id}`).reply(200, brand);
+        }
+        fakeApi
+            .onGet('/series/se_1/items')
+            .reply(200, { data: pieces.map(({ item }) => item), nextCursor: null });
+        const result = await renderScreen(PosterBuilderScreen, {
+            params: { source: { kind: 'items', itemIds: getItemIds(pieces) } },
+            routeNames: ['GeneratedPoster'],
+        });
+        await screen.findByRole('button', { name: 'Generate' });
+        return result;
+    }
+
+    async function displayExportImage() {
+        fireEvent(
+            screen.getByTestId('poster-export-image', { includeHiddenElements: true }),
+            'display'
+        );
+        await advanceTime(DRAW_TIME_MS);
+    }
+
+    test('offers Single for exactly one piece', async () => {
+        await renderBuilder(2);
+        expect(screen.getByRole('tab', { name: 'Single' })).toBeDisabled();
+    });
+
+    test('disables Generate when the last piece is removed', async () => {
+        await renderBuilder(1);
+        await pressButton('Edit 1 piece');
+        fireEvent.press(screen.getByRole('button', { name: 'Remove Moon Jelly' }));
+        await pressButton('Done');
+        expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
+    });
+
+    test('lays the export out 2160 pixels wide', async () => {
+        await renderBuilder(1);
+        await pressButton('Generate');
+        const widths = screen
+            .UNSAFE_getAllByType(PosterCanvas)
+            .map(({ props }) => props.width * PixelRatio.get());
+        expect(widths).toContain(2160);
+    });
+
+    test('captures only after the image is displayed', async () => {
+        const { services } = await renderBuilder(1);
+        await pressButton('Generate');
+        await advanceTime(DRAW_TIME_MS);
+        expect(services.viewCapture.captureView).not.toHaveBeenCalled();
+
+        await displayExportImage();
+        expect(services.viewCapture.captureView).toHaveBeenCalledTimes(1);
+    });
+
+    test('captures with a placeholder when an image never loads', async () => {
+        const { navigation } = await renderBuilder(1);
+        await pressButton('Generate');
+        await advanceTime(IMAGE_TIMEOUT_MS);
+        await waitFor(() =>
+            expect(navigation.getCurrentRoute()).toMatchObject({
+                name: 'GeneratedPoster',
+                params: { failedImageCount: 1 },
+            })
+        );
+    });
+
+    test('keeps every choice when the capture fails', async () => {
+        const { services } = await renderBuilder(1);
+        services.viewCapture.captureView.mockRejectedValue(new Error('out of memory'));
+        fireEvent.changeText(screen.getByLabelText('Title'), 'Finally');
+        await userEvent.press(screen.getByRole('radio', { name: 'Mint' }));
+        await pressButton('Generate');
+        await displayExportImage();
+
+        expect(await screen.findByText(/We couldn’t make the poster/)).toBeOnTheScreen();
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('Finally');
+        expect(screen.getByRole('radio', { name: 'Mint' })).toBeChecked();
+    });
+
+    test('saves nothing when the export is cancelled', async () => {
+        await renderBuilder(1);
+        await pressButton('Generate');
+        await pressButton('Cancel');
+        await advanceTime(IMAGE_TIMEOUT_MS);
+        await advanceTime(DRAW_TIME_MS);
+        expect(usePosterStore.getState().posters).toEqual([]);
+    });
+});
+
+describe('a saved poster', () => {
+    const draft = createDraft('items', createPieces(12), t);
+
+    async function renderSavedPoster() {
+        const services = createFakeServices();
+        await savePoster(services.files, 'poster-1', draft, 'file:///cache/capture.png');
+        const filePath = usePosterStore.getState().posters[0]?.filePath ?? '';
+        const { navigation } = await renderScreen(SavedPosterScreen, {
+            params: { posterId: 'poster-1' },
+            services,
+            routeNames: ['ComposePost'],
+        });
+        return { services, navigation, findFile: () => services.files.findStoredFile(filePath) };
+    }
+
+    test('is shared as a PNG file', async () => {
+        const { services, findFile } = await renderSavedPoster();
+        await pressButton('Share');
+        expect(services.shareSheet.shareFile).toHaveBeenCalledWith(await findFile(), 'image/png');
+    });
+
+    test('opens the composer with its image and as many tags as a post allows', async () => {
+        const { navigation, findFile } = await renderSavedPoster();
+        await pressButton('Post to feed');
+        expect(navigation.getCurrentRoute()?.params).toEqual({
+            itemIds: draft.itemIds.slice(0, 10),
+            photo: { uri: await findFile(), width: 2160, height: 2700 },
+        });
+    });
+
+    test('loses its file when it is deleted', async () => {
+        const { findFile } = await renderSavedPoster();
+        for (const name of ['More options', 'Delete', 'Delete poster']) await pressButton(name);
+        expect(usePosterStore.getState().posters).toEqual([]);
+        expect(await findFile()).toBeNull();
+    });
+
+    test('loses its previous file when it is generated again', async () => {
+        const { services, findFile } = await renderSavedPoster();
+        await advanceTime(1000);
+        await act(() => savePoster(services.files, 'poster-1', draft, 'file:///cache/capture.png'));
+        expect(usePosterStore.getState().posters).toHaveLength(1);
+        expect(await findFile()).toBeNull();
+    });
+
+    test('is erased on sign-out', async () => {
+        const { services, findFile } = await renderSavedPoster();
+        const stopCleanup = startPosterCleanup(services);
+        await act(signOut);
+        stopCleanup();
+        expect(usePosterStore.getState().posters).toEqual([]);
+        expect(await findFile()).toBeNull();
+    });
+});

@@ -1,0 +1,120 @@
+import {
+    captureScreen,
+    captureVariant,
+    createAccount,
+    denyPermission,
+    emulatePhone,
+    findSeries,
+    markItems,
+    openApp,
+    openSeries,
+    PHONES,
+    test,
+} from '../support';
+import {
+    choosePosterOptions,
+    generatePoster,
+    getButton,
+    listSampleItems,
+    openCollectionMenuItem,
+    startWishlistPoster,
+} from '../support/poster-pages';
+
+test('builder and generated poster', async ({ page }) => {
+    await startWishlistPoster(page, await listSampleItems(4));
+    await captureScreen(page, 'poster/builder');
+
+    await page.getByRole('button', { name: /^Size/ }).click();
+    await captureScreen(page, 'poster/size');
+    await page.getByRole('radio', { name: 'Post' }).click();
+
+    await choosePosterOptions(page, { title: 'All of the figures that I am still looking for' });
+    await captureScreen(page, 'poster/title-too-long');
+
+    await choosePosterOptions(page, { title: 'My wishlist' });
+    await generatePoster(page);
+    await captureScreen(page, 'poster/generated');
+
+    await denyPermission(page, 'gallery');
+    await getButton(page, 'Save to gallery').click();
+    await captureScreen(page, 'poster/gallery-denied');
+});
+
+test('piece limit', async ({ page }) => {
+    await startWishlistPoster(page, await listSampleItems(64));
+    await captureScreen(page, 'poster/limit');
+    await getButton(page, 'Remove pieces').click();
+    await captureScreen(page, 'poster/pieces-over-limit');
+    await getButton(page, 'Move Lantern Angler').click();
+    await captureScreen(page, 'poster/piece-menu');
+});
+
+test('no pieces', async ({ page }) => {
+    await startWishlistPoster(page, await listSampleItems(1));
+    for (const name of ['Edit 1 piece', 'Remove Moon Jelly', 'Done'])
+        await getButton(page, name).click();
+    await captureScreen(page, 'poster/no-pieces');
+});
+
+test('a stalled image', async ({ page }) => {
+    const items = await listSampleItems(4);
+    await page.route(new URL('*', items[2]?.imageUrls[0]).href, () => {});
+    await startWishlistPoster(page, items);
+    await getButton(page, 'Generate').click();
+    await page.getByText('Loading pictures: 3 of 4').waitFor();
+    await captureScreen(page, 'poster/generating');
+    await getButton(page, 'Share').waitFor();
+    await captureScreen(page, 'poster/generated-with-placeholder');
+});
+
+test('nothing to trade and no posters', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openCollectionMenuItem(page, 'Trade poster');
+    await captureScreen(page, 'poster/trade-empty');
+    await getButton(page, 'Close').click();
+    await openCollectionMenuItem(page, 'My posters');
+    await captureScreen(page, 'poster/my-posters-empty');
+});
+
+test('series, trade and saved posters', async ({ page }) => {
+    const account = await createAccount({ name: 'jelly' });
+    await markItems(account, (await findSeries('Little Bakery')).items.slice(0, 8), 'owned', {
+        quantity: 3,
+    });
+    await markItems(account, await listSampleItems(4), 'wanted');
+    await openApp(page, account);
+
+    await openSeries(page, 'Pomlet', 'Little Bakery');
+    await getButton(page, 'Poster of whole series').click();
+    await captureScreen(page, 'poster/builder-series');
+    await generatePoster(page);
+    for (const name of ['Done', 'Back', 'Back']) await getButton(page, name).click();
+
+    await openCollectionMenuItem(page, 'Trade poster');
+    await captureScreen(page, 'poster/builder-trade');
+    await getButton(page, 'Edit 12 pieces').click();
+    await captureScreen(page, 'poster/pieces');
+    await getButton(page, 'Done').click();
+    await choosePosterOptions(page, { size: 'Story' });
+    await generatePoster(page);
+    await getButton(page, 'Done').click();
+
+    await openCollectionMenuItem(page, 'My posters');
+    await captureScreen(page, 'poster/my-posters');
+    await getButton(page, 'Little Bakery').click();
+    await captureScreen(page, 'poster/saved');
+    for (const name of ['More options', 'Delete']) await getButton(page, name).click();
+    await captureScreen(page, 'poster/delete');
+});
+
+test.describe('in Japanese', () => {
+    test.use({ locale: 'ja-JP' });
+
+    test('builder on a small phone', async ({ page }) => {
+        await openApp(page, await createAccount({ name: 'jelly' }));
+        await openSeries(page, 'Pomlet', 'Little Bakery');
+        await page.getByRole('button', { name: 'ポスター' }).click();
+        await emulatePhone(page, PHONES.small);
+        await captureVariant(page, 'poster/builder-japanese');
+    });
+});
