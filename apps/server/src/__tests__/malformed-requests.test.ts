@@ -1,10 +1,12 @@
 import { errorBodySchema } from '@boxling/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createSeries, createUpload, createUser } from '../../test/factories';
+import { createUser } from '../../test/factories';
 import { listOperations } from '../../test/operations';
-import { publishPost } from '../../test/post-factories';
 import { createTestServer } from '../../test/test-server';
+import { buildRequest, createFixtures, createValidParts } from '../../test/valid-requests';
+
+const RUNS_PER_VALUE = 15;
 
 const server = await createTestServer();
 const operations = await listOperations(server);
@@ -20,7 +22,12 @@ const malformedText = fc.oneof(
         "'",
         '-1',
         '1e99',
+        '9'.repeat(15),
         '9'.repeat(30),
+        'it_0',
+        '00000000-0000-0000-0000-000000000000',
+        '9999999999999_00000000-0000-0000-0000-000000000000',
+        'http://boxling.test/media/00000000-0000-0000-0000-000000000000/large.webp',
         'x'.repeat(5000),
         '㍿'.repeat(200),
         '0000-01-01T00:00:00Z',
@@ -29,62 +36,25 @@ const malformedText = fc.oneof(
     fc.string({ unit: 'binary' })
 );
 const malformedValue = fc.oneof(
-    malformedText,
+    { arbitrary: malformedText, weight: 4 },
     fc.array(malformedText, { maxLength: 2 }),
     fc.constantFrom(undefined, null, -1, 0.5, 2 ** 31, 1e308),
     fc.jsonValue({ maxDepth: 2 })
 );
 
-/** Creates existing ids and a valid value for each field, so that requests get past validation. */
-async function createValidInputs(user) {
-    const series = await createSeries(server);
-    const post = await publishPost(server, user);
-    const itemIds = series.items.map(({ id }) => id);
-    const ownership = { status: 'owned', quantity: 1, note: '', updatedAt: post.createdAt };
-    const ids = {
-        brands: series.brandId,
-        series: series.id,
-        items: itemIds[0],
-        ownership: itemIds[0],
-        posts: post.id,
-    };
-    const fields = {
-        ...ownership,
-        email: user.email,
-        code: '123456',
-        name: 'Name',
-        text: 'Text',
-        reason: 'spam',
-        targetType: 'post',
-        targetId: post.id,
-        brandId: series.brandId,
-        seriesId: series.id,
-        itemIds,
-        photoUrls: [await createUpload(server, user)],
-    };
-    return { ids, fields };
+/** Lists the key path of every value in `value`, at any depth. */
+function listKeyPaths(value) {
+    if (typeof value !== 'object' || value === null) return [];
+    return Object.entries(value).flatMap(([key, child]) => [
+        [key],
+        ...listKeyPaths(child).map((keyPath) => [key, ...keyPath]),
+    ]);
 }
 
-/** Generates requests in which one path parameter, query parameter or field is malformed. */
-function createRequestArbitrary({ path, queryNames, bodyNames }, id, fields) {
-    const createUrl = (value) => path.replace(/{\w+}/g, encodeURIComponent(value.toWellFormed()));
-    const url = createUrl(id);
-    const body =
-        bodyNames.length > 0
-            ? Object.fromEntries(bodyNames.map((name) => [name, fields[name]]))
-            : undefined;
-    return fc.oneof(
-        malformedText.map((text) => ({ url: createUrl(text), body })),
-        ...queryNames.map((name) =>
-            malformedText.map((text) => ({
-                url: `${url}?${new URLSearchParams({ [name]: text })}`,
-                body,
-            }))
-        ),
-        ...bodyNames.map((name) =>
-            malformedValue.map((value) => ({ url, body: { ...body, [name]: value } }))
-        )
-    );
+function replaceValue(value, [key, ...keyPath], replacement) {
+    if (key === undefined) return replacement;
+    const copy = Array.isArray(value) ? [...value] : { ...value };
+    return Object.assign(copy, { [key]: replaceValue(value[key], keyPath, replacement) });
 }
 
 function expectNoServerError(response) {
@@ -92,16 +62,21 @@ function expectNoServerError(response) {
     if (response.statusCode >= 400) errorBodySchema.strict().parse(response.json());
 }
 
+// One value of a valid request is replaced at a time, so that the rest of it passes validation.
 test.each(operations)('$method $path survives malformed values', async (operation) => {
     const user = await createUser(server, { role: 'moderator' });
-    const { ids, fields } = await createValidInputs(user);
-    const id = ids[operation.path.split('/')[1]] ?? user.id;
+    const parts = createValidParts(operation, await createFixtures(server, user));
+    parts.headers.authorization = `Bearer ${user.token}`;
+    const keyPaths = listKeyPaths(parts).filter(
+        ([part, name]) => name !== undefined || (part === 'body' && parts.body)
+    );
 
     await fc.assert(
-        fc.asyncProperty(createRequestArbitrary(operation, id, fields), async ({ url, body }) => {
-            expectNoServerError(await server.request(operation.method, url, { as: user, body }));
+        fc.asyncProperty(fc.constantFrom(...keyPaths), malformedValue, async (keyPath, value) => {
+            const request = buildRequest(operation, replaceValue(parts, keyPath, value));
+            expectNoServerError(await server.app.inject(request));
         }),
-        { seed: 7, numRuns: 30 * (1 + operation.queryNames.length + operation.bodyNames.length) }
+        { seed: 7, numRuns: RUNS_PER_VALUE * keyPaths.length }
     );
 });
 

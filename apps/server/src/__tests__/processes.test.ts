@@ -3,11 +3,13 @@ import { writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { createSeries, createUser } from '../../test/factories';
-import { getOwnedCount, pullOwnership } from '../../test/ownership-requests';
+import { createUser } from '../../test/factories';
+import { listCountErrors } from '../../test/invariants';
 import { createEnvironment, runEntry, startServerProcess } from '../../test/processes';
 import { startSmtpListener } from '../../test/smtp-listener';
+import { connectTestSocket } from '../../test/socket-client';
 import { createTestServer } from '../../test/test-server';
+import { listLostWrites, startWriteLoad } from '../../test/write-load';
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
@@ -42,36 +44,27 @@ describe('the server', () => {
         expect(await exit).toEqual([0, null]);
     });
 
+    test('exits after SIGTERM with a socket open, which reconnects to the next process', async () => {
+        const { child, url } = await startServerProcess(environment);
+        const { socket } = await connectTestSocket(url, await createUser(server));
+
+        child.kill('SIGTERM');
+
+        expect(await once(child, 'exit')).toEqual([0, null]);
+        await startServerProcess({ ...environment, PORT: new URL(url).port });
+        await expect.poll(() => socket.connected).toBe(true);
+    });
+
     test('keeps every acknowledged write when it is killed', async () => {
         const { child, url } = await startServerProcess(environment);
-        const user = await createUser(server);
-        const { items } = await createSeries(server, { itemCount: 100 });
-        const headers = { ...JSON_HEADERS, authorization: `Bearer ${user.token}` };
-        const body = JSON.stringify({
-            status: 'owned',
-            quantity: 1,
-            note: '',
-            updatedAt: new Date(),
-        });
-        const acknowledgedIds = [];
+        const load = startWriteLoad(server, url);
+        await expect.poll(() => load.acknowledgedWrites.length).toBeGreaterThan(40);
 
-        await Promise.allSettled(
-            items.map(async ({ id }) => {
-                const response = await fetch(`${url}/ownership/${id}`, {
-                    method: 'PUT',
-                    headers,
-                    body,
-                });
-                if (response.ok && acknowledgedIds.push(id) === 20) child.kill('SIGKILL');
-            })
-        );
+        child.kill('SIGKILL');
+        await load.failures;
 
-        expect(acknowledgedIds.length).toBeGreaterThanOrEqual(20);
-        await vi.waitFor(async () => {
-            const storedIds = (await pullOwnership(server, user)).data.map(({ itemId }) => itemId);
-            expect(storedIds).toEqual(expect.arrayContaining(acknowledgedIds));
-            expect(await getOwnedCount(server, user)).toBe(storedIds.length);
-        });
+        expect(await listLostWrites(server, load)).toEqual([]);
+        expect(await listCountErrors(server.database)).toEqual([]);
     });
 });
 

@@ -1,7 +1,7 @@
-import type { Post } from '@boxling/contract';
 import { describe, expect, test } from 'vitest';
-import { createSeries, createUpload, createUser, type TestUser } from '../../../../test/factories';
+import { createSeries, createUpload, createUser } from '../../../../test/factories';
 import { listTablesContaining } from '../../../../test/invariants';
+import { publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
 
 const server = await createTestServer();
@@ -9,11 +9,6 @@ const series = await createSeries(server);
 
 const getJson = async (url: string) => (await server.request('GET', url)).json();
 const getStatus = async (url: string) => (await server.request('GET', url)).statusCode;
-
-async function publishPost(author: TestUser, photoUrl: string) {
-    const body = { text: 'My find', photoUrls: [photoUrl] };
-    return (await server.request('POST', '/posts', { as: author, body })).json<Post>();
-}
 
 /** Creates an account that has every kind of data. */
 async function createActiveAccount() {
@@ -23,8 +18,8 @@ async function createActiveAccount() {
     const avatarUrl = await createUpload(server, user);
     const photoUrl = await createUpload(server, user);
     const unusedUrl = await createUpload(server, user);
-    const ownPost = await publishPost(user, photoUrl);
-    const friendPost = await publishPost(friend, await createUpload(server, friend));
+    const ownPost = await publishPost(server, user, { text: 'My find', photoUrls: [photoUrl] });
+    const friendPost = await publishPost(server, friend);
     const ownership = { status: 'owned', quantity: 1, note: 'Paid 15', updatedAt: new Date() };
     const report = { targetType: 'post', targetId: friendPost.id, reason: 'spam' };
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_JOINED_ROOMS, type Post } from '@boxling/contract';
+import { MAX_JOINED_ROOMS } from '@boxling/contract';
 import { describe, expect, test } from 'vitest';
-import { createUpload, createUser, type TestUser } from '../../../../test/factories';
+import { createUser } from '../../../../test/factories';
+import { publishComment, publishPost } from '../../../../test/post-factories';
 import { connectTestSocket } from '../../../../test/socket-client';
 import { createTestServer } from '../../../../test/test-server';
 import { createSession } from '../../auth/sessions';
@@ -10,57 +11,56 @@ const server = await createTestServer();
 const serverUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
 const author = await createUser(server);
 
-async function publishPost() {
-    const body = { photoUrls: [await createUpload(server, author)] };
-    return (await server.request('POST', '/posts', { as: author, body })).json<Post>();
-}
-
-async function postComment(post: Post, user: TestUser) {
-    const body = { text: 'Nice find' };
-    return (await server.request('POST', `/posts/${post.id}/comments`, { as: user, body })).json();
-}
-
 // Events keep their order, so the arrival of a later one shows that an earlier one was not sent.
 describe('comment:new', () => {
     test('reaches a visitor only from the joined post', async () => {
-        const [post, otherPost] = [await publishPost(), await publishPost()];
+        const [post, otherPost] = [
+            await publishPost(server, author),
+            await publishPost(server, author),
+        ];
         const { socket, getPayloads } = await connectTestSocket(serverUrl);
         await socket.emitWithAck('post:join', post.id);
 
-        await postComment(otherPost, author);
-        const comment = await postComment(post, author);
+        await publishComment(server, author, otherPost);
+        const comment = await publishComment(server, author, post);
 
         await expect.poll(() => getPayloads('comment:new')).toEqual([comment]);
     });
 
     test('stops after post:leave', async () => {
-        const [post, leftPost] = [await publishPost(), await publishPost()];
+        const [post, leftPost] = [
+            await publishPost(server, author),
+            await publishPost(server, author),
+        ];
         const { socket, getPayloads } = await connectTestSocket(serverUrl);
         socket.emit('post:join', leftPost.id).emit('post:leave', leftPost.id);
         await socket.emitWithAck('post:join', post.id);
 
-        await postComment(leftPost, author);
-        const comment = await postComment(post, author);
+        await publishComment(server, author, leftPost);
+        const comment = await publishComment(server, author, post);
 
         await expect.poll(() => getPayloads('comment:new')).toEqual([comment]);
     });
 
     test('stops for the oldest room once the room limit is exceeded', async () => {
-        const [post, oldestPost] = [await publishPost(), await publishPost()];
+        const [post, oldestPost] = [
+            await publishPost(server, author),
+            await publishPost(server, author),
+        ];
         const { socket, getPayloads } = await connectTestSocket(serverUrl);
         const otherIds = Array.from({ length: MAX_JOINED_ROOMS - 1 }, () => randomUUID());
         for (const id of [oldestPost.id, ...otherIds, post.id])
             await socket.emitWithAck('post:join', id);
 
-        await postComment(oldestPost, author);
-        const comment = await postComment(post, author);
+        await publishComment(server, author, oldestPost);
+        const comment = await publishComment(server, author, post);
 
         await expect.poll(() => getPayloads('comment:new')).toEqual([comment]);
     });
 
     test.each(['reader', 'commenter'])('is withheld after a block by the %s', async (role) => {
         const [post, reader, commenter] = [
-            await publishPost(),
+            await publishPost(server, author),
             await createUser(server),
             await createUser(server),
         ];
@@ -69,8 +69,8 @@ describe('comment:new', () => {
         const [blocker, blocked] = role === 'reader' ? [reader, commenter] : [commenter, reader];
         await server.request('PUT', `/blocks/${blocked.id}`, { as: blocker });
 
-        await postComment(post, commenter);
-        const comment = await postComment(post, author);
+        await publishComment(server, commenter, post);
+        const comment = await publishComment(server, author, post);
 
         await expect.poll(() => getPayloads('comment:new')).toEqual([comment]);
     });
@@ -107,11 +107,11 @@ describe('follow:count', () => {
 
 describe('push:message', () => {
     test("tells an author of other people's comments only", async () => {
-        const [post, commenter] = [await publishPost(), await createUser(server)];
+        const [post, commenter] = [await publishPost(server, author), await createUser(server)];
         const { getPayloads } = await connectTestSocket(serverUrl, author);
 
-        await postComment(post, author);
-        await postComment(post, commenter);
+        await publishComment(server, author, post);
+        await publishComment(server, commenter, post);
 
         await expect
             .poll(() => getPayloads('push:message'))
