@@ -70,14 +70,12 @@ describe('sign-out with a queued change', () => {
 
     /** Renders Settings with one change whose first request has failed. */
     async function renderWithQueuedChange() {
-        fakeApi
-            .onGet('/me/ownership')
-            .reply(200, {
-                data: [],
-                nextCursor: null,
-                syncCursor: '0',
-                serverTime: new Date().toISOString(),
-            });
+        fakeApi.onGet('/me/ownership').reply(200, {
+            data: [],
+            nextCursor: null,
+            syncCursor: '0',
+            serverTime: new Date().toISOString(),
+        });
         fakeApi.onPut('/ownership/it_1').reply(replyWithError('internal_error'));
         const rendered = await renderScreen(SettingsScreen);
         await act(async () => {

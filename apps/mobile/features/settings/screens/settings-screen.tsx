@@ -5,6 +5,7 @@ import { useCurrentUser } from '@/features/auth';
 import { AccountRow } from '../components/account-row';
 import { CollectionGroup } from '../components/collection-group';
 import { CommunityGroup } from '../components/community-group';
+import { ModeratorGroup } from '../components/moderator-group';
 import { PreferencesGroup } from '../components/preferences-group';
 import { SessionGroup } from '../components/session-group';
 import { SettingsPage } from '../components/settings-page';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
             <ListGroup>
                 <AccountRow user={user} />
             </ListGroup>
+            {user?.role === 'moderator' && <ModeratorGroup />}
             <PreferencesGroup />
             {user && <CollectionGroup />}
             <CommunityGroup user={user} />
