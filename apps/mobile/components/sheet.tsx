@@ -1,6 +1,7 @@
 import {
     BottomSheetBackdrop,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
     BottomSheetModal,
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -58,8 +59,8 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
             animationConfigs={ANIMATION_CONFIG}
             topInset={insets.top + SCREEN_MARGIN}
             backdropComponent={SheetBackdrop}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
             <BottomSheetScrollView>
@@ -86,6 +87,17 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
     );
 }
 
+// The library's own handle and background announce themselves to a screen reader, in English.
+function SheetHandle(): ReactElement {
+    const styles = useStyles();
+    return <View style={styles.handle} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+    const styles = useStyles();
+    return <View style={[style, styles.background]} />;
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
     const { t } = useTranslation();
     return (
@@ -106,7 +118,15 @@ const useStyles = createThemedStyles((colors) => ({
         borderColor: colors.separator,
         backgroundColor: colors.sheet,
     },
-    handle: { width: 36, backgroundColor: colors.mutedForeground, opacity: 0.5 },
+    handle: {
+        width: 36,
+        height: 4,
+        alignSelf: 'center',
+        marginVertical: 10,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.mutedForeground,
+        opacity: 0.5,
+    },
     content: { gap: 12, paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
     heading: { gap: 4, paddingBottom: 4 },
 }));
