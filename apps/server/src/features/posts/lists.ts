@@ -62,32 +62,32 @@ export function listUserPosts(
 }
 
 /**
- * Lists the posts of the viewer and of those whom the viewer follows. The lateral join reads at
- * most one page of index entries for each author, whatever the total number of posts. It needs no
- * block filter, because a block ends follows.
+ * Lists the posts of the viewer and of those whom the viewer follows. A page can hold only the
+ * `ROW_LIMIT` authors who posted last, so the query reads one index entry of every author and more
+ * only of those. It needs no block filter, because a block ends follows.
  */
 export function listFollowingPosts(
     dependencies: StorageDependencies,
     viewerId: string,
     cursor: string | undefined
 ): Promise<Page<Post>> {
-    const sequenceQuery = sql`(
-        select recent.sequence
-        from (
-            select ${follows.followeeId} as id from ${follows}
-            where ${follows.followerId} = ${viewerId}
-            union all select ${viewerId}::uuid
-        ) as authors
+    const isListed = and(lt(posts.sequence, getSequenceBound(cursor)), isListedInFeed(viewerId));
+    const selectNewest = (column: SQL, authorIds: SQL, postsPerAuthor: number): SQL => sql`(
+        select ${column} from ${authorIds} as authors (id)
         cross join lateral (
-            select ${posts.sequence} from ${posts}
-            where ${posts.authorId} = authors.id
-                and ${posts.sequence} < ${getSequenceBound(cursor)}
-                and ${isListedInFeed(viewerId)}
-            order by ${posts.sequence} desc limit ${ROW_LIMIT}
-        ) as recent
-        order by recent.sequence desc limit ${ROW_LIMIT}
+            select author_id, sequence from posts
+            where author_id = authors.id and ${isListed}
+            order by sequence desc limit ${postsPerAuthor}
+        ) as newest
+        order by sequence desc limit ${ROW_LIMIT}
     )`;
-    return readPage(dependencies, sequenceQuery);
+
+    const allAuthorIds = sql`(
+        select followee_id from follows where follower_id = ${viewerId}
+        union all select ${viewerId}::uuid
+    )`;
+    const pageAuthorIds = selectNewest(sql`author_id`, allAuthorIds, 1);
+    return readPage(dependencies, selectNewest(sql`sequence`, pageAuthorIds, ROW_LIMIT));
 }
 
 export function listItemPosts(

@@ -22,23 +22,22 @@ type TagRow = Omit<PostTag, 'imageUrl'> & { mediaId: string | null };
 
 const PHOTOS_OF_POST = sql<PhotoRow[]>`(
     select coalesce(json_agg(json_build_object(
-        'mediaId', ${media.id}, 'width', ${media.width}, 'height', ${media.height}
-    ) order by ${postPhotos.position}), '[]')
-    from ${postPhotos}
-    join ${media} on ${media.id} = ${postPhotos.mediaId}
-    where ${postPhotos.postId} = ${posts.id}
+        'mediaId', media.id, 'width', media.width, 'height', media.height
+    ) order by post_photos.position), '[]')
+    from post_photos
+    join media on media.id = post_photos.media_id
+    where post_photos.post_id = posts.id
 )`;
 
 const TAGS_OF_POST = sql<TagRow[]>`(
     select coalesce(json_agg(json_build_object(
-        'itemId', ${items.id}, 'name', ${items.name},
-        'seriesName', ${series.name}, 'mediaId', ${itemImages.mediaId}
-    ) order by ${postTags.position}), '[]')
-    from ${postTags}
-    join ${items} on ${items.id} = ${postTags.itemId}
-    join ${series} on ${series.id} = ${items.seriesId}
-    left join ${itemImages} on ${itemImages.itemId} = ${items.id} and ${itemImages.position} = 0
-    where ${postTags.postSequence} = ${posts.sequence}
+        'itemId', items.id, 'name', items.name,
+        'seriesName', (select name from series where id = items.series_id),
+        'mediaId', (select media_id from item_images where item_id = items.id and position = 0)
+    ) order by post_tags.position), '[]')
+    from post_tags
+    join items on items.id = post_tags.item_id
+    where post_tags.post_sequence = posts.sequence
 )`;
 
 /** Reads the posts that match `condition`, newest first, in one query. */

@@ -1,9 +1,10 @@
 import type { Page, Post } from '@boxling/contract';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createSeries, createUser, type TestUser } from '../../../../test/factories';
 import { publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
-import { posts, postTags } from '../../../database/schema';
+import { follows, posts, postTags } from '../../../database/schema';
 import { POST_PAGE_SIZE } from '../lists';
 
 const server = await createTestServer();
@@ -111,6 +112,29 @@ test('Following holds the posts of followed collectors and of the reader', async
         ownPost.id,
         followedPost.id,
     ]);
+});
+
+test('the pages of Following hold every post of more authors than fit on a page', async () => {
+    const authors = await Promise.all(
+        Array.from({ length: POST_PAGE_SIZE + 10 }, () => createUser(server))
+    );
+    const authorIds = authors.map(({ id }) => id);
+    await server.database
+        .insert(follows)
+        .values(authorIds.map((followeeId) => ({ followerId: reader.id, followeeId })));
+    const values = fc
+        .sample(fc.constantFrom(...authorIds), { numRuns: 150, seed: 1 })
+        .map((authorId) => ({ authorId, text: '', createdAt: new Date() }));
+    const rows = await server.database.insert(posts).values(values).returning();
+
+    let page = await readPage('/feed?tab=following', reader);
+    const ids = [...page.ids];
+    while (page.nextCursor) {
+        page = await readPage(`/feed?tab=following&cursor=${page.nextCursor}`, reader);
+        ids.push(...page.ids);
+    }
+
+    expect(ids).toEqual(rows.map(({ id }) => id).reverse());
 });
 
 test('the list of a user omits the posts of others', async () => {
