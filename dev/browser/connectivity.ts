@@ -10,8 +10,10 @@ export const connectivity: Connectivity = {
     subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
         const controller = new AbortController();
         const notifyListener = (): void => listener(getIsOnline());
-        window.addEventListener('online', notifyListener, { signal: controller.signal });
-        window.addEventListener('offline', notifyListener, { signal: controller.signal });
+        // In the capture phase the app learns the state before TanStack Query's listener refetches.
+        const options = { capture: true, signal: controller.signal };
+        window.addEventListener('online', notifyListener, options);
+        window.addEventListener('offline', notifyListener, options);
         notifyListener();
         return () => controller.abort();
     },

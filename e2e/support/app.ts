@@ -58,12 +58,14 @@ export async function restartApp(page: Page): Promise<void> {
 
 /** Switches aeroplane mode on or off. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+    await page.evaluate(({ key, value }) => sessionStorage.setItem(key, value), {
+        key: STORAGE_KEYS.isOffline,
+        value: String(isOffline),
+    });
     await page.context().setOffline(isOffline);
+    // After a restart in aeroplane mode, the browser does not send this event by itself.
     await page.evaluate(
-        ({ key, isOffline }) => {
-            sessionStorage.setItem(key, String(isOffline));
-            window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
-        },
-        { key: STORAGE_KEYS.isOffline, isOffline }
+        (type) => window.dispatchEvent(new Event(type)),
+        isOffline ? 'offline' : 'online'
     );
 }

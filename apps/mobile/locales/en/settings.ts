@@ -1,7 +1,7 @@
 export const settings = {
     title: 'Settings',
     editProfile: 'Edit profile',
-    signInHint: 'Track your figures and join the community',
+    signInHint: 'Track, share and trade figures',
     language: 'Language',
     appearance: 'Appearance',
     options: { system: 'System', light: 'Light', dark: 'Dark' },
