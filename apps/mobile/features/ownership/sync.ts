@@ -14,7 +14,7 @@ import {
     useOwnershipStore,
 } from './store';
 
-/** Pulls the account's changes and sends the pending ones. Rejects if the pull fails. */
+/** Pulls the account's changes and sends the queued ones. Rejects if the pull fails. */
 export async function refreshOwnership(): Promise<void> {
     await getOwnershipClient()?.synchronize();
 }
@@ -26,9 +26,7 @@ function refreshInBackground(): void {
 
 /** Picks up edits from other devices and leaves the backoff of queued changes running. */
 export function pullOwnershipInBackground(): void {
-    getOwnershipClient()
-        ?.pullChanges()
-        .catch(() => undefined);
+    getOwnershipClient()?.pullIfIdle();
 }
 
 /** Tries once to send every unsynced change; resolves to the number that remain. */
@@ -52,7 +50,6 @@ export function retryChange(itemId: string): void {
 /** Replaces the item's unsynced change with the server's record. */
 export function discardChange(itemId: string): void {
     getOwnershipClient()?.discardChange(itemId);
-    refreshInBackground();
 }
 
 function reportFailures(state: OwnershipState, previousState: OwnershipState): void {
@@ -81,10 +78,7 @@ export function startOwnershipSync(): Unsubscribe {
         }),
         useOwnershipStore.subscribe(reportFailures),
         onForeground(refreshInBackground),
-        onReconnect(() => {
-            getOwnershipClient()?.requeueFailed();
-            refreshInBackground();
-        }),
+        onReconnect(refreshInBackground),
         // An account whose session expired keeps its queue, also if another one signs in.
         onSignOut(({ reason }) => (reason === 'requested' ? eraseLatestAccount() : undefined)),
         closeAccount,

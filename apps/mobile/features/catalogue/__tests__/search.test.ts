@@ -54,6 +54,10 @@ test.each(['rabbit easter', 'pomlet rabbit'])('"%s" spans several names', (query
     expect(findSearchResults(catalogue, query).items).toMatchObject([{ id: 'it_201' }]);
 });
 
+test('a whole name followed by its series ranks first', () => {
+    expect(findItemNames(['Crab (Seaside)', 'Crab'], 'crab deep sea')[0]).toBe('Crab');
+});
+
 test('a brand name finds the brand, its series and their items', () => {
     expect(findSearchResults(catalogue, 'poml')).toMatchObject({
         brands: [{ id: 'br_2' }],

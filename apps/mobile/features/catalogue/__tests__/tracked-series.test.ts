@@ -2,10 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
     createCatalogue,
+    createItem,
     createLineUp,
     createRecords,
     createSeriesFixture,
 } from '@/test/catalogue-fixtures';
+import { applyCatalogueChanges } from '../rules/catalogue';
 import { sortSeries, sortTrackedSeries } from '../rules/series-order';
 import {
     computeCollectionTotals,
@@ -58,6 +60,16 @@ describe('tracked series', () => {
         const [before] = selectSeries(catalogue, createRecords(['it_101', 'it_201']));
         const [after] = selectSeries(catalogue, createRecords(['it_101', 'it_102', 'it_201']));
         expect(after).toBe(before);
+    });
+
+    test('ownership follows an item that moves to another series', () => {
+        const selectSeries = createTrackedSeriesSelector();
+        const records = createRecords(['it_101']);
+        const item = createItem({ id: 'it_101', seriesId: 'se_2' });
+        selectSeries(catalogue, records);
+        expect(
+            selectSeries(applyCatalogueChanges(catalogue, [{ type: 'item', item }]), records)
+        ).toMatchObject([{ series: { id: 'se_2' }, ownedItems: [item] }]);
     });
 
     test('an incremental update equals a full computation', () => {

@@ -42,6 +42,7 @@ export function createCatalogueClient(
         const changes = listChanges.filter((change) => hasEffect(catalogue, change));
         const state = store.getState();
         const newKeys = isListCached(state, list) ? [] : [getListKey(list)];
+        if (changes.length === 0 && newKeys.length === 0) return;
         void commitChanges(changes, { loadedListKeys: state.loadedListKeys.concat(newKeys) });
     }
 
@@ -78,7 +79,12 @@ export function createCatalogueClient(
     async function downloadPage(): Promise<boolean> {
         const page = await transport.fetchChanges(store.getState().cursor);
         if (page.isReset) {
-            const header = { cursor: null, isComplete: false, loadedListKeys: [] };
+            const header = {
+                cursor: null,
+                isComplete: false,
+                loadedListKeys: [],
+                mediaUrlPrefix: null,
+            };
             await commitChanges(createRemovals(store.getState().catalogue), header);
         }
         const isLastPage = page.nextCursor === null;

@@ -37,6 +37,11 @@ function startBackgroundDownload(): Unsubscribe {
     return combineSubscriptions([
         onForeground(downloadChanges),
         onReconnect(downloadChanges),
+        // Pulled records can refer to items that were added or merged since the last download.
+        useOwnershipStore.subscribe(({ cursor }, previousState) => {
+            if (cursor && previousState.cursor && cursor !== previousState.cursor)
+                downloadChanges();
+        }),
         catalogueClient.store.subscribe(({ hasDownloadError, isComplete }) => {
             if (hasDownloadError && !isComplete && getIsOnline()) retryTimer.restart();
         }),

@@ -1,6 +1,6 @@
 import type { Item } from '@boxling/contract';
 import type { OwnershipRecords } from '@/features/ownership';
-import { filterItems, isRegularItem } from './progress';
+import { filterItems, isListedSecret, isRegularItem } from './progress';
 
 export type BoxOdds = {
     /** The probability that one sealed box holds a missing item. */
@@ -48,7 +48,7 @@ export function computeBoxOdds(items: readonly Item[], records: OwnershipRecords
     const missingItems = filterItems(regularItems, 'missing', records);
     if (missingItems.length === 0) return null;
 
-    const statedSecretSum = sumRarities(items.filter((item) => item.isSecret && !item.isArchived));
+    const statedSecretSum = sumRarities(items.filter(isListedSecret));
     const secretProbability = statedSecretSum < 1 ? statedSecretSum : 0;
     const regularProbability = 1 - secretProbability;
     const regularCount = regularItems.length;

@@ -21,23 +21,19 @@ export function isRegularItem(item: Item): boolean {
     return !item.isSecret && !item.isArchived;
 }
 
+export function isListedSecret(item: Item): boolean {
+    return item.isSecret && !item.isArchived;
+}
+
 /** `items` may be incomplete: regular items that are not cached yet count as missing. */
-export function computeSeriesProgress(
+export function countProgress(
     series: Pick<Series, 'itemCount'> | undefined,
     items: readonly Item[],
-    records: OwnershipRecords
+    ownedItems: readonly Item[]
 ): SeriesProgress {
-    let cachedRegularCount = 0;
-    let ownedRegularCount = 0;
-    let ownedSecretCount = 0;
-    for (const item of items) {
-        if (item.isArchived) continue;
-        if (!item.isSecret) cachedRegularCount += 1;
-        if (!isOwned(item, records)) continue;
-        if (item.isSecret) ownedSecretCount += 1;
-        else ownedRegularCount += 1;
-    }
-    const regularCount = Math.max(series?.itemCount ?? 0, cachedRegularCount);
+    const ownedRegularCount = ownedItems.filter(isRegularItem).length;
+    const ownedSecretCount = ownedItems.filter(isListedSecret).length;
+    const regularCount = Math.max(series?.itemCount ?? 0, items.filter(isRegularItem).length);
     return {
         ownedCount: ownedRegularCount + ownedSecretCount,
         totalCount: regularCount + ownedSecretCount,
@@ -45,6 +41,14 @@ export function computeSeriesProgress(
         missingCount: regularCount - ownedRegularCount,
         isComplete: regularCount > 0 && ownedRegularCount === regularCount,
     };
+}
+
+export function computeSeriesProgress(
+    series: Pick<Series, 'itemCount'> | undefined,
+    items: readonly Item[],
+    records: OwnershipRecords
+): SeriesProgress {
+    return countProgress(series, items, filterItems(items, 'owned', records));
 }
 
 export function getOwnedFraction({ ownedCount, totalCount }: SeriesProgress): number {

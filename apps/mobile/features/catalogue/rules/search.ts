@@ -13,7 +13,7 @@ export type SearchResults = {
 };
 
 type QueryWord = { text: string; asPrefix: string; asWholeWord: string };
-type Query = { words: QueryWord[]; compactText: string };
+type Query = IndexedName & { words: ScoredWord[] };
 /** A query word and its score in the names of the entry's series and brand. */
 type ScoredWord = { word: QueryWord; parentScore: number };
 type Ranking<Entry> = { addEntry(entry: Entry, score: number): void; listBest(): Entry[] };
@@ -26,6 +26,7 @@ const WORD_PREFIX_SCORE = 6;
 const SUBSTRING_SCORE = 2;
 const PARENT_NAME_WEIGHT = 0.5;
 const EXACT_NAME_BONUS = 12;
+const NAME_IN_QUERY_BONUS = 4;
 const NAME_PREFIX_BONUS = 1;
 
 function parseQuery(queryText: string): Query {
@@ -33,22 +34,24 @@ function parseQuery(queryText: string): Query {
     const texts = Array.from(new Set(paddedText.split(' '))).filter(Boolean);
     const words = texts
         .slice(0, MAX_QUERY_WORD_COUNT)
-        .map((text) => ({ text, asPrefix: ` ${text}`, asWholeWord: ` ${text} ` }));
-    return { words, compactText };
+        .map((text) => ({ text, asPrefix: ` ${text}`, asWholeWord: ` ${text} ` }))
+        .map((word) => ({ word, parentScore: 0 }));
+    return { words, paddedText, compactText };
 }
 
 function scoreWord(name: IndexedName, word: QueryWord): number {
     if (!name.compactText.includes(word.text)) return 0;
-    if (name.paddedText.includes(word.asWholeWord)) return WHOLE_WORD_SCORE;
-    if (name.paddedText.includes(word.asPrefix)) return WORD_PREFIX_SCORE;
+    if (name.paddedText.includes(word.asPrefix)) {
+        return name.paddedText.includes(word.asWholeWord) ? WHOLE_WORD_SCORE : WORD_PREFIX_SCORE;
+    }
     return name.compactText.startsWith(word.text) ? WORD_PREFIX_SCORE : SUBSTRING_SCORE;
 }
 
-function scoreParents(query: Query, parents: readonly (Brand | Series)[]): ScoredWord[] {
-    return query.words.map((word) => {
-        const scores = parents.map((parent) => scoreWord(indexEntry(parent), word));
-        return { word, parentScore: Math.max(0, ...scores) * PARENT_NAME_WEIGHT };
-    });
+function addParentScores(words: readonly ScoredWord[], parentName: IndexedName): ScoredWord[] {
+    return words.map(({ word, parentScore }) => ({
+        word,
+        parentScore: Math.max(parentScore, scoreWord(parentName, word) * PARENT_NAME_WEIGHT),
+    }));
 }
 
 /** Returns 0 unless every word occurs in `name` or in the name of a parent. */
@@ -63,6 +66,7 @@ function scoreName(name: IndexedName, query: Query, words: readonly ScoredWord[]
     }
     if (!hasOwnMatch) return score;
     if (name.compactText === query.compactText) score += EXACT_NAME_BONUS;
+    else if (query.paddedText.includes(name.paddedText)) score += NAME_IN_QUERY_BONUS;
     else if (name.compactText.startsWith(query.compactText)) score += NAME_PREFIX_BONUS;
     // The fraction breaks ties in favour of the shorter name.
     return score + 1 / name.paddedText.length;
@@ -98,17 +102,20 @@ export function findSearchResults(catalogue: Catalogue, queryText: string): Sear
     const brandRanking = createRanking<Brand>();
     const seriesRanking = createRanking<Series>();
     const itemRanking = createRanking<Item>();
+    const wordsByBrand = new Map<string, ScoredWord[]>();
     let itemMatchCount = 0;
 
     for (const brand of listBrands(catalogue)) {
-        brandRanking.addEntry(brand, scoreName(indexEntry(brand), query, scoreParents(query, [])));
+        const name = indexEntry(brand);
+        brandRanking.addEntry(brand, scoreName(name, query, query.words));
+        wordsByBrand.set(brand.id, addParentScores(query.words, name));
     }
     for (const series of sortAllSeries(catalogue.series)) {
-        const brand = catalogue.brands.get(series.brandId);
-        if (!brand || series.isArchived) continue;
-        const brandWords = scoreParents(query, [brand]);
-        seriesRanking.addEntry(series, scoreName(indexEntry(series), query, brandWords));
-        const seriesWords = scoreParents(query, [brand, series]);
+        const brandWords = wordsByBrand.get(series.brandId);
+        if (!brandWords || series.isArchived) continue;
+        const name = indexEntry(series);
+        seriesRanking.addEntry(series, scoreName(name, query, brandWords));
+        const seriesWords = addParentScores(brandWords, name);
         for (const indexedItem of indexItems(listSeriesItems(catalogue, series.id))) {
             const score = scoreName(indexedItem, query, seriesWords);
             if (score === 0) continue;

@@ -4,7 +4,7 @@ import { type Catalogue, EMPTY_CATALOGUE, NO_ITEMS } from './catalogue';
 import { sortAllSeries } from './listings';
 import {
     compareClosestFirst,
-    computeSeriesProgress,
+    countProgress,
     getOwnedFraction,
     isRegularItem,
     type SeriesProgress,
@@ -52,31 +52,38 @@ function computeTrackedSeries(
     const series = catalogue.series.get(seriesId);
     if (!series) return undefined;
     const items = catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS;
-    const tracked: TrackedSeries = {
-        series,
-        progress: computeSeriesProgress(series, items, records),
-        ownedItems: [],
-        wantedItems: [],
-        missingItems: [],
-        spareItems: [],
-        copyCount: 0,
-        updatedAt: 0,
-    };
+    const ownedItems: Item[] = [];
+    const wantedItems: Item[] = [];
+    const unownedItems: Item[] = [];
+    const spareItems: Item[] = [];
+    let copyCount = 0;
+    let updatedAt = 0;
     for (const item of items) {
         const record = records.get(item.id);
-        if (record?.status !== 'owned' && isRegularItem(item)) tracked.missingItems.push(item);
+        if (record?.status !== 'owned' && isRegularItem(item)) unownedItems.push(item);
         if (!record || record.status === 'none') continue;
-        (record.status === 'owned' ? tracked.ownedItems : tracked.wantedItems).push(item);
-        if (record.quantity > 1) tracked.spareItems.push(item);
-        tracked.copyCount += record.quantity;
-        tracked.updatedAt = Math.max(tracked.updatedAt, record.updatedAt);
+        (record.status === 'owned' ? ownedItems : wantedItems).push(item);
+        if (record.quantity > 1) spareItems.push(item);
+        copyCount += record.quantity;
+        updatedAt = Math.max(updatedAt, record.updatedAt);
     }
-    if (tracked.ownedItems.length > 0) return tracked;
-    return tracked.wantedItems.length > 0 ? { ...tracked, missingItems: [] } : undefined;
+    if (ownedItems.length === 0 && wantedItems.length === 0) return undefined;
+    const missingItems = ownedItems.length > 0 ? unownedItems : [];
+    const progress = countProgress(series, items, ownedItems);
+    return {
+        series,
+        progress,
+        ownedItems,
+        wantedItems,
+        missingItems,
+        spareItems,
+        copyCount,
+        updatedAt,
+    };
 }
 
 /** A change of sync state alone does not count as a change. */
-function findChangedSeriesIds(
+function findSeriesWithChangedRecords(
     catalogue: Catalogue,
     previousRecords: OwnershipRecords,
     records: OwnershipRecords
@@ -104,8 +111,18 @@ function findChangedSeriesIds(
     return seriesIds;
 }
 
+/** Returns the series whose entry or item list differs between two catalogue snapshots. */
+function findEditedSeriesIds(previous: Catalogue, catalogue: Catalogue): string[] {
+    if (previous === catalogue) return [];
+    return Array.from(catalogue.series.keys()).filter(
+        (seriesId) =>
+            previous.series.get(seriesId) !== catalogue.series.get(seriesId) ||
+            previous.itemsBySeries.get(seriesId) !== catalogue.itemsBySeries.get(seriesId)
+    );
+}
+
 /**
- * Creates a selector of the tracked series in natural order. After an edit it recomputes only the
+ * Creates a selector of the tracked series in natural order. After a change it recomputes only the
  * affected series; the others keep their identity, so their rows do not re-render.
  */
 export function createTrackedSeriesSelector(): TrackedSeriesSelector {
@@ -114,13 +131,15 @@ export function createTrackedSeriesSelector(): TrackedSeriesSelector {
     let result: readonly TrackedSeries[] = [];
 
     return (catalogue, records) => {
-        const isSameCatalogue = catalogue === previous.catalogue;
-        if (isSameCatalogue && records === previous.records) return result;
-        if (!isSameCatalogue) trackedById.clear();
-        const previousRecords = isSameCatalogue ? previous.records : NO_RECORDS;
-        const changedSeriesIds = findChangedSeriesIds(catalogue, previousRecords, records);
+        if (catalogue === previous.catalogue && records === previous.records) return result;
+        const changedSeriesIds = new Set([
+            ...findSeriesWithChangedRecords(catalogue, previous.records, records),
+            ...findEditedSeriesIds(previous.catalogue, catalogue),
+        ]);
+        const isUnchanged =
+            changedSeriesIds.size === 0 && catalogue.series === previous.catalogue.series;
         previous = { catalogue, records };
-        if (isSameCatalogue && changedSeriesIds.size === 0) return result;
+        if (isUnchanged) return result;
         for (const seriesId of changedSeriesIds) {
             trackedById.set(seriesId, computeTrackedSeries(catalogue, seriesId, records));
         }

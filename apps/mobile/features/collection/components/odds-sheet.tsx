@@ -60,17 +60,17 @@ function PurchaseComparison({ odds }: { odds: BoxOdds }): ReactElement {
             {knownOptions.map(({ name, count }) => (
                 <View key={name} accessible style={styles.option}>
                     <View style={styles.row}>
-                        <View style={styles.flexible}>
-                            <Text variant="bodyStrong">{t(`odds.${name}.title`)}</Text>
-                            <Text variant="footnote" color="mutedForeground">
-                                {t(`odds.${name}.detail`)}
-                            </Text>
-                        </View>
+                        <Text variant="bodyStrong" style={styles.flexible}>
+                            {t(`odds.${name}.title`)}
+                        </Text>
                         <Text variant="bodyStrong" isCompact>
                             {t(`odds.${name}.amount`, { count })}
                         </Text>
                     </View>
                     <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]} />
+                    <Text variant="footnote" color="mutedForeground">
+                        {t(`odds.${name}.detail`)}
+                    </Text>
                 </View>
             ))}
         </View>
@@ -81,6 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     card: { gap: 16, padding: 16, borderRadius: RADIUS.card, backgroundColor: colors.card },
     row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
     flexible: { flex: 1 },
-    option: { gap: 8 },
+    option: { gap: 5 },
     bar: { minWidth: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

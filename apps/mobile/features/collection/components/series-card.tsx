@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { ProgressSummary, useBrand } from '@/features/catalogue';
+import { CompletionBadge, ProgressSummary, useBrand } from '@/features/catalogue';
 import type { Selection } from '@/lib/use-selection';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { CARD_PADDING, TILE_GAP, useGridLayout } from '../hooks/use-grid-layout';
@@ -43,6 +43,7 @@ export const SeriesCardHeader = memo(function SeriesCardHeader({
                 style={styles.header}
             >
                 <ProgressSummary series={series} detail={brand?.name} isLarge />
+                <CompletionBadge seriesId={series.id} style={styles.completionBadge} />
             </Touchable>
         </View>
     );
@@ -107,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     card: { paddingHorizontal: CARD_PADDING, backgroundColor: colors.card },
     top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
     header: { paddingTop: CARD_PADDING, paddingBottom: 4 },
+    completionBadge: { alignSelf: 'flex-start', marginTop: 10 },
     items: { flexDirection: 'row', gap: TILE_GAP, paddingTop: 8, paddingBottom: 2 },
     bottom: {
         minHeight: RADIUS.card,

@@ -44,7 +44,6 @@ const EVENTS = {
             requestError: null,
             dropsResponses: false,
         });
-        device.client.requeueFailed();
         startSync(device);
     },
     failRequests(device: Device) {

@@ -133,6 +133,14 @@ describe('while the server fails', () => {
         expect([...server.records.keys()]).toEqual(['it_2']);
     });
 
+    test('a failed change is sent again after a restart', async () => {
+        await advanceTime(HOUR_MS);
+        device.network.requestError = null;
+        device.restartApp();
+        await device.synchronize();
+        expect(server.records.get('it_1')?.quantity).toBe(2);
+    });
+
     test('time offline uses no attempts', async () => {
         await advanceTime(1);
         device.network.isOnline = false;
@@ -180,7 +188,7 @@ describe('rejections', () => {
         device.editItem('it_1', { note: 'x'.repeat(301) });
         await advanceTime();
         device.client.discardChange('it_1');
-        await device.synchronize();
+        await advanceTime();
         expect(device.getRecord('it_1')).toMatchObject({
             quantity: 2,
             note: '',

@@ -146,7 +146,6 @@ export function createDevice(server: Server, { clockSkewMs = 0 } = {}) {
         },
         async reconnect() {
             Object.assign(network, { isOnline: true, requestError: null, dropsResponses: false });
-            device.client.requeueFailed();
             await device.synchronize();
         },
         /** Returns before the new client has read its storage. */

@@ -21,15 +21,15 @@ export type OwnershipClient = {
     store: StoreApi<OwnershipState>;
     /** Applies `edits` synchronously, then saves and sends them in the background. */
     applyEdits(edits: readonly OwnershipEdit[]): AppliedEdit[];
-    /** Merges the records that other devices have written. Rejects with an `ApiError`. */
-    pullChanges(): Promise<void>;
-    /** Pulls, then sends the pending changes without their backoff. Rejects if the pull fails. */
+    /** Pulls in the background, unless a request is already in flight. */
+    pullIfIdle(): void;
+    /** Pulls, then sends every queued change, failed ones too. Rejects if the pull fails. */
     synchronize(): Promise<void>;
     /** Sends the pending changes without their backoff; never rejects. */
     flushQueue(): Promise<void>;
     /** Makes the failed change of `itemId`, or every failed change, pending again. */
     requeueFailed(itemId?: string): void;
-    /** Drops the queued change of `itemId`; the next pull restores the server's record. */
+    /** Drops the queued change of `itemId` and pulls the server's record again. */
     discardChange(itemId: string): void;
     /** Stops all requests and writes. The stored queue remains for the account's next client. */
     close(): void;
@@ -105,34 +105,46 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
         });
     }
 
+    /** A failure is recorded in the store as `hasPullError`. */
+    function pullInBackground(): void {
+        schedulePull().catch(() => undefined);
+    }
+
     function flushQueue(): Promise<void> {
         backoff.cancelDelays();
         return schedulePush();
     }
 
+    function requeueFailed(itemId?: string): void {
+        const failedRecords = Array.from(store.getState().queue.values())
+            .filter((record) => record.syncState === 'failed')
+            .filter((record) => itemId === undefined || record.itemId === itemId);
+        local.commitUpdates(failedRecords.map((record) => [record.itemId, resetAttempts(record)]));
+    }
+
     return {
         store,
         flushQueue,
+        requeueFailed,
         erase: local.erase,
         applyEdits(edits) {
             const appliedEdits = local.applyEdits(edits);
             void schedulePush();
             return appliedEdits;
         },
-        pullChanges: schedulePull,
-        synchronize: () => schedulePull().finally(flushQueue),
-        requeueFailed(itemId) {
-            const failedRecords = Array.from(store.getState().queue.values())
-                .filter((record) => record.syncState === 'failed')
-                .filter((record) => itemId === undefined || record.itemId === itemId);
-            local.commitUpdates(
-                failedRecords.map((record) => [record.itemId, resetAttempts(record)])
-            );
+        pullIfIdle() {
+            if (runInOrder.activeCount === 0) pullInBackground();
+        },
+        async synchronize() {
+            await local.loaded;
+            requeueFailed();
+            await schedulePull().finally(flushQueue);
         },
         discardChange(itemId) {
             if (!store.getState().queue.has(itemId)) return;
             // Runs after any pull in flight, which would otherwise store its cursor again.
             void runInOrder(() => local.commitUpdates([[itemId, null]], { cursor: null }));
+            pullInBackground();
         },
         close() {
             isClosed = true;
