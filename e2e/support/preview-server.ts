@@ -1,29 +1,16 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../dev/expo-cli';
+import { EXPORT_COMMAND, runExpo } from '../../dev/expo-cli';
 import { DEV_DIRECTORY } from './paths';
 
 /** Exports the browser preview, serves it on loopback and sets E2E_APP_URL. */
 export async function startPreviewServer(): Promise<() => Promise<void>> {
     const outputDirectory = path.join(DEV_DIRECTORY, 'dist', randomUUID());
-    await promisify(execFile)(
-        process.execPath,
-        [
-            EXPO_CLI_PATH,
-            'export',
-            '--platform',
-            'web',
-            '--no-minify',
-            '--output-dir',
-            outputDirectory,
-        ],
-        { cwd: DEV_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT } }
-    );
+    const exportOptions = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
+    await runExpo(DEV_DIRECTORY, [...EXPORT_COMMAND, ...exportOptions]);
 
     const server = Fastify({ forceCloseConnections: true });
     await server.register(fastifyStatic, { root: outputDirectory });

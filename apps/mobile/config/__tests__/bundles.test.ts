@@ -1,8 +1,9 @@
 import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { MOBILE_DIRECTORY, runExpo } from './run-expo';
+import { EXPORT_COMMAND, runExpo } from '../../../../dev/expo-cli';
 
+const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
 let outputDirectory: string;
@@ -10,14 +11,16 @@ let outputDirectory: string;
 beforeAll(async () => {
     await mkdir(path.join(MOBILE_DIRECTORY, 'dist'), { recursive: true });
     outputDirectory = await mkdtemp(path.join(MOBILE_DIRECTORY, 'dist', 'test-'));
-    await runExpo(
-        'export',
+    const exportOptions = [
         '--source-maps',
         'true',
         '--dump-assetmap',
         '--output-dir',
-        outputDirectory
-    );
+        outputDirectory,
+    ];
+    await runExpo(MOBILE_DIRECTORY, [...EXPORT_COMMAND, ...exportOptions], {
+        EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    });
     return () => rm(outputDirectory, { recursive: true });
 });
 

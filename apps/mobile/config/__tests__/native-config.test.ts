@@ -1,5 +1,8 @@
+import path from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
-import { runExpo } from './run-expo';
+import { runExpo } from '../../../../dev/expo-cli';
+
+const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 type Introspection = {
     locales: Record<string, { ios: Record<string, string> }>;
@@ -17,7 +20,9 @@ type Introspection = {
 let config: Introspection;
 
 beforeAll(async () => {
-    config = JSON.parse(await runExpo('config', '--type', 'introspect', '--json'));
+    config = JSON.parse(
+        await runExpo(MOBILE_DIRECTORY, ['config', '--type', 'introspect', '--json'])
+    );
 });
 
 function getUsageDescriptions() {
