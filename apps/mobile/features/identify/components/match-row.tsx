@@ -18,7 +18,13 @@ export function MatchRow({ match, onPress }: { match: Match; onPress: () => void
             trailing={
                 <View style={styles.trailing}>
                     {badge.icon && <Icon name={badge.icon} size={19} color={badge.iconColor} />}
-                    <Text variant="footnoteStrong" color="mutedForeground" isCompact isTabular>
+                    <Text
+                        variant="footnoteStrong"
+                        color="mutedForeground"
+                        isCompact
+                        isTabular
+                        style={styles.score}
+                    >
                         {formatScore(score)}
                     </Text>
                     <Icon name="chevron-forward" size={18} color="mutedForeground" />
@@ -30,4 +36,5 @@ export function MatchRow({ match, onPress }: { match: Match; onPress: () => void
 
 const styles = StyleSheet.create({
     trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    score: { minWidth: 32, textAlign: 'right' },
 });

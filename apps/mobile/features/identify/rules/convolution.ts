@@ -6,30 +6,38 @@ type Filter = { bias: number; scale: number; weights: number[] };
 
 export type ConvolutionLayer = { stride: number; dilation: number; filters: Filter[] };
 
-const KERNEL_OFFSETS = [-1, 0, 1];
+/** The non-zero inputs of one output cell, each with the index of the weight that applies to it. */
+type SparsePatch = { weightIndexes: number[]; inputs: number[] };
 
-/** Returns the 3 x 3 cells around (`x`, `y`), with zeros for cells outside `input`. */
-function readPatch(input: FeatureMap, x: number, y: number, dilation: number): number[] {
+const KERNEL_SIDE = 3;
+
+/** Padding and ReLU make most inputs zero; skipping them matters on Hermes, which has no JIT. */
+function readPatch(input: FeatureMap, x: number, y: number, dilation: number): SparsePatch {
     const { side, channelCount, values } = input;
-    const patch: number[] = [];
-    for (const rowOffset of KERNEL_OFFSETS) {
-        for (const columnOffset of KERNEL_OFFSETS) {
-            const row = y + rowOffset * dilation;
-            const column = x + columnOffset * dilation;
-            const isInside = row >= 0 && row < side && column >= 0 && column < side;
-            const start = (row * side + column) * channelCount;
-            for (let channel = 0; channel < channelCount; channel++) {
-                patch.push(isInside ? (values[start + channel] ?? 0) : 0);
-            }
+    const weightIndexes: number[] = [];
+    const inputs: number[] = [];
+    for (let kernelIndex = 0; kernelIndex < KERNEL_SIDE * KERNEL_SIDE; kernelIndex++) {
+        const row = y + (Math.floor(kernelIndex / KERNEL_SIDE) - 1) * dilation;
+        const column = x + ((kernelIndex % KERNEL_SIDE) - 1) * dilation;
+        if (row < 0 || row >= side || column < 0 || column >= side) continue;
+        const start = (row * side + column) * channelCount;
+        for (let channel = 0; channel < channelCount; channel++) {
+            const value = values[start + channel];
+            if (!value) continue;
+            weightIndexes.push(kernelIndex * channelCount + channel);
+            inputs.push(value);
         }
     }
-    return patch;
+    return { weightIndexes, inputs };
 }
 
-function applyFilter({ bias, scale, weights }: Filter, patch: number[]): number {
+function applyFilter(
+    { bias, scale, weights }: Filter,
+    { weightIndexes, inputs }: SparsePatch
+): number {
     let sum = 0;
-    for (let index = patch.length - 1; index >= 0; index--) {
-        sum += (weights[index] ?? 0) * (patch[index] ?? 0);
+    for (let index = inputs.length - 1; index >= 0; index--) {
+        sum += (weights[weightIndexes[index] ?? 0] ?? 0) * (inputs[index] ?? 0);
     }
     return sum * scale + bias;
 }

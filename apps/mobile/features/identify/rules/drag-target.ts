@@ -4,7 +4,7 @@ import type { Corner, CropRect } from './crop-rect';
 export type DragTarget = Corner | 'frame';
 
 /** Distance in points within which a touch grabs a corner. */
-export const CORNER_TOUCH_RADIUS = 32;
+const CORNER_TOUCH_RADIUS = 32;
 
 /** Returns what a touch at `point` drags. `point` and `photoSize` are in points. */
 export function findDragTarget(

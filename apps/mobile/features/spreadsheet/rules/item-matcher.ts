@@ -28,6 +28,9 @@ type MatchContext = {
 
 /** A series name that fits more series than this is too vague to search for similar names. */
 const MAX_SEARCHED_SERIES = 3;
+const MAX_NAME_LENGTH = 1000;
+/** One cell with both names, such as "Little Bakery - Butter Toast". */
+const SERIES_AND_FIGURE = /^(.+)(?: [-–—] |[:：/|·])\s*(.+)$/;
 
 /** Keeps the entries that satisfy `predicate`, or all of them if none does. */
 function preferEntries(
@@ -94,11 +97,16 @@ function createUncertainMatch(items: Item[]): ItemMatch {
 }
 
 function matchByNames(context: MatchContext, reference: ItemReference): ItemMatch {
-    if (reference.figure === '') return { kind: 'unmatched' };
+    const { length } = reference.figure;
+    if (length === 0 || length > MAX_NAME_LENGTH) return { kind: 'unmatched' };
     const entries = findAgreeingEntries(context, reference);
     const [firstEntry] = entries;
     if (firstEntry && entries.length === 1) return { kind: 'matched', item: firstEntry.item };
     const candidates = firstEntry ? entries : findSuggestedEntries(context, reference);
+    if (candidates.length === 0 && reference.series === '') {
+        const [, series = '', figure = ''] = SERIES_AND_FIGURE.exec(reference.figure) ?? [];
+        return matchByNames(context, { ...reference, series, figure });
+    }
     return createUncertainMatch(candidates.map(({ item }) => item));
 }
 

@@ -50,6 +50,10 @@ export function findNameVariants(index: NameIndex, name: NameKeys): NameEntry[] 
     return index.byBaseKey.get(name.baseKey) ?? [];
 }
 
+function isPartialName(typedKey: string, key: string): boolean {
+    return key.length > typedKey.length ? key.includes(typedKey) : typedKey.includes(key);
+}
+
 function isTypingError(typedKey: string, key: string): boolean {
     const maxDistance = Math.min(
         MAX_EDIT_DISTANCE,
@@ -62,10 +66,11 @@ function isTypingError(typedKey: string, key: string): boolean {
     );
 }
 
-/** Returns the items of a series whose name contains `name` or differs by a typing error. */
+/** Returns the items of a series whose name overlaps `name` or differs by a typing error. */
 export function findSimilarNames(index: NameIndex, name: NameKeys, seriesId: string): NameEntry[] {
     const typedKey = name.unmarkedKey;
     return (index.bySeriesId.get(seriesId) ?? []).filter(
-        ({ unmarkedKey }) => unmarkedKey.includes(typedKey) || isTypingError(typedKey, unmarkedKey)
+        ({ unmarkedKey }) =>
+            isPartialName(typedKey, unmarkedKey) || isTypingError(typedKey, unmarkedKey)
     );
 }
