@@ -1,12 +1,14 @@
-import * as en from '../../apps/mobile/locales/en';
-import * as ja from '../../apps/mobile/locales/ja';
-import * as zhHans from '../../apps/mobile/locales/zh-Hans';
+import { createRequire } from 'node:module';
 import { TEST_LOGINS } from '../../dev/server/test-logins';
 import { captureScreen, openApp, openTab, signInAs, test } from '../support';
 
-const LOCALES = { 'en-GB': en, 'zh-CN': zhHans, 'ja-JP': ja };
+// Playwright compiles the phone app's files to CommonJS.
+const require = createRequire(import.meta.url);
 
-for (const [locale, messages] of Object.entries(LOCALES)) {
+const LANGUAGES_BY_LOCALE = { 'en-GB': 'en', 'zh-CN': 'zh-Hans', 'ja-JP': 'ja' };
+
+for (const [locale, language] of Object.entries(LANGUAGES_BY_LOCALE)) {
+    const messages = require(`../../apps/mobile/locales/${language}/index.ts`);
     const { tabs, back } = messages.common;
 
     test.describe(locale, () => {
