@@ -1,6 +1,6 @@
 import type { Page, Post } from '@boxling/contract';
 import { and, desc, eq, inArray, lt, not, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import { follows, posts, postTags } from '../../database/schema';
+import { posts, postTags } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
 import { isNotBlocked } from '../blocks/repository';
 import { createSequencePage, parseSequenceCursor } from './paging';

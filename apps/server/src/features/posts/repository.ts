@@ -1,16 +1,7 @@
 import type { Post, PostTag } from '@boxling/contract';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../database/conditions';
-import {
-    itemImages,
-    items,
-    media,
-    postPhotos,
-    posts,
-    postTags,
-    series,
-    users,
-} from '../../database/schema';
+import { posts, users } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { isNotBlocked } from '../blocks/repository';
