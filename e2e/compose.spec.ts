@@ -12,6 +12,7 @@ import {
     openComposer,
     openItem,
     openTab,
+    pressButton,
     publishPost,
     restartApp,
     test,
@@ -26,7 +27,7 @@ function listPosts({ api, user }: Account) {
 async function writeAndPublish(page: Page) {
     await addPhotos(page, ['deep-sea-trio', 'desk-moon-jelly']);
     await page.getByRole('textbox', { name: 'Caption' }).fill(CAPTION);
-    await page.getByRole('button', { name: 'Publish', exact: true }).click();
+    await pressButton(page, 'Publish');
 }
 
 test('a post started from an item is published with its photos and tags', async ({ page }) => {
@@ -65,7 +66,7 @@ test('a draft survives a failed upload and a killed app', async ({ page }) => {
     await restartApp(page);
     await openTab(page, 'Feed');
     await page.getByRole('button', { name: 'Unfinished post' }).click();
-    await page.getByRole('button', { name: 'Publish', exact: true }).click();
+    await pressButton(page, 'Publish');
 
     await expect(getPostCard(page, CAPTION).getByText('1 / 2')).toBeInViewport();
 });

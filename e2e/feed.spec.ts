@@ -9,6 +9,7 @@ import {
     openApp,
     openPost,
     openTab,
+    pressButton,
     publishPost,
     setOffline,
     test,
@@ -24,10 +25,6 @@ async function createFollowedPost(itemIds: string[] = []) {
 async function sendComment(page: Page, text: string) {
     await page.getByRole('textbox', { name: 'Add a comment' }).fill(text);
     await page.getByRole('button', { name: 'Send comment' }).click();
-}
-
-function pressButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance 11: a comment appears, and the count on the author’s card rises by 1', async ({

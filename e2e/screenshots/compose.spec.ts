@@ -7,22 +7,21 @@ import {
     getAddress,
     openApp,
     openComposer,
+    pressButton,
     setOffline,
     signInAs,
     test,
 } from '../support';
 
 test('compose', async ({ page }) => {
-    const pressButton = (name: string) =>
-        page.getByRole('button', { name, exact: true }).first().click();
     await openApp(page, await signInAs(TEST_LOGINS.collector.email));
     await openComposer(page);
     await captureScreen(page, 'compose/empty');
-    await pressButton('Publish');
+    await pressButton(page, 'Publish');
     await denyPermission(page, 'camera');
-    await pressButton('Camera');
+    await pressButton(page, 'Camera');
     await captureScreen(page, 'compose/permission');
-    await pressButton('Cancel');
+    await pressButton(page, 'Cancel');
 
     await addPhotos(page, ['garden-pair', 'window-toadstool', 'evening-crescent-moon']);
     await page
@@ -36,15 +35,15 @@ test('compose', async ({ page }) => {
     for (const name of ['Sunflower', 'Bluebell', 'Toadstool'])
         await page.getByRole('checkbox', { name }).click();
     await captureScreen(page, 'compose/tags');
-    await pressButton('Done');
+    await pressButton(page, 'Done');
     await captureScreen(page, 'compose/filled');
 
     await setOffline(page, true);
     await captureScreen(page, 'compose/offline');
     await setOffline(page, false);
-    await pressButton('Close');
+    await pressButton(page, 'Close');
     await captureScreen(page, 'compose/close');
-    await pressButton('Keep draft');
+    await pressButton(page, 'Keep draft');
     await captureScreen(page, 'compose/draft-bar');
 
     // The first photo is uploaded, and the second one stalls.
@@ -54,12 +53,12 @@ test('compose', async ({ page }) => {
         (route) => uploads.push(route) === 1 && route.continue()
     );
     await page.getByRole('button', { name: 'Unfinished post' }).click();
-    await pressButton('Publish');
+    await pressButton(page, 'Publish');
     await page.getByText('Uploading… 33%').waitFor();
     await captureScreen(page, 'compose/uploading');
-    await pressButton('Post');
+    await pressButton(page, 'Post');
     await captureScreen(page, 'compose/busy');
-    await pressButton('Close');
+    await pressButton(page, 'Close');
     await uploads[1]?.fulfill({ status: 503 });
     await captureScreen(page, 'compose/failed');
 });

@@ -11,6 +11,7 @@ import {
     openApp,
     openPost,
     openTab,
+    pressButton,
     publishPost,
     restartApp,
     setOffline,
@@ -19,10 +20,6 @@ import {
 } from '../support';
 
 const EMPTY_PAGE = { json: { data: [], nextCursor: null } };
-
-function pressButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 /** Replaces the handler of the API calls whose path matches `pathPattern`. */
 function routeApi(page: Page, pathPattern: string, handleRoute: (route: Route) => unknown) {
@@ -132,4 +129,17 @@ test('post states', async ({ page }) => {
     await captureScreen(page, 'feed/post-removed');
     await pressButton(page, 'Back');
     await captureScreen(page, 'feed/placeholder');
+});
+
+test.describe('in Japanese', () => {
+    test.use({ locale: 'ja-JP' });
+
+    test('feed and composer', async ({ page }) => {
+        await openApp(page, await signInAs(TEST_LOGINS.collector.email));
+        await openTab(page, 'フィード');
+        await getPostCard(page, 'Last box on the shelf').waitFor();
+        await captureScreen(page, 'feed/following-ja');
+        await pressButton(page, '投稿');
+        await captureScreen(page, 'compose/empty-ja');
+    });
 });

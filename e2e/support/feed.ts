@@ -26,6 +26,10 @@ export async function publishPost(
     return (await api.post<Post>('/posts', { text, photoUrls, itemIds })).data;
 }
 
+export async function pressButton(page: Page, name: string): Promise<void> {
+    await page.getByRole('button', { name, exact: true }).first().click();
+}
+
 export function getPostCard(page: Page, text: string): Locator {
     return page.getByRole('article').filter({ hasText: text });
 }
@@ -43,7 +47,7 @@ export async function openPost(page: Page, text: string): Promise<void> {
 
 export async function openComposer(page: Page): Promise<void> {
     await openTab(page, 'Feed');
-    await page.getByRole('button', { name: 'Post', exact: true }).click();
+    await pressButton(page, 'Post');
 }
 
 /** Adds sample photos to a draft that has none, and waits until they are ready. */

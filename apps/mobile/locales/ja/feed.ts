@@ -82,7 +82,7 @@ export const feed: Translation<typeof en.feed> = {
         galleryMessage: '投稿する写真を選ぶには、端末の設定で写真へのアクセスを許可してください。',
     },
     tags: {
-        title: 'フィギュアをタグ付け',
+        title: 'タグを追加',
         optional: '任意',
         count: 'タグ {{count}} / {{max}}',
         remove: 'タグを外す：{{name}}',
