@@ -83,6 +83,7 @@ test('a failed change', async ({ page }) => {
     await page.getByRole('checkbox').first().click();
     await page.getByText('1 failed').waitFor();
     await captureScreen(page, 'collection/failed');
+    await page.getByText('1 change couldn’t sync').waitFor({ state: 'hidden' });
     await tapButton(page, '1 failed');
     await captureScreen(page, 'collection/sync-failed');
 });

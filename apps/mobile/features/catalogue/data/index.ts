@@ -1,4 +1,3 @@
-export { compareNames } from '@/lib/natural-order';
 export { normalizeSearchText } from '@/lib/search-text';
 export * from '../hooks/use-catalogue';
 export * from '../hooks/use-progress';

@@ -76,7 +76,7 @@ export const CollectionTile = memo(function CollectionTile({
                         <SelectionMark isSelected={isSelected} style={styles.selectionMark} />
                     )}
                 </View>
-                <Text variant="captionStrong" isCentered numberOfLines={2}>
+                <Text variant="captionStrong" isCentered numberOfLines={3}>
                     {item.name}
                 </Text>
             </Touchable>

@@ -16,5 +16,6 @@ export function useGridLayout(): GridLayout {
     const availableWidth = width - 2 * (SCREEN_MARGIN + CARD_PADDING) + TILE_GAP;
     const fittingCount = Math.floor(availableWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
     const columnCount = Math.min(Math.max(fittingCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT);
-    return { columnCount, tileWidth: availableWidth / columnCount - TILE_GAP };
+    // A fractional tile size would leave hairline gaps between the rows of a card.
+    return { columnCount, tileWidth: Math.floor(availableWidth / columnCount) - TILE_GAP };
 }
