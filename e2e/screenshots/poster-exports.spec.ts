@@ -155,6 +155,15 @@ test('a whole series', async ({ page }) => {
     });
 });
 
+test('a complete series', async ({ page }) => {
+    const account = await createAccount({ name: 'jelly' });
+    await markItems(account, (await findSeries('Fruit Market')).items, 'owned');
+    await openApp(page, account);
+    await openSeries(page, 'Pomlet', 'Fruit Market');
+    await getButton(page, 'Poster of whole series').click();
+    await writePosters(page, { '12-shelf-post-complete': {} });
+});
+
 test('a trade poster', async ({ page }) => {
     const account = await createAccount({ name: 'jelly' });
     const items = (await listSampleItems(64)).filter((_, index) => index % 12 === 3);

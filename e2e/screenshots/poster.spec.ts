@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import {
     captureScreen,
     captureVariant,
@@ -9,6 +10,7 @@ import {
     openApp,
     openSeries,
     PHONES,
+    restartApp,
     test,
 } from '../support';
 import {
@@ -65,6 +67,29 @@ test('a stalled image', async ({ page }) => {
     await captureScreen(page, 'poster/generating');
     await getButton(page, 'Share').waitFor();
     await captureScreen(page, 'poster/generated-with-placeholder');
+});
+
+test('a saved poster whose items are not cached', async ({ page }) => {
+    await startWishlistPoster(page, await listSampleItems(1));
+    await generatePoster(page);
+    const stalledRoutes: Route[] = [];
+    await page.route(/\/(catalogue|items|series)\//, (route) => stalledRoutes.push(route));
+    await page.evaluate(() => {
+        for (const key of Object.keys(localStorage)) {
+            if (key.startsWith('cache/')) localStorage.removeItem(key);
+        }
+        return caches.delete('documents');
+    });
+    await restartApp(page);
+    await openCollectionMenuItem(page, 'My posters');
+    await getButton(page, 'My wishlist').click();
+    await captureScreen(page, 'poster/saved-without-file');
+
+    await getButton(page, 'Edit').click();
+    await captureScreen(page, 'poster/builder-loading');
+    await Promise.all(stalledRoutes.map((route) => route.abort()));
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen(page, 'poster/builder-error');
 });
 
 test('nothing to trade and no posters', async ({ page }) => {

@@ -96,6 +96,8 @@ export const poster = {
         savedToGallery: 'Saved to gallery',
         saveFailed: 'We couldn’t save the poster. Check your free space and try again.',
         galleryDenied: 'Boxling needs permission to add pictures to your gallery.',
+        lowResolution:
+            'Made with the smaller pictures saved on this phone. Generate again online for a sharper poster.',
         postToFeed: 'Post to feed',
         failedImages_one:
             '{{count}} picture didn’t load and shows as a box. Go back and generate again to retry.',

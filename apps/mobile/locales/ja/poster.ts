@@ -91,6 +91,8 @@ export const poster: Translation<typeof en.poster> = {
         savedToGallery: '保存しました',
         saveFailed: '保存できませんでした。空き容量を確認して、もう一度お試しください。',
         galleryDenied: '写真に追加するには、Boxlingへの許可が必要です。',
+        lowResolution:
+            '端末に保存された小さい画像を使いました。オンラインで作成し直すと、より鮮明になります。',
         postToFeed: '投稿する',
         failedImages_other:
             '{{count}}枚の画像を読み込めず、箱で表示しています。戻って作成し直せます。',

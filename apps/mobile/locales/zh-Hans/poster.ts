@@ -91,6 +91,7 @@ export const poster: Translation<typeof en.poster> = {
         savedToGallery: '已存到相册',
         saveFailed: '保存失败，请检查剩余空间后重试。',
         galleryDenied: 'Boxling 需要权限才能把图片添加到相册。',
+        lowResolution: '这张海报使用了手机上缓存的小图。联网后重新生成会更清晰。',
         postToFeed: '发到动态',
         failedImages_other: '有 {{count}} 张图片未能加载，已用盲盒代替。可返回重新生成。',
     },

@@ -3,11 +3,12 @@ import { createSeries } from '@/test/catalogue-fixtures';
 import { canGeneratePoster, createDraft } from '../rules/draft';
 import { createDefaultTitle, formatTradeList } from '../rules/labels';
 import { getItemIds, moveItemId, selectPieces } from '../rules/pieces';
-import { createContent, createPiece, createPieces, t } from './fixtures';
+import { createContent, createPiece, t } from './fixtures';
 
 const wanted = createPiece({ id: 'it_1', name: 'Abyss Glow', isSecret: true }, { isWanted: true });
 const spare = createPiece({ id: 'it_2', name: 'Octo Cap' }, { isOwned: true, spareCount: 2 });
 const owned = createPiece({ id: 'it_3' }, { isOwned: true });
+const otherSeriesPiece = createPiece({ id: 'it_4' }, { series: createSeries({ id: 'se_2' }) });
 
 describe('the default title', () => {
     test.each([
@@ -23,8 +24,7 @@ describe('the default title', () => {
     });
 
     test('is generic for pieces of several series', () => {
-        const otherPiece = createPiece({}, { series: createSeries({ id: 'se_2' }) });
-        expect(createDefaultTitle('items', [wanted, otherPiece], t)).toBe('My favourites');
+        expect(createDefaultTitle('items', [wanted, otherSeriesPiece], t)).toBe('My favourites');
     });
 
     test('shortens a long series name', () => {
@@ -76,6 +76,19 @@ test.each([
     ['b', 1, 'abc'],
 ])('moveItemId moves %s to index %i', (itemId, index, expected) => {
     expect(moveItemId(['a', 'b', 'c'], itemId, index).join('')).toBe(expected);
+});
+
+describe('the series name', () => {
+    test('is only in the subtitle when all pieces share it', () => {
+        const { subtitle, pieces } = createContent({ kind: 'owned', pieces: [spare, owned] });
+        expect(subtitle).toBe('2 figures from my shelf · Deep Sea');
+        expect(pieces[0]?.cell.seriesName).toBeNull();
+    });
+
+    test('is in each caption when the pieces are of several series', () => {
+        const { pieces } = createContent({ pieces: [owned, otherSeriesPiece] });
+        expect(pieces[0]?.cell.seriesName).not.toBeNull();
+    });
 });
 
 describe('a trade poster', () => {

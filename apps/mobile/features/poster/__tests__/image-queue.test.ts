@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+    countImageProblems,
     createImageQueue,
     type ImageLoad,
     isLoadSettled,
@@ -36,6 +37,14 @@ test('loads only the thumbnail for a small cell', () => {
 test('falls back to the thumbnail when the large image fails', () => {
     const [load] = reduceImageQueue(createQueue(), { type: 'failed', ...LARGE });
     expect(load).toMatchObject({ status: 'loading', urls: [THUMBNAIL.url] });
+});
+
+test('reports a thumbnail shown in place of the large image', () => {
+    const loads = reduceImageQueue(createQueue(), { type: 'failed', ...LARGE });
+    const problems = countImageProblems(
+        reduceImageQueue(loads, { type: 'displayed', ...THUMBNAIL })
+    );
+    expect(problems).toEqual({ failedCount: 0, lowResolutionCount: 1 });
 });
 
 test('fails an image when its thumbnail fails too', () => {

@@ -13,6 +13,7 @@ function computeLayout(pieceCount: number, options: Partial<PosterLayoutOptions>
         size: 'post',
         pieceCounts: [pieceCount],
         hasHeadings: false,
+        showSeriesNames: true,
         ...options,
     });
 }
@@ -50,6 +51,7 @@ describe.each(VARIANTS)('$layout layout, $size size, 1 to 60 pieces', (variant) 
                     (sectionCount) => sectionCount > 0
                 ),
                 hasHeadings: true,
+                showSeriesNames: true,
             })
         )
     );
@@ -86,7 +88,7 @@ describe.each(VARIANTS)('$layout layout, $size size, 1 to 60 pieces', (variant) 
             const invalidCell = layouts
                 .flatMap((layout) => layout.cells)
                 .find((cell) => {
-                    const parts = [cell[imageKind], cell.name, cell.detail].filter(
+                    const parts = [cell[imageKind], cell.name, cell.seriesName].filter(
                         (part) => part !== null
                     );
                     return hasOverlap(parts) || !parts.every((part) => isInside(part, cell.frame));
@@ -121,7 +123,7 @@ describe.each(VARIANTS)('$layout layout, $size size, 1 to 60 pieces', (variant) 
 
     test('has no caption below the readable size', () => {
         const captions = layouts.flatMap((layout) =>
-            layout.cells.flatMap((cell) => [cell.name, cell.detail])
+            layout.cells.flatMap((cell) => [cell.name, cell.seriesName])
         );
         expect(captions.filter((caption) => caption && caption.fontSize < MIN_FONT_SIZE)).toEqual(
             []
@@ -130,14 +132,14 @@ describe.each(VARIANTS)('$layout layout, $size size, 1 to 60 pieces', (variant) 
 });
 
 test.each([
-    { pieceCount: 4, hasName: true, hasDetail: true },
-    { pieceCount: 13, hasName: true, hasDetail: false },
-    { pieceCount: 60, hasName: false, hasDetail: false },
+    { pieceCount: 4, hasName: true, hasSeriesName: true },
+    { pieceCount: 13, hasName: true, hasSeriesName: false },
+    { pieceCount: 60, hasName: false, hasSeriesName: false },
 ])(
     'a grid of $pieceCount pieces drops the captions that lack room',
     ({ pieceCount, ...expected }) => {
         const [cell] = computeLayout(pieceCount).cells;
-        expect({ hasName: cell?.name !== null, hasDetail: cell?.detail !== null }).toEqual(
+        expect({ hasName: cell?.name !== null, hasSeriesName: cell?.seriesName !== null }).toEqual(
             expected
         );
     }

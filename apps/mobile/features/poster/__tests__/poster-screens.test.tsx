@@ -94,7 +94,7 @@ describe('the builder', () => {
         await waitFor(() =>
             expect(navigation.getCurrentRoute()).toMatchObject({
                 name: 'GeneratedPoster',
-                params: { failedImageCount: 1 },
+                params: { imageProblems: { failedCount: 1 } },
             })
         );
     });

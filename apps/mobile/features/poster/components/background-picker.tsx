@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '@/theme';
 import { POSTER_PALETTES } from '../rules/palettes';
@@ -11,9 +11,17 @@ type BackgroundPickerProps = {
     onChange: (background: PosterBackground) => void;
 };
 
+/** Returns the gap that leaves half a swatch at the edge of a narrow window, as a cue to scroll. */
+function computeSwatchGap(windowWidth: number): number {
+    if (POSTER_BACKGROUNDS.length * MIN_TOUCH_SIZE + 2 * SCREEN_MARGIN <= windowWidth) return 0;
+    const visibleWidth = windowWidth - SCREEN_MARGIN - MIN_TOUCH_SIZE / 2;
+    return visibleWidth / Math.floor(visibleWidth / MIN_TOUCH_SIZE) - MIN_TOUCH_SIZE;
+}
+
 export function BackgroundPicker({ value, onChange }: BackgroundPickerProps): ReactElement {
     const { t } = useTranslation('poster');
     const styles = useStyles();
+    const gap = computeSwatchGap(useWindowDimensions().width);
     return (
         <ScrollView
             horizontal
@@ -22,7 +30,7 @@ export function BackgroundPicker({ value, onChange }: BackgroundPickerProps): Re
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={styles.row}
+            contentContainerStyle={[styles.row, { gap }]}
         >
             {POSTER_BACKGROUNDS.map((background) => {
                 const palette = POSTER_PALETTES[background];

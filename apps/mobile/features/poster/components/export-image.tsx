@@ -24,8 +24,9 @@ const QueuedImage = memo(function QueuedImage({
             contentFit={isPhoto ? 'cover' : 'contain'}
             cachePolicy="disk"
             loading="eager"
-            // Android decodes at the size of the view by default; iOS needs this flag.
-            enforceEarlyResizing
+            // Android decodes at the size of the view by default; iOS needs this flag. It fits the
+            // image inside the view, which would blur a photo that has to cover it.
+            enforceEarlyResizing={!isPhoto}
             // `onLoad` fires before the view has the image.
             onDisplay={() => dispatch({ type: 'displayed', itemId, url })}
             onError={() => dispatch({ type: 'failed', itemId, url })}

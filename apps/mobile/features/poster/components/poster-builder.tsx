@@ -40,7 +40,7 @@ export function PosterBuilder(input: PosterInput): ReactElement {
         haptics.playSuccess();
         navigation.navigate('GeneratedPoster', {
             posterId,
-            failedImageCount: result.failedImageCount,
+            imageProblems: result.imageProblems,
         });
     }
 

@@ -5,7 +5,7 @@ import { useServices } from '@/services/context';
 import { ImageQueueContext, useImageQueue } from '../hooks/use-image-queue';
 import type { PosterContent } from '../rules/content';
 import { getExportSize } from '../rules/geometry';
-import { isLoadSettled } from '../rules/image-queue';
+import { countImageProblems, type ImageProblems, isLoadSettled } from '../rules/image-queue';
 import type { PosterDraft } from '../rules/poster';
 import { savePoster } from '../store';
 import { PosterCanvas } from './canvas/poster-canvas';
@@ -15,7 +15,7 @@ import { ExportProgress } from './export-progress';
 export type ExportJob = { posterId: string; draft: PosterDraft; content: PosterContent };
 
 export type ExportResult =
-    { status: 'saved'; failedImageCount: number } | { status: 'failed' | 'cancelled' };
+    { status: 'saved'; imageProblems: ImageProblems } | { status: 'failed' | 'cancelled' };
 
 type PosterExporterProps = { job: ExportJob; onFinish: (result: ExportResult) => void };
 
@@ -40,8 +40,7 @@ export function PosterExporter({ job, onFinish }: PosterExporterProps): ReactEle
         const imageUri = await viewCapture.captureView(canvasRef.current, exportSize);
         if (signal.aborted) return { status: 'cancelled' };
         await savePoster(files, job.posterId, job.draft, imageUri);
-        const failedLoads = queue.loads.filter((load) => load.status === 'failed');
-        return { status: 'saved', failedImageCount: failedLoads.length };
+        return { status: 'saved', imageProblems: countImageProblems(queue.loads) };
     });
     const reportResult = useEffectEvent(onFinish);
 

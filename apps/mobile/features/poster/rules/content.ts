@@ -4,7 +4,7 @@ import type { PosterCell, TextBox } from './geometry';
 import { createSubtitle, formatProgress, formatRarity, type Translate } from './labels';
 import { computePosterLayout, type PosterLayout } from './layout';
 import { POSTER_PALETTES, type PosterPalette } from './palettes';
-import { groupPieces, type PosterPiece } from './pieces';
+import { findPieceOfCommonSeries, groupPieces, type PosterPiece } from './pieces';
 import type { PosterDraft } from './poster';
 
 export type PlacedPiece = PosterPiece & {
@@ -13,8 +13,6 @@ export type PlacedPiece = PosterPiece & {
     isPhoto: boolean;
     isMuted: boolean;
     rarityLabel: string;
-    /** The second line of a grid caption. */
-    detailLabel: string;
     countLabel: string | null;
 };
 
@@ -47,17 +45,16 @@ export function createPosterContent(options: ContentOptions, t: Translate): Post
         size: options.size,
         pieceCounts: sections.map((section) => section.pieces.length),
         hasHeadings: kind === 'trade',
+        showSeriesNames: findPieceOfCommonSeries(pieces) === undefined,
     });
 
     function placePiece(piece: PosterPiece, cell: PosterCell): PlacedPiece {
-        const rarityLabel = formatRarity(piece, t);
         return {
             ...piece,
             cell,
             isPhoto: piece.item.imageUrls.length > 0 && !piece.item.hasTransparentImage,
             isMuted: progress !== null && !piece.isOwned,
-            rarityLabel,
-            detailLabel: kind === 'series' && rarityLabel !== '' ? rarityLabel : piece.series.name,
+            rarityLabel: formatRarity(piece, t),
             countLabel: kind === 'trade' && piece.spareCount > 1 ? `×${piece.spareCount}` : null,
         };
     }

@@ -26,7 +26,7 @@ export type PosterCell = {
     /** The area that an opaque photo covers. */
     photo: Rect;
     name: TextBox | null;
-    detail: TextBox | null;
+    seriesName: TextBox | null;
 };
 
 export type Shelf = { surface: Rect; front: Rect };

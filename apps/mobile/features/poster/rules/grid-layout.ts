@@ -16,14 +16,17 @@ const MAX_NAME_FONT_SIZE = 46;
 /** A smaller card has no room for a typical name at `MIN_FONT_SIZE`. */
 const MIN_CAPTIONED_CARD_SIDE = 165;
 
-function createCell(frame: Rect): PosterCell {
+export type GridOptions = Sections & { showSeriesNames: boolean };
+
+function createCell(frame: Rect, showSeriesNames: boolean): PosterCell {
     const cardSide = Math.min(frame.width, frame.height);
     const nameSize = Math.min(MAX_NAME_FONT_SIZE, Math.max(MIN_FONT_SIZE, 11 + cardSide * 0.048));
-    const detailSize = nameSize * 0.78;
+    const seriesSize = nameSize * 0.78;
     const hasName = cardSide >= MIN_CAPTIONED_CARD_SIDE;
     const padding = cardSide * (hasName ? 0.05 : 0.025);
-    const hasDetail = detailSize >= MIN_FONT_SIZE;
-    const captionHeight = ((hasName ? nameSize : 0) + (hasDetail ? detailSize : 0)) * LINE_HEIGHT;
+    const hasSeriesName = showSeriesNames && seriesSize >= MIN_FONT_SIZE;
+    const captionHeight =
+        ((hasName ? nameSize : 0) + (hasSeriesName ? seriesSize : 0)) * LINE_HEIGHT;
     const captionGap = hasName ? padding / 2 : 0;
 
     const imageAreaHeight = frame.height - 2 * padding - captionGap - captionHeight;
@@ -41,11 +44,19 @@ function createCell(frame: Rect): PosterCell {
         figure: centerRect(frame, imageCenterY - figureSide / 2, figureSide, figureSide),
         photo: centerRect(frame, imageCenterY - photoHeight / 2, figureSide, photoHeight),
         name: hasName ? createCaption(nameY, nameSize) : null,
-        detail: hasDetail ? createCaption(nameY + nameSize * LINE_HEIGHT, detailSize) : null,
+        seriesName: hasSeriesName
+            ? createCaption(nameY + nameSize * LINE_HEIGHT, seriesSize)
+            : null,
     };
 }
 
-export function arrangeGrid(area: Rect, sections: Sections): Arrangement {
-    const { rows, headings } = arrangeRows(area, sections, CARD_SHAPE);
-    return { cells: rows.flatMap((row) => row.slots.map(createCell)), headings, shelves: [] };
+export function arrangeGrid(area: Rect, options: GridOptions): Arrangement {
+    const { rows, headings } = arrangeRows(area, options, CARD_SHAPE);
+    return {
+        cells: rows.flatMap((row) =>
+            row.slots.map((frame) => createCell(frame, options.showSeriesNames))
+        ),
+        headings,
+        shelves: [],
+    };
 }

@@ -1,19 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { SeriesProgress } from '@/features/catalogue';
 import { shortenTitle } from './fit-text';
-import { groupPieces, type PosterPiece } from './pieces';
+import { findPieceOfCommonSeries, groupPieces, type PosterPiece } from './pieces';
 import type { PosterKind } from './poster';
 
 export type Translate = TFunction<'poster'>;
 
 function joinParts(parts: (string | number | null)[]): string {
     return parts.filter((part) => part !== null).join(' · ');
-}
-
-/** Returns the first piece if all of `pieces` belong to its series. */
-function findPieceOfCommonSeries(pieces: PosterPiece[]): PosterPiece | undefined {
-    const [first] = pieces;
-    return pieces.every((piece) => piece.series.id === first?.series.id) ? first : undefined;
 }
 
 export function createDefaultTitle(kind: PosterKind, pieces: PosterPiece[], t: Translate): string {
@@ -40,7 +34,8 @@ export function createSubtitle(kind: PosterKind, pieces: PosterPiece[], t: Trans
     if (piece && kind === 'series') return joinParts([piece.brand.name, piece.series.releaseYear]);
     if (piece && (kind === 'items' || count === 1))
         return joinParts([piece.brand.name, piece.series.name]);
-    return t(`subtitles.${kind === 'series' ? 'items' : kind}`, { count });
+    const summary = t(`subtitles.${kind === 'series' ? 'items' : kind}`, { count });
+    return joinParts([summary, piece?.series.name ?? null]);
 }
 
 export function formatProgress(

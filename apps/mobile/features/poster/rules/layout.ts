@@ -1,8 +1,7 @@
 import type { Size } from '@/services/types';
 import { type Arrangement, POSTER_DIMENSIONS, type Rect, type TextBox } from './geometry';
-import { arrangeGrid } from './grid-layout';
+import { arrangeGrid, type GridOptions } from './grid-layout';
 import { type PosterLayoutName, type PosterSizeName, resolveLayoutName } from './poster';
-import type { Sections } from './rows';
 import { arrangeShelves } from './shelf-layout';
 import { arrangeSingle } from './single-layout';
 
@@ -18,7 +17,7 @@ const CONTENT_GAP = 32;
 const ARRANGERS = { single: arrangeSingle, grid: arrangeGrid, shelf: arrangeShelves };
 const EMPTY_ARRANGEMENT: Arrangement = { cells: [], headings: [], shelves: [] };
 
-export type PosterLayoutOptions = Sections & { layout: PosterLayoutName; size: PosterSizeName };
+export type PosterLayoutOptions = GridOptions & { layout: PosterLayoutName; size: PosterSizeName };
 
 export type PosterLayout = Size &
     Arrangement & {
@@ -36,7 +35,7 @@ export type PosterLayout = Size &
 export function computePosterLayout({
     layout,
     size,
-    ...sections
+    ...options
 }: PosterLayoutOptions): PosterLayout {
     const { width, height } = POSTER_DIMENSIONS[size];
     const margin = VERTICAL_MARGINS[size];
@@ -47,8 +46,8 @@ export function computePosterLayout({
     const contentY = subtitle.y + subtitle.height + CONTENT_GAP;
     const content = { ...column, y: contentY, height: footer.y - CONTENT_GAP - contentY };
 
-    const pieceCount = sections.pieceCounts.reduce((total, count) => total + count, 0);
+    const pieceCount = options.pieceCounts.reduce((total, count) => total + count, 0);
     const name = resolveLayoutName(layout, pieceCount);
-    const arrangement = pieceCount === 0 ? EMPTY_ARRANGEMENT : ARRANGERS[name](content, sections);
+    const arrangement = pieceCount === 0 ? EMPTY_ARRANGEMENT : ARRANGERS[name](content, options);
     return { name, width, height, title, subtitle, content, footer, ...arrangement };
 }

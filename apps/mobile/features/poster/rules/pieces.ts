@@ -39,3 +39,9 @@ export function moveItemId(itemIds: string[], itemId: string, targetIndex: numbe
     const otherIds = itemIds.filter((id) => id !== itemId);
     return [...otherIds.slice(0, targetIndex), itemId, ...otherIds.slice(targetIndex)];
 }
+
+/** Returns the first piece if all of `pieces` belong to its series. */
+export function findPieceOfCommonSeries(pieces: PosterPiece[]): PosterPiece | undefined {
+    const [first] = pieces;
+    return pieces.every((piece) => piece.series.id === first?.series.id) ? first : undefined;
+}

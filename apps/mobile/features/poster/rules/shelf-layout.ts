@@ -9,7 +9,7 @@ import {
 } from './geometry';
 import { arrangeRows, type Sections, type SlotShape } from './rows';
 
-const SLOT_SHAPE: SlotShape = { minRatio: 0.75, idealRatio: 1.35, maxRatio: 1.5 };
+const SLOT_SHAPE: SlotShape = { minRatio: 0.75, idealRatio: 1.28, maxRatio: 1.5 };
 const SHELF_OVERHANG = 16;
 const MAX_LABEL_FONT_SIZE = 34;
 /** A smaller slot has no room for a typical name at `MIN_FONT_SIZE`. */
@@ -44,7 +44,7 @@ function createCell(frame: Rect, metrics: ShelfMetrics): PosterCell {
             labelSize === null
                 ? null
                 : { ...frame, y: frontY, height: frontHeight, fontSize: labelSize },
-        detail: null,
+        seriesName: null,
     };
 }
 

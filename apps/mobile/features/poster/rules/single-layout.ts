@@ -27,7 +27,7 @@ export function arrangeSingle(area: Rect, { hasHeadings }: Sections): Arrangemen
         figure: centerRect(frame, archY + archHeight * 0.985 - figureSide, figureSide, figureSide),
         photo: insetRect({ ...frame, height: archHeight }, ARCH_RIM_WIDTH),
         name: { ...frame, y: nameY, height: NAME_HEIGHT, fontSize: NAME_FONT_SIZE },
-        detail: null,
+        seriesName: null,
     };
     return {
         cells: [cell],

@@ -4,14 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { PosterViewer } from '../components/poster-viewer';
+import type { ImageProblems } from '../rules/image-queue';
 import { useSavedPoster } from '../store';
 
-type GeneratedPosterScreenProps = StaticScreenProps<{ posterId: string; failedImageCount: number }>;
+type GeneratedPosterScreenProps = StaticScreenProps<{
+    posterId: string;
+    imageProblems: ImageProblems;
+}>;
+
+function ImageProblemNotice({
+    failedCount,
+    lowResolutionCount,
+}: ImageProblems): ReactElement | null {
+    const { t } = useTranslation('poster');
+    if (failedCount === 0 && lowResolutionCount === 0) return null;
+    const message =
+        failedCount > 0
+            ? t('result.failedImages', { count: failedCount })
+            : t('result.lowResolution');
+    return <Notice icon="cloud-offline-outline" message={message} />;
+}
 
 /** Opens on top of the builder: Back returns to it, and Done closes both screens. */
 export function GeneratedPosterScreen({ route }: GeneratedPosterScreenProps): ReactElement | null {
-    const { posterId, failedImageCount } = route.params;
-    const { t } = useTranslation(['poster', 'common']);
+    const { posterId, imageProblems } = route.params;
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const poster = useSavedPoster(posterId);
     if (!poster) return null;
@@ -22,18 +39,11 @@ export function GeneratedPosterScreen({ route }: GeneratedPosterScreenProps): Re
                 <Button
                     variant="card"
                     size="small"
-                    label={t('common:done')}
+                    label={t('done')}
                     onPress={() => navigation.dispatch(StackActions.pop(2))}
                 />
             }
-            notice={
-                failedImageCount > 0 && (
-                    <Notice
-                        icon="cloud-offline-outline"
-                        message={t('result.failedImages', { count: failedImageCount })}
-                    />
-                )
-            }
+            notice={<ImageProblemNotice {...imageProblems} />}
         />
     );
 }

@@ -8,10 +8,12 @@ import { SignInPrompt, useCurrentUser } from '@/features/auth';
 import {
     type ItemDetails,
     type Resource,
+    useCatalogueStatus,
     useItemDetails,
     useSeriesItems,
     useTrackedSeries,
 } from '@/features/catalogue';
+import { useOwnershipStatus } from '@/features/ownership';
 import { BuilderSkeleton } from '../components/builder-skeleton';
 import { PosterBuilder } from '../components/poster-builder';
 import type { PosterInput } from '../hooks/use-poster-draft';
@@ -71,6 +73,13 @@ function TradeSource(): ReactElement {
         ...wantedItems,
         ...spareItems,
     ]);
+    const isDownloading = [useOwnershipStatus(), useCatalogueStatus()].includes('loading');
+    if (items.length === 0 && isDownloading)
+        return (
+            <BuilderFrame>
+                <BuilderSkeleton />
+            </BuilderFrame>
+        );
     return <ItemsSource kind="trade" itemIds={items.map((item) => item.id)} />;
 }
 

@@ -59,22 +59,22 @@ function SinglePiece({ piece, figure }: PieceProps): ReactElement {
 
 function GridPiece({ piece, figure }: PieceProps): ReactElement {
     const { scale, palette } = useCanvas();
-    const { frame, name, detail } = piece.cell;
+    const { frame, name, seriesName } = piece.cell;
     const radius = 8 + Math.min(frame.width, frame.height) * 0.065;
     const cardStyle = piece.isMuted
         ? { borderWidth: 2 * scale, borderColor: palette.accent }
         : { backgroundColor: palette.card };
     return (
         <>
-            <CanvasBox rect={frame} radius={radius} style={cardStyle} />
+            <CanvasBox rect={frame} radius={radius} style={[styles.card, cardStyle]} />
             {figure}
             {name && (
                 <FittedLine text={piece.item.name} box={name} font="bold" color={palette.text} />
             )}
-            {detail && (
+            {seriesName && (
                 <FittedLine
-                    text={piece.detailLabel}
-                    box={detail}
+                    text={piece.series.name}
+                    box={seriesName}
                     font="regular"
                     color={palette.mutedText}
                 />
@@ -129,5 +129,7 @@ export const CanvasPieces = memo(function CanvasPieces({
 });
 
 const styles = StyleSheet.create({
+    // iOS draws the border of a clipped view itself, and any other as a stretched bitmap.
+    card: { overflow: 'hidden' },
     caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });
