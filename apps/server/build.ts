@@ -12,6 +12,7 @@ await build({
     entryPoints: {
         main: 'src/main.ts',
         admin: 'src/admin/main.ts',
+        'identify-worker': 'src/features/identify/vision/tasks.ts',
     },
     outdir: 'dist',
     bundle: true,
@@ -23,3 +24,4 @@ await build({
     logLevel: 'info',
 });
 await cp('src/database/migrations', 'dist/migrations', { recursive: true });
+await cp('src/features/identify/vision/whitening.json', 'dist/whitening.json');

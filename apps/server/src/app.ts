@@ -15,6 +15,7 @@ import { registerCatalogueRoutes } from './features/catalogue/routes';
 import { registerCommentRoutes } from './features/comments/routes';
 import { registerCommunityRoutes } from './features/community/routes';
 import { registerFollowRoutes } from './features/follows/routes';
+import { registerIdentifyRoutes } from './features/identify/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
 import { registerOwnershipRoutes } from './features/ownership/routes';
@@ -59,6 +60,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     registerCatalogueRoutes(app, dependencies);
     registerOwnershipRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
+    registerIdentifyRoutes(app, dependencies);
     registerPostRoutes(app, dependencies);
     registerPostListRoutes(app, dependencies);
     registerCommentRoutes(app, dependencies);

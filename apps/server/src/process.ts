@@ -4,6 +4,7 @@ import { createDatabase } from './database/client';
 import { unwrapQueryError } from './database/errors';
 import { migrateDatabase } from './database/migrate';
 import { type StorageDependencies, systemClock } from './dependencies';
+import { startBackgroundIndexing } from './features/identify/background-indexing';
 import { createDiskMediaStorage } from './features/media/storage';
 import type { App } from './http/types';
 
@@ -35,7 +36,7 @@ async function drainRequests(app: App): Promise<void> {
     clearTimeout(deadline);
 }
 
-/** Starts listening and the periodic clean-up. SIGTERM or SIGINT stops both. */
+/** Starts listening, indexing and the periodic clean-up. SIGTERM or SIGINT stops them. */
 export async function startServer(
     app: App,
     dependencies: StorageDependencies,
@@ -43,6 +44,7 @@ export async function startServer(
 ): Promise<void> {
     await app.listen({ host: HOST, port: PORT });
 
+    const stopIndexing = startBackgroundIndexing(dependencies, app.log);
     const cleanUpTimer = setInterval(() => {
         deleteExpiredData(dependencies).catch((error: unknown) =>
             app.log.error({ err: error }, 'clean-up failed')
@@ -51,7 +53,7 @@ export async function startServer(
 
     async function stopServer(): Promise<void> {
         clearInterval(cleanUpTimer);
-        await drainRequests(app);
+        await Promise.all([drainRequests(app), stopIndexing()]);
         await dependencies.database.$client.end();
     }
 

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './catalogue';
+export * from './identify';
 export * from './media';
 export * from './ownership';
 export * from './posts';

@@ -19,21 +19,27 @@ export type EncodedImage = {
 
 type RgbaImage = { pixels: Buffer; width: number; height: number };
 
-/** Decodes `source` into upright pixels of at most the large size, which drops all metadata. */
-async function decodeImage(source: Buffer): Promise<RgbaImage> {
+/** An image is refused above `sourcePixels`, and scaled down to at most `side` pixels a side. */
+type DecodeLimits = { side: number; sourcePixels: number };
+
+/** Decodes `source` into upright pixels, which drops all metadata. */
+export async function decodeImage(
+    source: Buffer,
+    { side, sourcePixels }: DecodeLimits
+): Promise<RgbaImage> {
     try {
         const { format, width, height } = await sharp(source, {
             limitInputPixels: false,
         }).metadata();
         if (!ACCEPTED_FORMATS.includes(format)) throw new Error(`unsupported format ${format}`);
-        if (width * height > LIMITS.uploadPixels) {
+        if (width * height > sourcePixels) {
             throw new ApiError(
                 'payload_too_large',
-                `the image has ${width} x ${height} pixels; the limit is ${LIMITS.uploadPixels}`
+                `the image has ${width} x ${height} pixels; the limit is ${sourcePixels}`
             );
         }
         const { data, info } = await sharp(source, { autoOrient: true })
-            .resize(MEDIA_SIZES.large, MEDIA_SIZES.large, RESIZE_OPTIONS)
+            .resize(side, side, RESIZE_OPTIONS)
             .toColourspace('srgb')
             .ensureAlpha()
             .raw()
@@ -66,7 +72,10 @@ function encodeWebp({ pixels, width, height }: RgbaImage, size: MediaSize): Prom
 
 /** Validates `source` by decoding it, and encodes each stored size. */
 export async function encodeImage(source: Buffer): Promise<EncodedImage> {
-    const image = await decodeImage(source);
+    const image = await decodeImage(source, {
+        side: MEDIA_SIZES.large,
+        sourcePixels: LIMITS.uploadPixels,
+    });
     const [large, thumbnail] = await Promise.all([
         encodeWebp(image, 'large'),
         encodeWebp(image, 'thumbnail'),
