@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     side: { flex: 1, minWidth: MIN_TOUCH_SIZE },
     actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
     title: { flexShrink: 1 },
-    narrowTitle: { maxWidth: '44%' },
+    narrowTitle: { maxWidth: '50%' },
     largeTitle: { flex: 1 },
 });
