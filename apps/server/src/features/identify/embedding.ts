@@ -2,7 +2,7 @@
  * Stored with each embedding. Increase it after a change to the descriptor, the augmented views
  * or whitening.json: every image is then indexed again.
  */
-export const EMBEDDING_VERSION = 0;
+export const EMBEDDING_VERSION = 1;
 
 /** Whitened descriptors of several views of one image. */
 export type Embedding = {
