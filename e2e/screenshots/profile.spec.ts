@@ -7,7 +7,6 @@ import {
     denyPermission,
     emitPushMessage,
     getAddress,
-    getSamplePhotoPath,
     openApp,
     openProfile,
     openTab,
@@ -16,6 +15,7 @@ import {
     signInAs,
     test,
 } from '../support';
+import { getSamplePhotoPath } from '../support/identify-pages';
 
 function tapButton(page: Page, name: string | RegExp) {
     return page.getByRole('button', { name }).click();
@@ -50,7 +50,6 @@ test('another collector', async ({ page }) => {
     await page.getByText('spares that you want').waitFor();
     await captureScreen(page, 'profile/other');
     await tapButton(page, 'spares that you want');
-    await page.mouse.wheel(0, 380);
     await captureScreen(page, 'profile/trade-list');
     await tapButton(page, 'More options');
     await captureScreen(page, 'profile/menu');
@@ -131,4 +130,19 @@ test('a profile that loads, fails and is deleted', async ({ page }) => {
     await setOffline(page, false);
     await page.getByText('This profile isn’t available').waitFor();
     await captureScreen(page, 'profile/unavailable');
+});
+
+test.describe('in Japanese', () => {
+    test.use({ locale: 'ja-JP' });
+
+    test('a trade list', async ({ page }) => {
+        await openApp(page, await signInAs(TEST_LOGINS.collector.email));
+        await openTab(page, 'マイページ');
+        await captureScreen(page, 'profile/own-ja');
+        await tapButton(page, 'フォロワー');
+        await captureScreen(page, 'profile/followers-ja');
+        await tapButton(page, '@crumb_club');
+        await tapButton(page, 'あなたのほしいもの');
+        await captureScreen(page, 'profile/trade-list-ja');
+    });
 });

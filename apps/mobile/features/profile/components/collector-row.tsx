@@ -1,7 +1,6 @@
 import type { Profile } from '@boxling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { ListGroup } from '@/components/list-group';
@@ -17,7 +16,6 @@ type CollectorRowProps = { profile: Profile; action: ReactNode };
 
 /** The action is beside the pressable part, not in it, so that a screen reader reaches both. */
 export function CollectorRow({ profile, action }: CollectorRowProps): ReactElement {
-    const { t } = useTranslation('profile');
     const navigation = useNavigation();
     const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
     return (
@@ -36,11 +34,6 @@ export function CollectorRow({ profile, action }: CollectorRowProps): ReactEleme
                         color="mutedForeground"
                         numberOfLines={1}
                     >{`@${profile.handle}`}</Text>
-                    {profile.followsViewer && (
-                        <Text variant="captionStrong" color="mutedForeground">
-                            {t('followsYou')}
-                        </Text>
-                    )}
                 </View>
             </Touchable>
             {action}

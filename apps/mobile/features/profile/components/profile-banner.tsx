@@ -1,9 +1,10 @@
+import { colord } from 'colord';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RemoteImage } from '@/components/remote-image';
-import { createThemedStyles, mixColors, useTheme } from '@/theme';
+import { mixColors, useTheme } from '@/theme';
 
 const HEIGHT_BELOW_STATUS_BAR = 108;
 const BLUR_RADIUS = 40;
@@ -15,7 +16,7 @@ export function useBannerHeight(): number {
 /** The top of a profile: the avatar blurred, or a gradient without one. */
 export function ProfileBanner({ avatarUrl }: { avatarUrl: string | null }): ReactElement {
     const { colors } = useTheme();
-    const styles = useStyles();
+    const scrim = colord(colors.canvas);
     const height = useBannerHeight();
     return (
         <View style={[styles.banner, { height }]}>
@@ -33,17 +34,20 @@ export function ProfileBanner({ avatarUrl }: { avatarUrl: string | null }): Reac
                         fallback={false}
                         style={styles.image}
                     />
-                    <View style={styles.scrim} />
+                    {/* Keeps the status bar readable on any avatar. */}
+                    <LinearGradient
+                        colors={[scrim.alpha(0.5).toHex(), scrim.alpha(0).toHex()]}
+                        locations={[0, 0.6]}
+                        style={StyleSheet.absoluteFill}
+                    />
                 </>
             )}
         </View>
     );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
     banner: { overflow: 'hidden' },
     // A blur fades at the edges of its image, so these lie outside the banner.
-    image: { position: 'absolute', inset: -2 * BLUR_RADIUS },
-    // Keeps the status bar readable on any avatar.
-    scrim: { position: 'absolute', inset: 0, opacity: 0.3, backgroundColor: colors.canvas },
-}));
+    image: { marginTop: -2 * BLUR_RADIUS, marginHorizontal: -2 * BLUR_RADIUS, aspectRatio: 1 },
+});

@@ -12,12 +12,14 @@ import { Header } from '@/components/header';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useRequireSignIn, useSessionStore } from '@/features/auth';
 import { type AvatarChange, useUpdateProfile } from '../hooks/use-update-profile';
 import { AvatarPicker } from './avatar-picker';
 
 export function ProfileForm({ user }: { user: User }): ReactElement {
     const { t } = useTranslation(['profile', 'common']);
     const navigation = useNavigation();
+    const requireSignIn = useRequireSignIn();
     const update = useUpdateProfile();
     const [avatar, setAvatar] = useState<AvatarChange>(undefined);
     const { control, handleSubmit, setFocus, formState } = useForm({
@@ -34,7 +36,10 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
 
     const saveProfile = handleSubmit((text) => {
         Keyboard.dismiss();
-        update.mutate({ ...text, avatar }, { onSuccess: closeForm });
+        requireSignIn(() => {
+            const isSameAccount = useSessionStore.getState().user?.id === user.id;
+            if (isSameAccount) update.mutate({ ...text, avatar }, { onSuccess: closeForm });
+        });
     });
 
     return (

@@ -64,6 +64,15 @@ export function ProfileView({
         [tab, posts.entries, tradeList.sections]
     );
 
+    function showTradeList(): void {
+        setSelectedTab('trade');
+        // On a small phone the first row is below the screen's edge.
+        listRef.current?.scrollToOffset({
+            offset: Math.max(scrollOffset.get(), bannerHeight),
+            animated: true,
+        });
+    }
+
     function refreshAll(): void {
         onRefresh();
         posts.refresh();
@@ -92,7 +101,7 @@ export function ProfileView({
                             <TradeMatches
                                 key={section.kind}
                                 section={section}
-                                onPress={() => setSelectedTab('trade')}
+                                onPress={showTradeList}
                             />
                         ))}
                         <UnderlineTabs

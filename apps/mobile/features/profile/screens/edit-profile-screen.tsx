@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
@@ -7,8 +7,11 @@ import { ProfileForm } from '../components/profile-form';
 
 export function EditProfileScreen(): ReactElement {
     const { t } = useTranslation('profile');
-    const user = useCurrentUser();
-    if (user) return <ProfileForm user={user} />;
+    const currentUser = useCurrentUser();
+    // The form and its text stay on screen when the session expires.
+    const [initialUser] = useState(currentUser);
+    const user = currentUser ?? initialUser;
+    if (user) return <ProfileForm key={user.id} user={user} />;
     return (
         <Screen>
             <Header title={t('edit.title')} backKind="close" />

@@ -1,0 +1,105 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { setIsOnline } from '@/lib/connectivity';
+import { fakeApi, renderScreen, replyWithError, TEST_USER } from '@/test';
+import { PushListener } from '../components/push-listener';
+import { EditProfileScreen } from '../screens/edit-profile-screen';
+import { MyProfileScreen } from '../screens/my-profile-screen';
+import { ProfileScreen } from '../screens/profile-screen';
+
+const PROFILE = {
+    ...TEST_USER,
+    id: '00000000-0000-4000-8000-000000000002',
+    handle: 'crumb_club',
+    isFollowedByViewer: false,
+    followsViewer: false,
+};
+
+async function pressButton(name: string) {
+    await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+function renderProfile(user = TEST_USER) {
+    fakeApi.onGet(`/users/${PROFILE.id}`).reply(200, PROFILE);
+    fakeApi.onGet(`/users/${PROFILE.id}/posts`).reply(200, { data: [], nextCursor: null });
+    return renderScreen(ProfileScreen, { params: { userId: PROFILE.id }, user });
+}
+
+describe('the Follow button', () => {
+    test('changes before the server answers', async () => {
+        fakeApi.onPut().reply(() => new Promise(() => undefined));
+        await renderProfile();
+
+        await pressButton('Follow crumb_club');
+
+        expect(
+            await screen.findByRole('button', { name: 'Unfollow crumb_club' })
+        ).toBeOnTheScreen();
+    });
+
+    test('reverts with a toast after a server error', async () => {
+        fakeApi.onPut().reply(replyWithError('internal_error'));
+        await renderProfile();
+
+        await pressButton('Follow crumb_club');
+
+        expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+        expect(await screen.findByRole('button', { name: 'Follow crumb_club' })).toBeOnTheScreen();
+    });
+
+    test('leads a visitor to sign-in', async () => {
+        const { navigation } = await renderProfile(null);
+
+        await pressButton('Follow crumb_club');
+
+        expect(navigation.getCurrentRoute().name).toBe('SignIn');
+    });
+});
+
+describe('Edit profile', () => {
+    test('keeps the typed text when saving fails offline', async () => {
+        setIsOnline(false);
+        await renderScreen(EditProfileScreen);
+        await fireEventAsync.changeText(screen.getByLabelText('Bio'), 'Only jellyfish.');
+
+        await pressButton('Save');
+
+        expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+        expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Only jellyfish.');
+    });
+
+    test('offers the system settings when photo access is denied', async () => {
+        const { services } = await renderScreen(EditProfileScreen);
+        services.photoPicker.pickCroppedPhoto.mockResolvedValue({ status: 'denied' });
+
+        fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+        await pressButton('Open settings');
+
+        await waitFor(() => expect(services.systemSettings.openSettings).toHaveBeenCalled());
+    });
+});
+
+test('a visitor reaches Settings from the Profile tab', async () => {
+    const { navigation } = await renderScreen(MyProfileScreen, {
+        user: null,
+        routeNames: ['Settings'],
+    });
+
+    await pressButton('Settings');
+
+    expect(navigation.getCurrentRoute().name).toBe('Settings');
+});
+
+test('a push message about a comment opens its post', async () => {
+    const { navigation, services } = await renderScreen(PushListener, { routeNames: ['Post'] });
+    const [emitMessage] = services.push.onMessage.mock.lastCall;
+
+    await act(async () =>
+        emitMessage({ type: 'comment', postId: 'post-id', handle: 'crumb_club', text: 'Nice find' })
+    );
+    await fireEventAsync.press(await screen.findByText('View'));
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+        name: 'Post',
+        params: { postId: 'post-id' },
+    });
+});
