@@ -20,6 +20,11 @@ export type CatalogueWriter = {
     runWrite<Result>(write: CatalogueWrite<Result>): Promise<void>;
 };
 
+/** A failed download says nothing about the edit, and the background sync repeats it. */
+async function tryRefreshCatalogue(): Promise<void> {
+    await Promise.allSettled([refreshCatalogue()]);
+}
+
 /** Sends a screen's catalogue edits, and asks before the screen closes with unsaved ones. */
 export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter {
     const navigation = useNavigation();
@@ -36,8 +41,7 @@ export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter 
         setIsPending(true);
         try {
             const result = await sendRequest();
-            // The edit is saved even if this download fails; the background sync repeats it.
-            await Promise.allSettled([refreshCatalogue()]);
+            await tryRefreshCatalogue();
             showToast(typeof message === 'string' ? message : message(result), {
                 icon: 'checkmark-circle',
             });
@@ -46,6 +50,8 @@ export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter 
         } catch (error) {
             if (onNameTaken && hasErrorCode(error, 'name_taken')) onNameTaken();
             else showErrorToast(error);
+            // The cause can be another moderator's edit, which a second attempt must see.
+            void tryRefreshCatalogue();
         } finally {
             setIsPending(false);
         }

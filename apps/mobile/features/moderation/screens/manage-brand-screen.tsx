@@ -29,7 +29,7 @@ export function ManageBrandScreen({ route }: StaticScreenProps<{ brandId: string
                     <Button
                         size="small"
                         variant="card"
-                        icon="pencil"
+                        icon="create-outline"
                         label={t('brand.edit')}
                         onPress={() => navigation.navigate('EditBrand', { brand })}
                     />

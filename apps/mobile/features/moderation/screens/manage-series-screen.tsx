@@ -1,9 +1,8 @@
-import { type Item, LIMITS, type Series } from '@boxling/contract';
+import { LIMITS, type Series } from '@boxling/contract';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BottomBar } from '@/components/bottom-bar';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -11,14 +10,13 @@ import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { SeriesCover, useSeries, useSeriesItems } from '@/features/catalogue';
-import { RADIUS, SCREEN_MARGIN } from '@/theme';
+import { RADIUS } from '@/theme';
 import { EntryHeading } from '../components/catalogue/entry-heading';
 import { useSeriesSummary } from '../components/catalogue/entry-list';
-import { ItemTile, TILE_COLUMN_COUNT, TILE_GAP } from '../components/catalogue/item-tile';
+import { ItemGrid, ItemGridSkeleton } from '../components/catalogue/item-grid';
 import { ResourceView } from '../components/catalogue/resource-view';
 import { OfflineNotice } from '../components/offline-notice';
 import { useImagePicker } from '../hooks/use-image-picker';
-import { useOpenEntry } from '../hooks/use-open-entry';
 
 function SeriesHeading({ series }: { series: Series }): ReactElement {
     return (
@@ -26,24 +24,6 @@ function SeriesHeading({ series }: { series: Series }): ReactElement {
             image={<SeriesCover series={series} style={styles.cover} />}
             name={series.name}
             summary={useSeriesSummary(series)}
-        />
-    );
-}
-
-function ItemGrid({ items }: { items: readonly Item[] }): ReactElement {
-    const openEntry = useOpenEntry();
-    return (
-        <FlashList
-            data={items}
-            keyExtractor={({ id }) => id}
-            numColumns={TILE_COLUMN_COUNT}
-            renderItem={({ item, index }) => (
-                <View style={styles.cell}>
-                    <ItemTile item={item} index={index} onPress={() => openEntry(item)} />
-                </View>
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.grid}
         />
     );
 }
@@ -74,7 +54,7 @@ export function ManageSeriesScreen({
                     <Button
                         size="small"
                         variant="card"
-                        icon="pencil"
+                        icon="create-outline"
                         label={t('series.edit')}
                         onPress={() =>
                             navigation.navigate('EditSeries', { brandId: series.brandId, series })
@@ -86,6 +66,7 @@ export function ManageSeriesScreen({
             <OfflineNotice />
             <ResourceView
                 resource={items}
+                skeleton={<ItemGridSkeleton />}
                 emptyState={
                     <EmptyState
                         icon="images-outline"
@@ -116,7 +97,5 @@ export function ManageSeriesScreen({
 
 const styles = StyleSheet.create({
     cover: { width: 96, height: 64, borderRadius: RADIUS.field },
-    grid: { paddingHorizontal: SCREEN_MARGIN - TILE_GAP / 2, paddingBottom: TILE_GAP },
-    cell: { flex: 1, paddingHorizontal: TILE_GAP / 2, paddingBottom: TILE_GAP },
     action: { flexGrow: 1, flexShrink: 1 },
 });

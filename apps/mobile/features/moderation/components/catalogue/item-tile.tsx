@@ -1,5 +1,6 @@
 import type { Item } from '@boxling/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { Touchable, type TouchableProps } from '@/components/touchable';
@@ -18,18 +19,16 @@ export function ItemTile({ item, index, ...props }: ItemTileProps): ReactElement
     const styles = useStyles();
     return (
         <Touchable aria-label={`${index + 1}. ${item.name}`} style={styles.tile} {...props}>
-            <ItemImage item={item} style={styles.image} />
-            <Badge label={String(index + 1)} size="small" style={styles.number} />
-            {item.isSecret && <RarityBadge item={item} style={styles.rarity} />}
-            <Text
-                variant="footnoteStrong"
-                isCentered
-                isCompact
-                numberOfLines={2}
-                style={styles.name}
-            >
-                {item.name}
-            </Text>
+            <View>
+                <ItemImage item={item} style={styles.image} />
+                <Badge label={String(index + 1)} size="small" style={styles.number} />
+                {item.isSecret && <RarityBadge item={item} style={styles.rarity} />}
+            </View>
+            <View style={styles.caption}>
+                <Text variant="footnoteStrong" isCentered isCompact numberOfLines={2}>
+                    {item.name}
+                </Text>
+            </View>
         </Touchable>
     );
 }
@@ -43,6 +42,6 @@ const useStyles = createThemedStyles((colors) => ({
     },
     image: { aspectRatio: 1 },
     number: { position: 'absolute', top: 6, left: 6 },
-    rarity: { position: 'absolute', top: 6, right: 6 },
-    name: { minHeight: 36, margin: 6 },
+    rarity: { position: 'absolute', bottom: 6, alignSelf: 'center' },
+    caption: { flexGrow: 1, minHeight: 44, justifyContent: 'center', padding: 4 },
 }));

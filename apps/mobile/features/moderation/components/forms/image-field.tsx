@@ -48,7 +48,7 @@ export function ImageField({ kind, value, onChange }: ImageFieldProps): ReactEle
                         style={styles.image}
                     />
                     <View style={styles.badge}>
-                        <Icon name="pencil" size={16} color="overlayForeground" />
+                        <Icon name="camera" size={17} color="inverseForeground" />
                     </View>
                 </>
             ) : (
@@ -64,13 +64,15 @@ const useStyles = createThemedStyles((colors) => ({
     image: { flex: 1, borderRadius: RADIUS.card, backgroundColor: colors.card },
     badge: {
         position: 'absolute',
-        right: 8,
-        bottom: 8,
-        width: 32,
-        height: 32,
+        right: -8,
+        bottom: -8,
+        width: 38,
+        height: 38,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADIUS.pill,
-        backgroundColor: colors.overlay,
+        borderWidth: 3,
+        borderColor: colors.background,
+        backgroundColor: colors.foreground,
     },
 }));
