@@ -6,6 +6,7 @@ import {
     findSeries,
     getSystemSettings,
     grantPermissionInSettings,
+    listAll,
     markItems,
     openApp,
     readClipboard,
@@ -212,4 +213,19 @@ test('editing a saved poster starts from its choices and replaces it', async ({ 
     await expect(page.getByRole('button', { name: /^Options for/ })).toHaveAccessibleName(
         'Options for Second title'
     );
+});
+
+test('Post to feed publishes the poster with its pieces tagged', async ({ page }) => {
+    const items = await listSampleItems(2);
+    const { api, user } = await startWishlistPoster(page, items);
+    await generatePoster(page);
+
+    await getButton(page, 'Post to feed').click();
+    await getButton(page, 'Publish').click();
+
+    await expect
+        .poll(() => listAll(api, `/users/${user.id}/posts`))
+        .toMatchObject([
+            { photoSizes: [{ width: 1280, height: 1600 }], itemIds: items.map((item) => item.id) },
+        ]);
 });

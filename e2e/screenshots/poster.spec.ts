@@ -73,10 +73,11 @@ test('a saved poster whose items are not cached', async ({ page }) => {
     await startWishlistPoster(page, await listSampleItems(1));
     await generatePoster(page);
     const stalledRoutes: Route[] = [];
-    await page.route(/\/(catalogue|items|series)\//, (route) => stalledRoutes.push(route));
+    const catalogueUrls = /\/(catalogue|items|series)\//;
+    await page.route(catalogueUrls, (route) => stalledRoutes.push(route));
     await page.evaluate(() => {
         for (const key of Object.keys(localStorage)) {
-            if (key.startsWith('cache/')) localStorage.removeItem(key);
+            if (key.startsWith('boxling:cache/')) localStorage.removeItem(key);
         }
         return caches.delete('documents');
     });
@@ -87,6 +88,7 @@ test('a saved poster whose items are not cached', async ({ page }) => {
 
     await getButton(page, 'Edit').click();
     await captureScreen(page, 'poster/builder-loading');
+    await page.route(catalogueUrls, (route) => route.abort());
     await Promise.all(stalledRoutes.map((route) => route.abort()));
     await getButton(page, 'Retry').waitFor();
     await captureScreen(page, 'poster/builder-error');

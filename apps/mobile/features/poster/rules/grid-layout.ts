@@ -8,7 +8,12 @@ import {
 } from './geometry';
 import { arrangeRows, type Sections, type SlotShape } from './rows';
 
-const CARD_SHAPE: SlotShape = { minRatio: 0.8, idealRatio: 1.18, maxRatio: 1.5 };
+const CARD_SHAPE: SlotShape = {
+    minRatio: 0.8,
+    idealRatio: 1.18,
+    maxRatio: 1.5,
+    hasColumnGap: true,
+};
 /** Limits how much of a square photo's width is cropped. */
 const MAX_PHOTO_RATIO = 1.35;
 const LINE_HEIGHT = 1.25;

@@ -3,6 +3,8 @@ import { centerRect, type Rect, type TextBox } from './geometry';
 
 const MAX_COLUMN_COUNT = 15;
 const MAX_GAP = 24;
+/** Shared among the rows or columns, so that gaps narrow as the pieces get smaller. */
+const TOTAL_GAP = 64;
 const HEADING_FONT_SIZE = 52;
 const SECTION_GAP = 26;
 export const HEADING_HEIGHT = 74;
@@ -14,9 +16,21 @@ export type Sections = {
 };
 
 /** Each ratio is a slot's height divided by its width. */
-export type SlotShape = { minRatio: number; idealRatio: number; maxRatio: number };
+export type SlotShape = {
+    minRatio: number;
+    idealRatio: number;
+    maxRatio: number;
+    hasColumnGap: boolean;
+};
 
-type RowPlan = { columnCount: number; gap: number; slot: Size; height: number; score: number };
+type RowPlan = {
+    columnCount: number;
+    columnGap: number;
+    rowGap: number;
+    slot: Size;
+    height: number;
+    score: number;
+};
 
 export type Row = { bounds: Rect; slots: Rect[] };
 
@@ -32,13 +46,14 @@ function planRows(
         (total, count) => total + Math.ceil(count / columnCount),
         0
     );
-    const gap = Math.min(MAX_GAP, 64 / Math.max(columnCount, rowCount));
+    const rowGap = Math.min(MAX_GAP, TOTAL_GAP / Math.max(columnCount, rowCount));
+    const columnGap = shape.hasColumnGap ? rowGap : 0;
     const spacingHeight =
         (hasHeadings ? sectionCount * HEADING_HEIGHT : 0) +
         (sectionCount - 1) * SECTION_GAP +
-        (rowCount - sectionCount) * gap;
+        (rowCount - sectionCount) * rowGap;
 
-    const maxWidth = (area.width - (columnCount - 1) * gap) / columnCount;
+    const maxWidth = (area.width - (columnCount - 1) * columnGap) / columnCount;
     const maxHeight = (area.height - spacingHeight) / rowCount;
     const slot = {
         width: Math.min(maxWidth, maxHeight / shape.minRatio),
@@ -47,7 +62,14 @@ function planRows(
     // Large figures score highest, discounted by the share of slots that stay empty.
     const figureSide = Math.min(slot.width, slot.height / shape.idealRatio);
     const score = figureSide * Math.sqrt(pieceCount / (rowCount * columnCount));
-    return { columnCount, gap, slot, height: spacingHeight + rowCount * slot.height, score };
+    return {
+        columnCount,
+        columnGap,
+        rowGap,
+        slot,
+        height: spacingHeight + rowCount * slot.height,
+        score,
+    };
 }
 
 function selectBestPlan(area: Rect, sections: Sections, shape: SlotShape): RowPlan {
@@ -57,11 +79,16 @@ function selectBestPlan(area: Rect, sections: Sections, shape: SlotShape): RowPl
     return plans.reduce((best, plan) => (plan.score > best.score ? plan : best));
 }
 
-function createRow(area: Rect, y: number, slotCount: number, { slot, gap }: RowPlan): Row {
-    const bounds = centerRect(area, y, slotCount * (slot.width + gap) - gap, slot.height);
+function createRow(area: Rect, y: number, slotCount: number, { slot, columnGap }: RowPlan): Row {
+    const bounds = centerRect(
+        area,
+        y,
+        slotCount * (slot.width + columnGap) - columnGap,
+        slot.height
+    );
     const slots = Array.from({ length: slotCount }, (_, index) => ({
         ...slot,
-        x: bounds.x + index * (slot.width + gap),
+        x: bounds.x + index * (slot.width + columnGap),
         y,
     }));
     return { bounds, slots };
@@ -88,9 +115,9 @@ export function arrangeRows(
         }
         for (let index = 0; index < pieceCount; index += plan.columnCount) {
             rows.push(createRow(area, y, Math.min(plan.columnCount, pieceCount - index), plan));
-            y += plan.slot.height + plan.gap;
+            y += plan.slot.height + plan.rowGap;
         }
-        y += SECTION_GAP - plan.gap;
+        y += SECTION_GAP - plan.rowGap;
     }
     return { rows, headings, slot: plan.slot };
 }

@@ -9,7 +9,12 @@ import {
 } from './geometry';
 import { arrangeRows, type Sections, type SlotShape } from './rows';
 
-const SLOT_SHAPE: SlotShape = { minRatio: 0.75, idealRatio: 1.28, maxRatio: 1.5 };
+const SLOT_SHAPE: SlotShape = {
+    minRatio: 0.75,
+    idealRatio: 1.2,
+    maxRatio: 1.6,
+    hasColumnGap: false,
+};
 const SHELF_OVERHANG = 16;
 const MAX_LABEL_FONT_SIZE = 34;
 /** A smaller slot has no room for a typical name at `MIN_FONT_SIZE`. */
@@ -35,15 +40,13 @@ function computeFrontY(slot: Rect, { figureSide, frontHeight }: ShelfMetrics): n
 function createCell(frame: Rect, metrics: ShelfMetrics): PosterCell {
     const { labelSize, frontHeight, figureSide } = metrics;
     const frontY = computeFrontY(frame, metrics);
-    const photoSide = figureSide * 0.88;
+    const photoSide = figureSide * 0.84;
+    const label = centerRect(frame, frontY, frame.width * 0.95, frontHeight);
     return {
         frame,
         figure: centerRect(frame, frontY - figureSide, figureSide, figureSide),
-        photo: centerRect(frame, frontY - figureSide * 0.94, photoSide, photoSide),
-        name:
-            labelSize === null
-                ? null
-                : { ...frame, y: frontY, height: frontHeight, fontSize: labelSize },
+        photo: centerRect(frame, frontY - figureSide * 0.91, photoSide, photoSide),
+        name: labelSize === null ? null : { ...label, fontSize: labelSize },
         seriesName: null,
     };
 }
