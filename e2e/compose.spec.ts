@@ -17,6 +17,7 @@ import {
     restartApp,
     test,
 } from './support';
+import { generatePoster, listSampleItems, startWishlistPoster } from './support/poster-pages';
 
 const CAPTION = 'Three boxes today';
 
@@ -50,6 +51,20 @@ test('a post started from an item is published with its photos and tags', async 
             tags: [{ name: 'Rubber Duck' }, { name: 'Flamingo Float' }],
         },
     ]);
+});
+
+test('a poster is published with its pieces as tags', async ({ page }) => {
+    const items = await listSampleItems(2);
+    const account = await startWishlistPoster(page, items);
+    await generatePoster(page);
+
+    await pressButton(page, 'Post to feed');
+    await page.getByRole('radio', { name: 'Photo 1 of 1' }).waitFor();
+    await pressButton(page, 'Publish');
+
+    await expect(getPostCard(page, account.handle)).toBeVisible();
+    const [post] = await listPosts(account);
+    expect(new Set(post?.itemIds)).toEqual(new Set(items.map(({ id }) => id)));
 });
 
 test('a draft survives a failed upload and a killed app', async ({ page }) => {
