@@ -2,6 +2,8 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The system default would take two hours to detect a database host that has vanished. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** Runs queries, on the pool or in a transaction. */
@@ -16,6 +18,7 @@ export function createDatabase(databaseUrl: string): Database {
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         keepAlive: true,
+        keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     // An 'error' event without a listener would end the process.
     pool.on('error', ignoreConnectionError);

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { sessions, type UserRow, users } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { computeSha256 } from '../../hash';
@@ -9,6 +10,15 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 type SessionDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+const getSessionQuery = definePreparedQuery((executor) =>
+    executor
+        .select({ user: users, expiresAt: sessions.expiresAt })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+        .prepare('find_session')
+);
 
 /** Returns the bearer token of a new session. Only its hash is stored. */
 export async function createSession(
@@ -27,17 +37,13 @@ export async function findSessionUser(
     token: string
 ): Promise<UserRow | null> {
     const now = clock.now();
-    const hasToken = eq(sessions.tokenHash, computeSha256(token));
-    const [session] = await database
-        .select({ user: users, expiresAt: sessions.expiresAt })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .where(and(hasToken, gt(sessions.expiresAt, now)));
-    if (!session) return null;
+    const tokenHash = computeSha256(token);
+    const [session] = await getSessionQuery(database).execute({ tokenHash });
+    if (!session || session.expiresAt <= now) return null;
 
     const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);
     if (expiresAt.getTime() - session.expiresAt.getTime() > DAY_MS) {
-        await database.update(sessions).set({ expiresAt }).where(hasToken);
+        await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
     }
     return session.user;
 }

@@ -1,5 +1,4 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { splitIntoBatches } from '../../database/batches';
 import type { Executor } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
 import { itemMerges, items, type OwnershipRow, ownership, users } from '../../database/schema';
@@ -74,21 +73,18 @@ export async function saveRecords(
     transaction: Executor,
     records: OwnershipRecord[]
 ): Promise<void> {
-    for (const batch of splitIntoBatches(records)) {
-        await transaction
-            .insert(ownership)
-            .values(batch)
-            .onConflictDoUpdate({
-                target: [ownership.userId, ownership.itemId],
-                set: {
-                    status: sql`excluded.status`,
-                    quantity: sql`excluded.quantity`,
-                    note: sql`excluded.note`,
-                    updatedAt: sql`excluded.updated_at`,
-                    version: sql`excluded.version`,
-                },
-            });
-    }
+    if (records.length === 0) return;
+    // One JSON parameter is several times faster to build than six parameters for each record.
+    await transaction.execute(sql`
+        insert into ownership (user_id, item_id, status, quantity, note, updated_at)
+        select * from json_to_recordset(${JSON.stringify(records)}) as record(
+            "userId" uuid, "itemId" text, status ownership_status,
+            quantity integer, note text, "updatedAt" timestamptz
+        )
+        on conflict (user_id, item_id) do update set
+            status = excluded.status, quantity = excluded.quantity, note = excluded.note,
+            updated_at = excluded.updated_at, version = excluded.version
+    `);
 }
 
 export async function addToOwnedCount(
