@@ -154,7 +154,7 @@ test("a deleted series stays in its owner's collection", async ({ page, secondPa
     await getButton(page, 'Edit series').click();
     await getButton(page, 'Delete series').click();
     await answerSheet(page, 'Delete');
-    await expect(page.getByRole('heading', { name: 'No series yet' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
 
     await openApp(secondPage, collector);
     await openTab(secondPage, 'Collection');

@@ -1,4 +1,5 @@
 export { BrandLogo } from './components/brand-logo';
+export { RowsSkeleton } from './components/browse/rows-skeleton';
 export { CompletionBadge } from './components/completion-badge';
 export { ItemImage } from './components/item-image';
 export { ItemRow } from './components/item-row';

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, type SheetAction } from '@/components/action-sheet';
 import { showErrorToast } from '@/components/toast';
@@ -15,11 +16,16 @@ export function useImagePicker(
 ): ImagePicker {
     const { t } = useTranslation(['moderation', 'common']);
     const { photoPicker, systemSettings } = useServices();
+    // A pick can take seconds to resolve, and the form can change meanwhile.
+    const onPickedRef = useRef(onPicked);
+    useEffect(() => {
+        onPickedRef.current = onPicked;
+    });
 
     async function handleResult(pendingResult: Promise<PhotoPickResult>): Promise<void> {
         try {
             const result = await pendingResult;
-            if (result.status === 'picked') onPicked(result.images);
+            if (result.status === 'picked') onPickedRef.current(result.images);
             if (result.status !== 'denied') return;
             const shouldOpenSettings = await confirmAction({
                 title: t('images.deniedTitle'),

@@ -11,6 +11,7 @@ import { saveBrand } from '../api';
 import { DeleteRow } from '../components/forms/delete-row';
 import { FormScreen } from '../components/forms/form-screen';
 import { ImageField } from '../components/forms/image-field';
+import { NameField } from '../components/forms/name-field';
 import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
 import { useImageUpload } from '../hooks/use-image-upload';
 import { brandFormSchema } from '../rules/forms';
@@ -58,14 +59,7 @@ export function EditBrandScreen({ route }: StaticScreenProps<{ brand?: Brand }>)
         >
             <FormScrollView>
                 <ImageField kind="logo" value={logoField.value} onChange={logoField.onChange} />
-                <FormTextField
-                    control={control}
-                    name="name"
-                    label={t('form.name')}
-                    invalidMessage={t('form.invalidName', { max: LIMITS.catalogueNameLength })}
-                    autoCapitalize="words"
-                    autoCorrect={false}
-                />
+                <NameField control={control} name="name" label={t('form.name')} />
                 <FormTextField
                     control={control}
                     name="sortName"

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     grid: { paddingHorizontal: SCREEN_MARGIN - TILE_GAP / 2, paddingBottom: TILE_GAP },
     cell: { paddingHorizontal: TILE_GAP / 2, paddingBottom: TILE_GAP },
     itemCell: { flex: 1 },
-    skeletonGrid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+    skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
     skeletonCell: { width: '33.33%' },
 });

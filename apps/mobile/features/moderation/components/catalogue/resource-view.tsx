@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/error-state';
-import type { Resource } from '@/features/catalogue';
-import { RowsSkeleton } from '../rows-skeleton';
+import { type Resource, RowsSkeleton } from '@/features/catalogue';
 
 type ResourceViewProps = {
     resource: Resource<readonly unknown[]>;
@@ -17,8 +17,10 @@ export function ResourceView({
     emptyState,
     children,
 }: ResourceViewProps): ReactElement {
-    if (resource.status === 'loading') return skeleton;
+    if (resource.status === 'loading') return <View style={styles.skeleton}>{skeleton}</View>;
     if (resource.status !== 'ready')
         return <ErrorState error={resource.error} onRetry={resource.refresh} />;
     return resource.data.length === 0 ? emptyState : children;
 }
+
+const styles = StyleSheet.create({ skeleton: { flex: 1, overflow: 'hidden' } });

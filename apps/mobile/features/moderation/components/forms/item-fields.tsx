@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/switch-row';
 import { useSeries } from '@/features/catalogue';
 import type { FormControl, itemFormSchema } from '../../rules/forms';
 import { ItemImagesField } from './item-images-field';
+import { NameField } from './name-field';
 
 type ItemFieldsProps = { control: FormControl<typeof itemFormSchema>; onPickSeries: () => void };
 
@@ -21,14 +22,7 @@ export function ItemFields({ control, onPickSeries }: ItemFieldsProps): ReactEle
     return (
         <>
             <ItemImagesField seriesId={seriesId} value={images.value} onChange={images.onChange} />
-            <FormTextField
-                control={control}
-                name="name"
-                label={t('form.name')}
-                invalidMessage={t('form.invalidName', { max: LIMITS.catalogueNameLength })}
-                autoCapitalize="words"
-                autoCorrect={false}
-            />
+            <NameField control={control} name="name" label={t('form.name')} />
             <FormTextField
                 control={control}
                 name="rarityText"

@@ -10,6 +10,7 @@ import { RemoteImage } from '@/components/remote-image';
 import { useSeriesTint } from '@/features/catalogue';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { type FormControl, getDraftUri, type newItemsFormSchema } from '../../rules/forms';
+import { NameField } from './name-field';
 
 const ODDS_FIELDS = ['regularOdds', 'secretOdds'] as const;
 
@@ -72,15 +73,10 @@ export function NewItemCards({ control, seriesId, onFocusName }: NewItemCardsPro
                             style={[styles.image, { backgroundColor }]}
                         />
                         <View style={styles.details}>
-                            <FormTextField
+                            <NameField
                                 control={control}
                                 name={`items.${index}.name`}
                                 label={t('newItems.name', { position: index + 1 })}
-                                invalidMessage={t('form.invalidName', {
-                                    max: LIMITS.catalogueNameLength,
-                                })}
-                                autoCapitalize="words"
-                                autoCorrect={false}
                                 enterKeyHint={isLast ? 'done' : 'next'}
                                 submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
                                 onSubmitEditing={isLast ? undefined : () => onFocusName(index + 1)}

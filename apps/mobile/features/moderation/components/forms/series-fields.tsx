@@ -8,6 +8,7 @@ import { IconTile, ListRow } from '@/components/list-row';
 import { useBrand } from '@/features/catalogue';
 import type { FormControl, seriesFormSchema } from '../../rules/forms';
 import { ImageField } from './image-field';
+import { NameField } from './name-field';
 
 type SeriesFieldsProps = { control: FormControl<typeof seriesFormSchema>; onPickBrand: () => void };
 
@@ -18,14 +19,7 @@ export function SeriesFields({ control, onPickBrand }: SeriesFieldsProps): React
     return (
         <>
             <ImageField kind="cover" value={cover.value} onChange={cover.onChange} />
-            <FormTextField
-                control={control}
-                name="name"
-                label={t('form.name')}
-                invalidMessage={t('form.invalidName', { max: LIMITS.catalogueNameLength })}
-                autoCapitalize="words"
-                autoCorrect={false}
-            />
+            <NameField control={control} name="name" label={t('form.name')} />
             <FormTextField
                 control={control}
                 name="releaseYear"

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
 import { Text } from '@/components/text';
+import { RowsSkeleton } from '@/features/catalogue';
 import { useSuspendedUsers } from '../../hooks/use-reports';
-import { RowsSkeleton } from '../rows-skeleton';
 import { AuthorRow } from './author-row';
 import { PagedList } from './paged-list';
 
