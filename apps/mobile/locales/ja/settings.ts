@@ -38,7 +38,7 @@ export const settings: Translation<typeof en.settings> = {
         dataTitle: 'プロフィールとコレクション',
         dataText:
             'メールアドレス、プロフィール、フィギュアの記録、メモ、フォロー、ブロックと、この端末のポスターが削除されます。',
-        exportHint: 'スプレッドシートで手元に残せます',
+        exportHint: 'CSVで手元に残せます',
         contentTitle: '投稿とコメント',
         contentAnonymised: '写真とともに残りますが、名前は表示されなくなります。',
         contentErased: '文章と写真は消去され、ほかの人には削除済みとだけ表示されます。',
@@ -55,8 +55,8 @@ export const settings: Translation<typeof en.settings> = {
         signedOutMessage: '削除したいアカウントでログインしてください。',
     },
     guidelines: {
-        title: 'コミュニティガイドライン',
-        heading: 'みんなで楽しく集めよう',
+        title: 'ガイドライン',
+        heading: '楽しく集めよう',
         intro: 'Boxlingは、お迎えした子を見せ合い、コンプリートを助け合う場所です。このルールは投稿、コメント、プロフィールに適用されます。',
         kindness: {
             title: '思いやりを大切に',

@@ -50,7 +50,7 @@ export const settings: Translation<typeof en.settings> = {
         signedOutMessage: '请登录你想注销的账号。',
     },
     guidelines: {
-        title: '社区公约',
+        title: '社区准则',
         heading: '一起开心收藏',
         intro: 'Boxling 是晒出战利品、互相帮忙集齐系列的地方。以下规则适用于动态、评论和个人资料。',
         kindness: {

@@ -48,7 +48,7 @@ describe('the trade list switch', () => {
         );
         await renderScreen(SettingsScreen);
 
-        fireEvent(screen.getByRole('switch'), 'valueChange', true);
+        fireEvent.press(screen.getByRole('switch'));
 
         await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
         await act(async () => sendResponse());
@@ -58,7 +58,7 @@ describe('the trade list switch', () => {
         fakeApi.onPatch('/me').reply(replyWithError('internal_error'));
         await renderScreen(SettingsScreen);
 
-        fireEvent(screen.getByRole('switch'), 'valueChange', true);
+        fireEvent.press(screen.getByRole('switch'));
 
         await screen.findByText(/went wrong on our side/);
         await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
