@@ -66,11 +66,9 @@ export function ProfileView({
 
     function showTradeList(): void {
         setSelectedTab('trade');
-        // On a small phone the first row is below the screen's edge.
-        listRef.current?.scrollToOffset({
-            offset: Math.max(scrollOffset.get(), bannerHeight),
-            animated: true,
-        });
+        const offset = Math.max(scrollOffset.get(), bannerHeight);
+        // The list is long enough to scroll only once the new rows are laid out.
+        requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset, animated: true }));
     }
 
     function refreshAll(): void {
