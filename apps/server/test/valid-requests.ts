@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
+import { itemImages } from '../src/database/schema';
 import { parseMediaId } from '../src/features/media/service';
 import {
     createFileForm,
@@ -34,6 +35,8 @@ export async function createFixtures(
     caller: TestUser,
     author = caller
 ): Promise<Fixtures> {
+    // No indexer runs here, so an earlier test's item image would cause `identify_not_ready`.
+    await server.database.delete(itemImages);
     const { id: seriesId, brandId, items } = await createSeries(server);
     const itemIds = items.map(({ id }) => id);
     const otherUser = await createUser(server, { showsTradeList: true });

@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
-import { createFileForm, createJpeg, createUser } from '../../test/factories';
+import { expect, onTestFinished, test } from 'vitest';
+import { createFileForm, createJpeg, createSeries, createUser } from '../../test/factories';
+import { readFigureImage, readMoonJellyPhoto, runIndexing } from '../../test/identify';
 import { countEventListeners, sendRequest, startInstance } from '../../test/instances';
 import { publishPost } from '../../test/post-factories';
 import { connectTestSocket } from '../../test/socket-client';
 import { createTestServer } from '../../test/test-server';
 import { socketAttachments } from '../database/schema';
+import { createIndexingPool } from '../features/identify/worker-pools';
 
 const server = await createTestServer();
 
@@ -83,4 +85,19 @@ test("a sign-out drops the session's socket on the other instance", async () => 
     await sendRequest(user, 'POST', `${first.url}/auth/sign-out`);
 
     await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('both instances identify an item that is indexed once, after they start', async () => {
+    const instances = await startTwoInstances();
+    const pool = createIndexingPool(1);
+    onTestFinished(() => pool.close());
+    const { items } = await createSeries(server, { images: [await readFigureImage('moon-jelly')] });
+    const [user, photo] = [await createUser(server), await readMoonJellyPhoto()];
+
+    await runIndexing(server, pool);
+
+    for (const { url } of instances) {
+        const response = await sendRequest(user, 'POST', `${url}/identify`, createFileForm(photo));
+        expect((await response.json()).candidates).toMatchObject([{ itemId: items[0].id }]);
+    }
 });
