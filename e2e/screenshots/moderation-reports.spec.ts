@@ -1,5 +1,4 @@
-import * as ja from '../../apps/mobile/locales/ja';
-import * as zhHans from '../../apps/mobile/locales/zh-Hans';
+import { createRequire } from 'node:module';
 import { openApp, openTab, setOffline, test, uploadImage } from '../support';
 import { getSamplePhotoPath } from '../support/identify-pages';
 import {
@@ -10,6 +9,9 @@ import {
     openEntry,
 } from '../support/moderation-pages';
 import { captureAfterTap, captureConsole, routeApi, stubList } from '../support/moderation-states';
+
+// Playwright compiles the phone app's files to CommonJS.
+const require = createRequire(import.meta.url);
 
 async function createReportGroups({ api, user }) {
     const photoUrls = await Promise.all(
@@ -89,10 +91,10 @@ test('states of the report queue', async ({ page }) => {
     await captureConsole(page, 'suspensions-empty');
 });
 
-for (const [locale, { common, moderation, settings }] of Object.entries({
-    'zh-CN': zhHans,
-    'ja-JP': ja,
-})) {
+for (const [locale, language] of Object.entries({ 'zh-CN': 'zh-Hans', 'ja-JP': 'ja' })) {
+    const messages = require(`../../apps/mobile/locales/${language}/index.ts`);
+    const { common, moderation, settings } = messages;
+
     test.describe(locale, () => {
         test.use({ locale });
 
