@@ -15,3 +15,4 @@ export * from './profile-pages';
 export * from './screenshots';
 export * from './settings-pages';
 export * from './sign-in-page';
+export * from './text-scale';
