@@ -1,22 +1,18 @@
-import type { Page } from '@playwright/test';
 import {
     createAccount,
     expect,
     findSeries,
-    getAddress,
+    getButton,
     getToggle,
     markItems,
     openApp,
     openSeries,
     openTab,
     restartApp,
+    routeApi,
     setOffline,
     test,
 } from './support';
-
-function getButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance 1: an empty collection offers to browse the catalogue', async ({ page }) => {
     await openApp(page, await createAccount());
@@ -144,8 +140,9 @@ test('a new device restores quantities and notes with no further action', async 
 
 test('a rejected change shows as failed, and Retry sends it', async ({ page }) => {
     const account = await createAccount();
-    await page.route(
-        `${getAddress('E2E_API_URL')}/ownership/*`,
+    await routeApi(
+        page,
+        '/ownership/*',
         (route) => route.fulfill({ status: 400, json: { code: 'invalid_request', message: '' } }),
         { times: 1 }
     );

@@ -5,7 +5,7 @@ import {
     addPhotos,
     createAccount,
     expect,
-    getAddress,
+    getApiUrl,
     getPostCard,
     listAll,
     openApp,
@@ -15,6 +15,7 @@ import {
     pressButton,
     publishPost,
     restartApp,
+    routeApi,
     test,
 } from './support';
 import { generatePoster, listSampleItems, startWishlistPoster } from './support/poster-pages';
@@ -70,7 +71,7 @@ test('a poster is published with its pieces as tags', async ({ page }) => {
 test('a draft survives a failed upload and a killed app', async ({ page }) => {
     const account = await createAccount();
     await publishPost(account);
-    const mediaUrl = `${getAddress('E2E_API_URL')}/media`;
+    const mediaUrl = getApiUrl('/media');
     await openApp(page, account);
     await page.route(mediaUrl, (route) => route.fulfill({ status: 503 }));
     await openComposer(page);
@@ -89,8 +90,9 @@ test('a draft survives a failed upload and a killed app', async ({ page }) => {
 test('a retry after a lost response publishes one post', async ({ page }) => {
     const account = await createAccount();
     await openApp(page, account);
-    await page.route(
-        `${getAddress('E2E_API_URL')}/posts`,
+    await routeApi(
+        page,
+        '/posts',
         async (route) => {
             await route.fetch();
             await route.abort();

@@ -3,7 +3,7 @@ import {
     createAccount,
     expect,
     findSeries,
-    getAddress,
+    getApiUrl,
     getComment,
     getPostCard,
     openApp,
@@ -109,9 +109,7 @@ test('a report of a post stores its reason', async ({ page }) => {
     await page.getByRole('radio', { name: 'Spam or advertising' }).click();
     const [response] = await Promise.all([
         page.waitForResponse(
-            (response) =>
-                response.url() === `${getAddress('E2E_API_URL')}/reports` &&
-                response.status() === 201
+            (response) => response.url() === getApiUrl('/reports') && response.status() === 201
         ),
         pressButton(page, 'Send report'),
     ]);

@@ -6,7 +6,8 @@ import {
     denyPermission,
     expect,
     findSeries,
-    getAddress,
+    getApiUrl,
+    getSamplePhotoPath,
     getSystemSettings,
     grantPermissionInSettings,
     markItems,
@@ -18,7 +19,6 @@ import {
     dragCorner,
     findMatch,
     getCropFrame,
-    getSamplePhotoPath,
     INDEXING_TIMEOUT_MS,
     openIdentify,
     waitUntilIndexed,
@@ -48,7 +48,7 @@ async function createTaggedPhoto() {
 
 /** Taps Find match and returns every part of the request that it sends. */
 async function interceptUpload(page: Page) {
-    const url = `${getAddress('E2E_API_URL')}/identify`;
+    const url = getApiUrl('/identify');
     await page.route(url, (route) => route.abort());
     const [request] = await Promise.all([
         page.waitForRequest(url),

@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import {
+    answerSheet,
     chooseFiles,
     createAccount,
     createUniqueName,
     expect,
+    getButton,
     getToggle,
     listAll,
     markItems,
@@ -14,14 +16,7 @@ import {
     test,
 } from './support';
 import { choosePhoto, findMatch, INDEXING_TIMEOUT_MS } from './support/identify-pages';
-import {
-    answerSheet,
-    createModerator,
-    createSeries,
-    getButton,
-    openConsole,
-    openEntry,
-} from './support/moderation-pages';
+import { createModerator, createSeries, openConsole, openEntry } from './support/moderation-pages';
 
 /** Draws a cut-out that resembles no sample figure, so that it cannot disturb other tests' matches. */
 async function drawFigure(index, background = 'none') {

@@ -1,11 +1,14 @@
-import { createAccount, expect, getPostCard, listAll, publishPost, test } from './support';
 import {
     answerSheet,
-    createModerator,
-    createReportedComment,
+    createAccount,
+    expect,
     getButton,
-    openConsole,
-} from './support/moderation-pages';
+    getPostCard,
+    listAll,
+    publishPost,
+    test,
+} from './support';
+import { createModerator, createReportedComment, openConsole } from './support/moderation-pages';
 
 /** Reports a new comment twice, and scrolls the queue, which other tests also fill, to its card. */
 async function openNewReport(page) {

@@ -5,6 +5,8 @@ import {
     emitPushMessage,
     expect,
     findSeries,
+    getButton,
+    getSamplePhotoPath,
     markItems,
     openApp,
     openProfile,
@@ -12,8 +14,6 @@ import {
     setOffline,
     test,
 } from './support';
-import { getSamplePhotoPath } from './support/identify-pages';
-import { getButton } from './support/poster-pages';
 
 const getRow = (page: Page, handle: string) => page.getByRole('button', { name: `@${handle}` });
 

@@ -3,20 +3,17 @@ import {
     captureScreen,
     captureVariant,
     createAccount,
-    getAddress,
     getToggle,
     openApp,
     openBrand,
     openItem,
     openSeries,
+    pressButton,
+    routeApi,
     setOffline,
     signInAs,
     test,
 } from '../support';
-
-function tapButton(page, name) {
-    return page.getByRole('button', { name }).click();
-}
 
 test('browsing', async ({ page }) => {
     await openApp(page, await signInAs(TEST_LOGINS.collector.email));
@@ -25,20 +22,20 @@ test('browsing', async ({ page }) => {
 
     await openBrand(page, 'Pomlet');
     await captureScreen(page, 'catalogue/brand');
-    await tapButton(page, 'Sort series');
+    await pressButton(page, /Sort series/);
     await captureScreen(page, 'catalogue/brand-sort');
-    await tapButton(page, 'Cancel');
+    await pressButton(page, 'Cancel');
 
-    await tapButton(page, 'Little Bakery');
+    await pressButton(page, /Little Bakery/);
     await captureScreen(page, 'catalogue/series');
-    await tapButton(page, 'Butter Toast');
+    await pressButton(page, /Butter Toast/);
     await captureScreen(page, 'catalogue/item');
-    await tapButton(page, 'picture 1 of 2');
+    await pressButton(page, /picture 1 of 2/);
     await captureScreen(page, 'catalogue/item-zoom');
-    await tapButton(page, 'Close');
-    await tapButton(page, 'Back');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Back');
 
-    await tapButton(page, 'Select pieces');
+    await pressButton(page, 'Select pieces');
     await page.getByRole('checkbox', { name: 'Caramel Pudding' }).click();
     await page.mouse.wheel(0, 2000);
     await page.getByRole('checkbox', { name: 'Golden Gateau' }).click();
@@ -59,16 +56,16 @@ test('completing a series', async ({ page }) => {
     await captureScreen(page, 'catalogue/series-unstarted');
     await page.getByRole('tab', { name: 'Owned' }).click();
     await captureScreen(page, 'catalogue/series-filter-empty');
-    await tapButton(page, 'More options');
+    await pressButton(page, 'More options');
     await captureScreen(page, 'catalogue/series-menu');
-    await tapButton(page, 'Mark all regular figures owned');
+    await pressButton(page, /Mark all regular figures owned/);
     await captureVariant(page, 'catalogue/series-celebration-light');
     await page.getByText('Series complete!').waitFor({ state: 'hidden' });
     await captureScreen(page, 'catalogue/series-complete');
 });
 
 test('sync states', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/ownership/*`, (route) =>
+    await routeApi(page, '/ownership/*', (route) =>
         route.fulfill({ status: 400, json: { code: 'invalid_request', message: 'Rejected' } })
     );
     await openApp(page, await createAccount());
@@ -77,7 +74,7 @@ test('sync states', async ({ page }) => {
     await page.getByRole('button', { name: 'Not synced' }).waitFor();
     await captureScreen(page, 'catalogue/series-sync-failed');
 
-    await tapButton(page, 'Crescent Moon');
+    await pressButton(page, /Crescent Moon/);
     await captureVariant(page, 'catalogue/item-untracked-light');
     await setOffline(page, true);
     await page.getByRole('checkbox', { name: 'Wanted' }).click();
@@ -86,13 +83,13 @@ test('sync states', async ({ page }) => {
 });
 
 test('loading', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/**`, () => {});
+    await routeApi(page, '/**', () => {});
     await openApp(page);
     await captureScreen(page, 'catalogue/brands-loading');
 });
 
 test('offline with nothing cached', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/**`, (route) => route.abort());
+    await routeApi(page, '/**', (route) => route.abort());
     await openApp(page);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await captureScreen(page, 'catalogue/brands-offline');

@@ -3,24 +3,18 @@ import {
     captureScreen,
     createAccount,
     findSeries,
-    getAddress,
+    getApiUrl,
     markItems,
     openApp,
     openTab,
+    pressButton,
+    routeApi,
     setOffline,
     test,
 } from '../support';
 
 const LONG_SERIES_NAME =
     'The Monsters × Grand Museum of Natural Curiosities: Tenth Anniversary Collector Series 2';
-
-function tapButton(page: Page, name: string | RegExp) {
-    return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function getApiUrl(path: string) {
-    return `${getAddress('E2E_API_URL')}${path}`;
-}
 
 async function openSampleCollection(page: Page) {
     const account = await createAccount();
@@ -44,10 +38,10 @@ test('Owned', async ({ page }) => {
     await captureScreen(page, 'collection/owned');
     await page.getByRole('checkbox', { name: 'Spares' }).click();
     await captureScreen(page, 'collection/spares');
-    await tapButton(page, /Sort series/);
+    await pressButton(page, /Sort series/);
     await captureScreen(page, 'collection/sort');
-    await tapButton(page, 'Cancel');
-    await tapButton(page, 'More options');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'More options');
     await captureScreen(page, 'collection/menu');
 });
 
@@ -55,8 +49,8 @@ test('Wanted', async ({ page }) => {
     await openSampleCollection(page);
     await openTab(page, 'Wanted 5');
     await captureScreen(page, 'collection/wanted');
-    await tapButton(page, 'Select');
-    await tapButton(page, 'Select all');
+    await pressButton(page, 'Select');
+    await pressButton(page, 'Select all');
     await page.getByRole('checkbox').nth(1).click();
     await captureScreen(page, 'collection/selecting');
 });
@@ -64,18 +58,18 @@ test('Wanted', async ({ page }) => {
 test('Missing, offline', async ({ page }) => {
     await openSampleCollection(page);
     await openTab(page, 'Missing 7');
-    await tapButton(page, /chance your next box/);
+    await pressButton(page, /chance your next box/);
     await captureScreen(page, 'collection/odds');
-    await tapButton(page, 'Done');
+    await pressButton(page, 'Done');
     await setOffline(page, true);
     await page.getByRole('checkbox', { checked: false }).first().click();
     await captureScreen(page, 'collection/missing');
-    await tapButton(page, '1 to sync');
+    await pressButton(page, '1 to sync');
     await captureScreen(page, 'collection/sync-pending');
 });
 
 test('a failed change', async ({ page }) => {
-    await page.route(getApiUrl('/ownership/*'), (route) =>
+    await routeApi(page, '/ownership/*', (route) =>
         route.fulfill({ status: 400, json: { code: 'invalid_request', message: '' } })
     );
     await openSampleCollection(page);
@@ -84,7 +78,7 @@ test('a failed change', async ({ page }) => {
     await page.getByText('1 failed').waitFor();
     await captureScreen(page, 'collection/failed');
     await page.getByText('1 change couldn’t sync').waitFor({ state: 'hidden' });
-    await tapButton(page, '1 failed');
+    await pressButton(page, '1 failed');
     await captureScreen(page, 'collection/sync-failed');
 });
 
@@ -99,7 +93,7 @@ test('loading, error, offline and empty', async ({ page }) => {
     const failure = new Promise<void>((resolve) => {
         failRequests = resolve;
     });
-    await page.route(getApiUrl('/me/ownership*'), async (route) => {
+    await routeApi(page, '/me/ownership*', async (route) => {
         await failure;
         await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
     });
@@ -149,10 +143,10 @@ test('a long name and 1,150 items with no images', async ({ page }) => {
         .slice(0, 400)
         .map(({ id }) => ({ itemId: id, status: 'owned', quantity: 12, note: '', updatedAt }));
     const lastPage = { nextCursor: null, syncCursor: '1', isReset: false, serverTime: updatedAt };
-    await page.route(getApiUrl('/catalogue/changes*'), (route) =>
+    await routeApi(page, '/catalogue/changes*', (route) =>
         route.fulfill({ json: { ...lastPage, data: changes } })
     );
-    await page.route(getApiUrl('/me/ownership*'), (route) =>
+    await routeApi(page, '/me/ownership*', (route) =>
         route.fulfill({ json: { ...lastPage, data: records } })
     );
     await openApp(page, await createAccount());

@@ -4,10 +4,10 @@ import {
     addPhotos,
     captureScreen,
     denyPermission,
-    getAddress,
     openApp,
     openComposer,
     pressButton,
+    routeApi,
     setOffline,
     signInAs,
     test,
@@ -48,10 +48,7 @@ test('compose', async ({ page }) => {
 
     // The first photo is uploaded, and the second one stalls.
     const uploads: Route[] = [];
-    await page.route(
-        `${getAddress('E2E_API_URL')}/media`,
-        (route) => uploads.push(route) === 1 && route.continue()
-    );
+    await routeApi(page, '/media', (route) => uploads.push(route) === 1 && route.continue());
     await page.getByRole('button', { name: 'Unfinished post' }).click();
     await pressButton(page, 'Publish');
     await page.getByText('Uploading… 33%').waitFor();

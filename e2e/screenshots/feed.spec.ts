@@ -1,11 +1,9 @@
-import type { Page, Route } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/server/test-logins';
 import {
     captureScreen,
     createAccount,
     expect,
     findSeries,
-    getAddress,
     getComment,
     getPostCard,
     openApp,
@@ -14,17 +12,13 @@ import {
     pressButton,
     publishPost,
     restartApp,
+    routeApi,
     setOffline,
     signInAs,
     test,
 } from '../support';
 
 const EMPTY_PAGE = { json: { data: [], nextCursor: null } };
-
-/** Replaces the handler of the API calls whose path matches `pathPattern`. */
-function routeApi(page: Page, pathPattern: string, handleRoute: (route: Route) => unknown) {
-    return page.route(`${getAddress('E2E_API_URL')}${pathPattern}`, handleRoute);
-}
 
 test('feed and post', async ({ page }) => {
     await openApp(page, await signInAs(TEST_LOGINS.collector.email));

@@ -7,8 +7,9 @@ import {
     denyPermission,
     expect,
     findSeries,
-    getAddress,
+    getSamplePhotoPath,
     markItems,
+    routeApi,
     setOffline,
     test,
 } from '../support';
@@ -16,7 +17,6 @@ import {
     choosePhoto,
     dragCorner,
     findMatch,
-    getSamplePhotoPath,
     INDEXING_TIMEOUT_MS,
     openIdentify,
     waitUntilIndexed,
@@ -55,7 +55,7 @@ test('from photo to matches', async ({ page }) => {
 });
 
 test('unavailable states', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/identify/status`, (route) =>
+    await routeApi(page, '/identify/status', (route) =>
         route.fulfill({ json: { isReady: false, indexedImageCount: 87, totalImageCount: 206 } })
     );
     await openIdentify(page, await createAccount());
@@ -76,7 +76,7 @@ test('unavailable states', async ({ page }) => {
 });
 
 test('unusual photos and an empty catalogue', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/identify`, async (route) => {
+    await routeApi(page, '/identify', async (route) => {
         await captureVariant(page, 'identify/crop-matching');
         await route.fulfill({ json: { candidates: [] } });
     });

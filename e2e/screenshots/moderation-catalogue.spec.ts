@@ -1,20 +1,18 @@
 import path from 'node:path';
 import {
+    answerSheet,
     chooseFiles,
     denyPermission,
     findSeries,
+    getButton,
+    routeApi,
     SAMPLE_CATALOGUE_DIRECTORY,
     setOffline,
+    stubList,
     test,
 } from '../support';
-import {
-    answerSheet,
-    createModerator,
-    getButton,
-    openConsole,
-    openEntry,
-} from '../support/moderation-pages';
-import { captureAfterTap, captureConsole, routeApi, stubList } from '../support/moderation-states';
+import { createModerator, openConsole, openEntry } from '../support/moderation-pages';
+import { captureAfterTap, captureConsole } from '../support/moderation-states';
 
 const LONG_NAME =
     'The Monsters Exciting Macaron Vinyl Face Blind Box Tenth Anniversary Celebration Series II';
@@ -93,7 +91,7 @@ test('empty catalogue lists', async ({ page, secondPage }) => {
     const { brand, series } = await findSeries('Deep Sea');
     const { brand: emptyBrand } = await findSeries('Snow Day');
     const moderator = await createModerator();
-    for (const phone of [page, secondPage]) await routeApi(phone, '/catalogue/changes', () => {});
+    for (const phone of [page, secondPage]) await routeApi(phone, '/catalogue/changes*', () => {});
     await stubList(secondPage, '/brands', []);
     await openConsole(secondPage, moderator, 'Catalogue');
     await captureConsole(secondPage, 'catalogue-empty');
@@ -125,7 +123,7 @@ test('a series with a long name and 500 items', async ({ page }) => {
         position,
         ...(position % 4 === 1 && { imageUrls: [] }),
     }));
-    await routeApi(page, '/catalogue/changes', () => {});
+    await routeApi(page, '/catalogue/changes*', () => {});
     await stubList(page, `/brands/${brand.id}/series`, [
         { ...series, name: LONG_NAME, itemCount: 499 },
     ]);

@@ -1,14 +1,18 @@
 import { createRequire } from 'node:module';
-import { openApp, openTab, setOffline, test, uploadImage } from '../support';
-import { getSamplePhotoPath } from '../support/identify-pages';
 import {
     answerSheet,
-    createModerator,
     getButton,
-    openConsole,
-    openEntry,
-} from '../support/moderation-pages';
-import { captureAfterTap, captureConsole, routeApi, stubList } from '../support/moderation-states';
+    getSamplePhotoPath,
+    openApp,
+    openTab,
+    routeApi,
+    setOffline,
+    stubList,
+    test,
+    uploadImage,
+} from '../support';
+import { createModerator, openConsole, openEntry } from '../support/moderation-pages';
+import { captureAfterTap, captureConsole } from '../support/moderation-states';
 
 // Playwright compiles the phone app's files to CommonJS.
 const require = createRequire(import.meta.url);

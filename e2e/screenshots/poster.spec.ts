@@ -6,6 +6,7 @@ import {
     denyPermission,
     emulatePhone,
     findSeries,
+    getButton,
     markItems,
     openApp,
     openSeries,
@@ -16,7 +17,6 @@ import {
 import {
     choosePosterOptions,
     generatePoster,
-    getButton,
     listSampleItems,
     openCollectionMenuItem,
     startWishlistPoster,

@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/server/test-logins';
 import {
     captureScreen,
@@ -6,20 +6,18 @@ import {
     createAccount,
     denyPermission,
     emitPushMessage,
-    getAddress,
+    getApiUrl,
+    getSamplePhotoPath,
     openApp,
     openProfile,
     openTab,
+    pressButton,
+    routeApi,
     searchCollectors,
     setOffline,
     signInAs,
     test,
 } from '../support';
-import { getSamplePhotoPath } from '../support/identify-pages';
-
-function tapButton(page: Page, name: string | RegExp) {
-    return page.getByRole('button', { name }).click();
-}
 
 test('own profile', async ({ page }) => {
     await openApp(page, await signInAs(TEST_LOGINS.collector.email));
@@ -27,20 +25,20 @@ test('own profile', async ({ page }) => {
     await captureScreen(page, 'profile/own');
     await openTab(page, 'Trade list');
     await captureScreen(page, 'profile/own-trade-list-hidden');
-    await tapButton(page, 'followers');
+    await pressButton(page, /followers/);
     await captureScreen(page, 'profile/followers');
-    await tapButton(page, 'Back');
-    await tapButton(page, 'Edit profile');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Edit profile');
     await captureScreen(page, 'profile/edit');
 
     const photoPath = getSamplePhotoPath('desk-moon-jelly');
     await chooseFiles(page.getByRole('button', { name: 'Change photo' }), [photoPath]);
     await page.getByLabel('Display name').fill('');
     await page.getByLabel('Bio').fill('One more box. '.repeat(13));
-    await tapButton(page, 'Save');
+    await pressButton(page, 'Save');
     await captureScreen(page, 'profile/edit-invalid');
     await denyPermission(page, 'gallery');
-    await tapButton(page, 'Change photo');
+    await pressButton(page, 'Change photo');
     await captureScreen(page, 'profile/edit-permission-denied');
 });
 
@@ -49,9 +47,9 @@ test('another collector', async ({ page }) => {
     await openProfile(page, 'crumb_club');
     await page.getByText('spares that you want').waitFor();
     await captureScreen(page, 'profile/other');
-    await tapButton(page, 'spares that you want');
+    await pressButton(page, /spares that you want/);
     await captureScreen(page, 'profile/trade-list');
-    await tapButton(page, 'More options');
+    await pressButton(page, 'More options');
     await captureScreen(page, 'profile/menu');
 });
 
@@ -73,9 +71,9 @@ test('a new account', async ({ page }) => {
     await openApp(page, await createAccount({ name: 'new_shelf' }));
     await openTab(page, 'Profile');
     await captureScreen(page, 'profile/own-empty');
-    await tapButton(page, 'followers');
+    await pressButton(page, /followers/);
     await captureScreen(page, 'profile/followers-empty');
-    await page.route(`${getAddress('E2E_API_URL')}/users/**`, () => undefined);
+    await routeApi(page, '/users/**', () => undefined);
     await openTab(page, 'Following');
     await captureScreen(page, 'profile/following-loading');
 });
@@ -85,14 +83,14 @@ test('a blocked collector', async ({ page }) => {
     await account.api.put(`/blocks/${other.user.id}`);
     await openApp(page, account);
     await openTab(page, 'Profile');
-    await tapButton(page, 'Settings');
-    await tapButton(page, 'Blocked collectors');
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Blocked collectors');
     await captureScreen(page, 'profile/blocked-list');
-    await tapButton(page, `@${other.handle}`);
+    await pressButton(page, /@box_flipper/);
     await captureScreen(page, 'profile/blocked');
-    await tapButton(page, /^Unblock$/);
+    await pressButton(page, 'Unblock');
     await page.getByText('No posts yet').last().waitFor();
-    await tapButton(page, 'Back');
+    await pressButton(page, 'Back');
     await captureScreen(page, 'profile/blocked-list-empty');
 });
 
@@ -110,10 +108,10 @@ test('a profile that loads, fails and is deleted', async ({ page }) => {
 
     await setOffline(page, true);
     await emitPushMessage(page, message);
-    await tapButton(page, /^View$/);
+    await pressButton(page, 'View');
     await captureScreen(page, 'profile/offline');
 
-    const profileUrl = `${getAddress('E2E_API_URL')}/users/${user.id}`;
+    const profileUrl = getApiUrl(`/users/${user.id}`);
     const heldRoutes: Route[] = [];
     await page.route(profileUrl, (route) => heldRoutes.push(route));
     await setOffline(page, false);
@@ -122,7 +120,7 @@ test('a profile that loads, fails and is deleted', async ({ page }) => {
     await captureScreen(page, 'profile/error');
 
     await page.unroute(profileUrl);
-    await tapButton(page, 'Retry');
+    await pressButton(page, 'Retry');
     await captureScreen(page, 'profile/long-text');
 
     await api.delete('/me');
@@ -139,10 +137,10 @@ test.describe('in Japanese', () => {
         await openApp(page, await signInAs(TEST_LOGINS.collector.email));
         await openTab(page, 'マイページ');
         await captureScreen(page, 'profile/own-ja');
-        await tapButton(page, 'フォロワー');
+        await pressButton(page, /フォロワー/);
         await captureScreen(page, 'profile/followers-ja');
-        await tapButton(page, '@crumb_club');
-        await tapButton(page, 'あなたのほしいもの');
+        await pressButton(page, /@crumb_club/);
+        await pressButton(page, /あなたのほしいもの/);
         await captureScreen(page, 'profile/trade-list-ja');
     });
 });

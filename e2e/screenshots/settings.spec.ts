@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '../../dev/server/test-logins';
 import {
     captureScreen,
     createAccount,
-    getAddress,
+    getApiUrl,
     getToggle,
     openApp,
     openSeries,
@@ -49,7 +49,7 @@ test('settings of a visitor, and the guidelines', async ({ page }) => {
     await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'settings/guidelines-offline');
 
-    const communityUrl = `${getAddress('E2E_API_URL')}/community`;
+    const communityUrl = getApiUrl('/community');
     await page.route(communityUrl, () => {});
     await setOffline(page, false);
     await page.getByRole('progressbar').scrollIntoViewIfNeeded();

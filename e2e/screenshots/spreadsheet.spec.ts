@@ -3,10 +3,10 @@ import {
     createAccount,
     expect,
     findSeries,
-    getAddress,
     markItems,
     openApp,
     openSettings,
+    routeApi,
     test,
 } from '../support';
 import { chooseSpreadsheet, openImport, previewSpreadsheet } from '../support/spreadsheet-pages';
@@ -70,7 +70,7 @@ test('nothing to import', async ({ page }) => {
 });
 
 test('before the catalogue is downloaded', async ({ page }) => {
-    await page.route(`${getAddress('E2E_API_URL')}/catalogue/changes*`, (route) => route.abort());
+    await routeApi(page, '/catalogue/changes*', (route) => route.abort());
     await openApp(page, await createAccount());
     await openSettings(page);
     await previewSpreadsheet(page, CHECKLIST);

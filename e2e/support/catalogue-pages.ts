@@ -1,9 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-export async function openTab(page: Page, name: string): Promise<void> {
-    await page.getByRole('tab', { name, exact: true }).click();
-}
-
 export async function openBrand(page: Page, brandName: string): Promise<void> {
     await page.getByRole('button', { name: brandName }).click();
 }

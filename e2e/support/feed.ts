@@ -1,15 +1,10 @@
-import path from 'node:path';
 import type { Post } from '@boxling/contract';
 import type { Locator, Page } from '@playwright/test';
 import { type Account, createUniqueName } from './accounts';
 import { uploadImage } from './api';
-import { openTab } from './catalogue-pages';
+import { openTab, pressButton } from './controls';
 import { chooseFiles } from './device';
-import { SAMPLE_CATALOGUE_DIRECTORY } from './paths';
-
-function getPhotoPath(photoName: string): string {
-    return path.join(SAMPLE_CATALOGUE_DIRECTORY, 'photos', `${photoName}.jpg`);
-}
+import { getSamplePhotoPath } from './paths';
 
 type PostOptions = { text?: string; photoName?: string; itemIds?: string[] };
 
@@ -22,12 +17,8 @@ export async function publishPost(
         itemIds = [],
     }: PostOptions = {}
 ): Promise<Post> {
-    const photoUrls = [await uploadImage(api, getPhotoPath(photoName))];
+    const photoUrls = [await uploadImage(api, getSamplePhotoPath(photoName))];
     return (await api.post<Post>('/posts', { text, photoUrls, itemIds })).data;
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-    await page.getByRole('button', { name, exact: true }).first().click();
 }
 
 export function getPostCard(page: Page, text: string): Locator {
@@ -52,6 +43,9 @@ export async function openComposer(page: Page): Promise<void> {
 
 /** Adds sample photos to a draft that has none, and waits until they are ready. */
 export async function addPhotos(page: Page, photoNames: string[]): Promise<void> {
-    await chooseFiles(page.getByRole('button', { name: 'Gallery' }), photoNames.map(getPhotoPath));
+    await chooseFiles(
+        page.getByRole('button', { name: 'Gallery' }),
+        photoNames.map(getSamplePhotoPath)
+    );
     await page.getByRole('radio', { name: `Photo ${photoNames.length} of` }).waitFor();
 }

@@ -1,19 +1,13 @@
-import path from 'node:path';
 import type { IdentifyStatus } from '@boxling/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Account } from './accounts';
 import { createApiClient } from './api';
 import { openApp } from './app';
-import { openTab } from './catalogue-pages';
+import { openTab } from './controls';
 import { chooseFiles } from './device';
-import { SAMPLE_CATALOGUE_DIRECTORY } from './paths';
 
 /** A new database indexes the sample catalogue while other tests run. */
 export const INDEXING_TIMEOUT_MS = 360_000;
-
-export function getSamplePhotoPath(name: string): string {
-    return path.join(SAMPLE_CATALOGUE_DIRECTORY, 'photos', `${name}.jpg`);
-}
 
 export async function waitUntilIndexed(): Promise<void> {
     const api = createApiClient();

@@ -1,5 +1,5 @@
 import type { Brand, Comment, Item, Page as ListPage, Post, Series } from '@boxling/contract';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { type Account, createAccount, createUniqueName } from './accounts';
 import { openApp } from './app';
 import type { SeriesWithItems } from './catalogue';
@@ -7,16 +7,6 @@ import { openSettings } from './settings-pages';
 
 export function createModerator(): Promise<Account> {
     return createAccount({ name: 'moderator', role: 'moderator' });
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-    return scope.getByRole('button', { name, exact: true });
-}
-
-/** Taps a button of the open sheet and waits until the sheet has closed. */
-export async function answerSheet(page: Page, buttonName: string): Promise<void> {
-    await getButton(page.getByRole('dialog'), buttonName).click();
-    await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 export async function openConsole(

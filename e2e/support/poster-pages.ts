@@ -3,14 +3,10 @@ import type { Locator, Page } from '@playwright/test';
 import { type Account, createAccount, createUniqueName } from './accounts';
 import { openApp } from './app';
 import { findSeries, markItems } from './catalogue';
-import { openTab } from './catalogue-pages';
+import { getButton, openTab } from './controls';
 import { receiveSharedFile } from './device';
 
 const SAMPLE_SERIES_NAMES = ['Deep Sea', 'Fruit Market', 'Little Bakery', 'Night Sky', 'Odd Jobs'];
-
-export function getButton(page: Page, name: string): Locator {
-    return page.getByRole('button', { name, exact: true });
-}
 
 export function getPreview(page: Page): Locator {
     return page.getByRole('img', { name: /^Preview of/ });

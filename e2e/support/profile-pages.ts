@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab } from './catalogue-pages';
+import { openTab } from './controls';
 
 export async function searchCollectors(page: Page, text: string): Promise<void> {
     await openTab(page, 'Profile');

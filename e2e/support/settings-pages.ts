@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab } from './catalogue-pages';
+import { openTab } from './controls';
 
 /** Opens Settings from any tab. */
 export async function openSettings(page: Page): Promise<void> {
