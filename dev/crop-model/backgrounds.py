@@ -32,6 +32,24 @@ def draw_books() -> Image.Image:
     return rotate_image(image, choice([90, 90, 90, 0]))
 
 
+def draw_leaf() -> Image.Image:
+    """Draws a leaf whose stalk ends at the centre of the image, about which it is rotated."""
+    image = Image.new("RGBA", (randint(12, 28), 140))
+    draw = ImageDraw.Draw(image)
+    green = (randint(30, 100), randint(90, 180), randint(20, 90))
+    tip, middle = randint(0, 25), image.width / 2
+    draw.ellipse([0, tip + 5, image.width, tip + randint(28, 45)], green)
+    draw.polygon([(middle, tip - 3), (2, tip + 14), (image.width - 2, tip + 14)], green)
+    draw.line([middle, tip + 8, middle, 70], tuple(channel + 30 for channel in green), 2)
+    return apply_shading(image, 3, 8, 0.25)
+
+
+def draw_pen() -> Image.Image:
+    image = Image.new("RGBA", (5, 140))
+    ImageDraw.Draw(image).rectangle([0, randint(5, 35), 5, 70], pick_colour())
+    return image
+
+
 def draw_container() -> Image.Image:
     """Draws a mug, bottle, pen holder or plant pot."""
     image = Image.new("RGBA", (100, 130))
@@ -45,12 +63,8 @@ def draw_container() -> Image.Image:
         draw.rectangle([38, top - 15, 62, top + 5], pick_colour())
     else:
         for _ in range(randint(3, 12)):
-            green = (randint(20, 90), randint(80, 180), randint(20, 90))
-            leaf = Image.new("RGBA", (randint(10, 22) if kind == "plant" else 5, 140))
-            fill = green if kind == "plant" else pick_colour()
-            ImageDraw.Draw(leaf).ellipse([0, randint(0, 25), leaf.width, randint(50, 75)], fill)
-            leaf = rotate_image(leaf, gauss(0, 28))
-            paste_layer(image, leaf, 50 - leaf.width / 2, top - leaf.height / 2)
+            stem = rotate_image(draw_leaf() if kind == "plant" else draw_pen(), gauss(0, 30))
+            paste_layer(image, stem, 50 - stem.width / 2, top - stem.height / 2)
     draw.rounded_rectangle([24, top, 76, 129], randint(4, 16), colour)
     if kind == "bottle":
         draw.rectangle([24, 75, 76, randint(85, 115)], pick_colour())
@@ -62,6 +76,12 @@ def draw_container() -> Image.Image:
 def draw_carton() -> Image.Image:
     image = Image.new("RGBA", (randint(50, 100), randint(60, 120)), pick_colour())
     draw_shapes(image, randint(0, 9), 0.6)
+    if random() < 0.5:
+        logo = Image.new("RGBA", (randint(24, 44),) * 2)
+        ImageDraw.Draw(logo).ellipse([0, 0, *logo.size], pick_colour(), pick_colour(), 2)
+        draw_shapes(logo, 2, 0.4)
+        draw_text(logo, 4, logo.height / 2, 9, pick_colour())
+        paste_layer(image, logo, (image.width - logo.width) / 2, randint(6, 25))
     for _ in range(randint(0, 3)):
         draw_text(image, randint(4, 20), uniform(0, image.height), randint(7, 16), pick_colour())
     ImageDraw.Draw(image).rectangle([0, 0, randint(0, 20), image.height], pick_colour())
@@ -116,14 +136,15 @@ def draw_background(upright: list[Image.Image], flat: list[Image.Image]) -> Imag
     image = Image.new("RGB", (side, side), pick_colour(0.45))
     horizon = 0 if random() < 0.12 else randint(40, 170)
     surface = Image.new("RGB", (side, side - horizon), pick_colour(0.65))
-    surface = apply_shading(surface, choice([3, 6, 60]), choice([6, 40, 70]), uniform(0, 0.1))
+    grain = uniform(0, choice([0.08, 0.08, 0.1, 0.35]))
+    surface = apply_shading(surface, choice([3, 6, 60]), choice([6, 40, 70]), grain)
     for _ in range(choice([0, 0, 1, 2, 3])):
         layer = choice(flat)
         y = uniform(0, surface.height) - layer.height / 3
         paste_layer(surface, layer, uniform(0, side) - layer.width / 2, y)
     image.paste(surface, (0, horizon))
     for _ in range(choice([0, 1, 2, 3, 4, 5, 6, 8])):
-        layer, scale = choice(upright), uniform(0.5, 1.3)
+        layer, scale = choice(upright), uniform(0.5, 1.45)
         layer = resize_image(layer, layer.width * scale * uniform(0.9, 1.4), layer.height * scale)
         bottom = horizon + uniform(-25, 55)
         paste_layer(image, layer, uniform(0, side) - layer.width / 2, bottom - layer.height)

@@ -40,6 +40,12 @@ def draw_shadow(image: Image.Image, x: float, y: float, width: float) -> None:
     ImageDraw.Draw(image, "RGBA").ellipse(rect, (0, 0, 0, randint(0, 80)))
 
 
+def tint_background(image: Image.Image, figure: Image.Image) -> Image.Image:
+    """Blends one of the figure's colours into `image`, which lowers the contrast between them."""
+    colour = figure.getpixel((figure.width // 2, randint(0, figure.height - 1)))[:3]
+    return Image.blend(image, Image.new("RGB", image.size, colour), uniform(0.2, 0.6))
+
+
 def create_composite(
     background: Image.Image, figures: list[Image.Image]
 ) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
@@ -53,6 +59,8 @@ def create_composite(
         paste_layer(image, other, x, uniform(-0.2, 0.5) * CANVAS_SIDE)
     figure = scale_figure(choice(figures), height, aspect_ratio)
     x, y = pick_offset(figure.width), pick_offset(figure.height)
+    if random() < 0.3:
+        image = tint_background(image, figure)
     draw_shadow(image, x, y + figure.height, figure.width)
     paste_layer(image, figure, x, y)
     if random() < 0.3:

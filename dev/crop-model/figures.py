@@ -37,7 +37,10 @@ def draw_toy() -> Image.Image:
     draw.rounded_rectangle([64 - head, 0, 64 + head, neck], randint(8, 30), choice(palette))
     alpha = image.getchannel("A")
     draw_shapes(image, randint(0, 12), 0.3)
-    draw_shapes(image, randint(40, 160), 0.08)
+    plain_band = choice([(0, 0, 128, neck // 2), (0, hip, 128, 128)])
+    plain_part = image.crop(plain_band)
+    draw_shapes(image, randint(30, 160), 0.08)
+    image.paste(plain_part, plain_band)
     image.putalpha(alpha)
     return trim_transparency(apply_shading(image, 12, 10, 0.18))
 
@@ -60,7 +63,7 @@ def recolour_figure(image: Image.Image) -> Image.Image:
         pixels[..., :3] = pixels[..., np.random.permutation(3)]
     if random() < 0.08:
         pixels[..., :3] = 255 - pixels[..., :3]
-    pixels[..., :3] = 255 * uniform(0.65, 1) * (pixels[..., :3] / 255) ** uniform(0.8, 1.7)
+    pixels[..., :3] = 255 * uniform(0.7, 1) * (pixels[..., :3] / 255) ** uniform(0.7, 1.6)
     saturation = uniform(0, 0.5) if random() < 0.2 else uniform(0.6, 1.2)
     image = ImageEnhance.Color(Image.fromarray(pixels)).enhance(saturation)
     return apply_shading(image, 3, 3, uniform(0, 0.18))

@@ -13,6 +13,8 @@ HIDDEN_LAYERS = [(8, 2, 1), (16, 2, 1), (24, 2, 1), (24, 1, 1), (24, 1, 2), (24,
 BOX_CHANNEL_COUNT = 5
 # Per cell: a 2 x 2 patch of the figure's mask. It is a training target only.
 MASK_CHANNEL_COUNT = 4
+# Cost of an edge inside the figure, relative to one equally far outside it.
+CUT_PENALTY = 2.5
 
 
 def build_network() -> nn.Sequential:
@@ -35,13 +37,14 @@ def compute_loss(output: Tensor, masks: Tensor, boxes: Tensor) -> Tensor:
     offsets = (centres - (start + end) / 2) / size
     cell_weights = (-offsets.square().sum(1) / (2 * 0.15**2)).flatten(1).softmax(1)
     expected_distances = torch.cat([centres - start, end - centres], 1)
-    errors = (output[:, 1:BOX_CHANNEL_COUNT] - expected_distances).abs() / size.repeat(1, 2, 1, 1)
+    excess = (output[:, 1:BOX_CHANNEL_COUNT] - expected_distances) / size.repeat(1, 2, 1, 1)
+    errors = torch.maximum(excess, -CUT_PENALTY * excess)
 
     box_loss = (errors.sum(1).flatten(1) * cell_weights).sum(1).mean()
     score_loss = functional.cross_entropy(output[:, 0].flatten(1), cell_weights)
     mask_logits = functional.pixel_shuffle(output[:, BOX_CHANNEL_COUNT:], 2)[:, 0]
     mask_loss = functional.binary_cross_entropy_with_logits(mask_logits, masks)
-    return 2 * box_loss + score_loss + 4 * mask_loss
+    return 1.3 * box_loss + score_loss + 4 * mask_loss
 
 
 def quantise_layer(convolution: nn.Conv2d, filter_count: int) -> dict:

@@ -53,9 +53,8 @@ def train_network(dataset: list[np.ndarray], step_count: int) -> nn.Sequential:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--steps", type=int, default=12_000)
+    parser.add_argument("--steps", type=int, default=14_000)
     parser.add_argument("--output", type=Path, default=MODEL_PATH)
-    parser.add_argument("--exclude-brand", help="name of a brand directory to hold out")
     arguments = parser.parse_args()
 
     random.seed(SEED)
@@ -63,7 +62,6 @@ def main() -> None:
     torch.manual_seed(SEED)
     torch.set_num_threads(1)
     paths = sorted(ITEM_DIRECTORY.rglob("*.webp"))
-    paths = [path for path in paths if arguments.exclude_brand not in path.parts]
     network = train_network(create_dataset(paths, COMPOSITE_COUNT), arguments.steps)
     export_network(network, arguments.output)
 

@@ -10,9 +10,9 @@ export const DEFAULT_CROP_RECT: CropRect = { x: 0.1, y: 0.08, w: 0.8, h: 0.84 };
 
 /** Proposals that overlap the best one by this IoU count as the same figure. */
 const SAME_FIGURE_IOU = 0.4;
-const MIN_CONFIDENCE = 0.35;
+const MIN_CONFIDENCE = 0.6;
 /** Margin per side, as a fraction of the box: a cut figure matches worse than a loose one. */
-const MARGIN = 0.06;
+const MARGIN = 0.04;
 const MIN_SUGGESTED_SIZE = { width: 0.15, height: 0.15 };
 
 function sumProbabilities(proposals: BoxProposal[]): number {

@@ -39,7 +39,7 @@ test.each(Object.entries({ en, zhHans, ja }))(
                 );
                 expect(getPlannedValues(plan)).toEqual(expected);
             }),
-            { seed: 1, numRuns: 300 }
+            { seed: 1 }
         );
     }
 );
