@@ -140,7 +140,7 @@ test.describe('in Japanese', () => {
         await pressButton(page, /フォロワー/);
         await captureScreen(page, 'profile/followers-ja');
         await pressButton(page, /@crumb_club/);
-        await pressButton(page, /あなたのほしいもの/);
+        await pressButton(page, /あなたの欲しいもの/);
         await captureScreen(page, 'profile/trade-list-ja');
     });
 });

@@ -18,7 +18,6 @@ type PagedQueryOptions = {
     /** Path of an API call that returns `{ data, nextCursor }`. */
     url: string;
     params?: Record<string, string>;
-    isEnabled?: boolean;
 };
 
 export type PagedQuery<Entry> = {
@@ -40,7 +39,6 @@ export function usePagedQuery<Entry>({
     queryKey,
     url,
     params,
-    isEnabled,
 }: PagedQueryOptions): PagedQuery<Entry> {
     const queryClient = useQueryClient();
 
@@ -54,7 +52,6 @@ export function usePagedQuery<Entry>({
             queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
             initialPageParam: null,
             getNextPageParam: (page) => page.nextCursor,
-            enabled: isEnabled,
         });
 
     const refreshMutation = useMutation({

@@ -1,3 +1,4 @@
 export * from './fake-api';
 export * from './fake-services';
+export * from './press-button';
 export * from './render-screen';

@@ -35,6 +35,13 @@ export const common = {
         title: 'Something went wrong',
         message: 'Your collection is safe. Try again to pick up where you left off.',
     },
+    permission: {
+        cameraTitle: 'Camera access is off',
+        cameraMessage: 'To take a photo, allow camera access for Boxling in your phone’s settings.',
+        galleryTitle: 'Photo access is off',
+        galleryMessage:
+            'To choose photos, allow photo access for Boxling in your phone’s settings.',
+    },
     discard: {
         title: 'Discard your changes?',
         message: 'They haven’t been saved yet.',

@@ -72,14 +72,6 @@ export const feed = {
         busyTitle: 'Your last post is on its way',
         busyMessage: 'You can start the next one as soon as it’s sent.',
     },
-    permission: {
-        cameraTitle: 'Camera access is off',
-        cameraMessage:
-            'To take a photo for your post, allow camera access in your phone’s settings.',
-        galleryTitle: 'Photo access is off',
-        galleryMessage:
-            'To choose photos for your post, allow photo access in your phone’s settings.',
-    },
     tags: {
         title: 'Tag figures',
         optional: 'Optional',

@@ -75,8 +75,6 @@ export const profile = {
         addPhoto: 'Add photo',
         changePhoto: 'Change photo',
         removePhoto: 'Remove photo',
-        deniedTitle: 'Photo access is off',
-        deniedMessage: 'Allow Boxling to use your photos in Settings, then choose one again.',
         displayName: 'Display name',
         displayNameRule: 'Enter a name of up to {{max}} characters.',
         bio: 'Bio',

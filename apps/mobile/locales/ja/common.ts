@@ -38,6 +38,12 @@ export const common: Translation<typeof en.common> = {
         title: '問題が発生しました',
         message: 'コレクションは無事です。もう一度お試しください。',
     },
+    permission: {
+        cameraTitle: 'カメラへのアクセスがオフです',
+        cameraMessage: '写真を撮るには、端末の設定でカメラへのアクセスを許可してください。',
+        galleryTitle: '写真へのアクセスがオフです',
+        galleryMessage: '写真を選ぶには、端末の設定で写真へのアクセスを許可してください。',
+    },
     discard: {
         title: '変更を破棄しますか？',
         message: '変更はまだ保存されていません。',

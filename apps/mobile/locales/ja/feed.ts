@@ -22,7 +22,7 @@ export const feed: Translation<typeof en.feed> = {
         latestMessage: '最初の開封結果を投稿してみませんか。',
         compose: '投稿する',
         signedOutTitle: 'コレクターをフォローしよう',
-        signedOutMessage: 'サインインしてフォローすると、投稿がここに表示されます。',
+        signedOutMessage: 'ログインしてフォローすると、投稿がここに表示されます。',
     },
     post: {
         title: '投稿',
@@ -59,7 +59,7 @@ export const feed: Translation<typeof en.feed> = {
         promptTitle: 'お気に入りを見せよう',
         photoLimit: '写真は{{max}}枚まで追加できます。',
         preparing: '写真を準備中…',
-        gallery: 'ライブラリ',
+        gallery: 'アルバム',
         camera: 'カメラ',
         addPhotos: '写真を追加',
         photoPosition: '写真{{total}}枚中{{position}}枚目',
@@ -74,12 +74,6 @@ export const feed: Translation<typeof en.feed> = {
         offline: 'オフラインです。下書きは保存され、あとで投稿できます。',
         busyTitle: '前の投稿を送信中です',
         busyMessage: '送信が終わると、次の投稿を作成できます。',
-    },
-    permission: {
-        cameraTitle: 'カメラへのアクセスがオフです',
-        cameraMessage: '投稿する写真を撮るには、端末の設定でカメラへのアクセスを許可してください。',
-        galleryTitle: '写真へのアクセスがオフです',
-        galleryMessage: '投稿する写真を選ぶには、端末の設定で写真へのアクセスを許可してください。',
     },
     tags: {
         title: 'タグを追加',
@@ -132,7 +126,7 @@ export const feed: Translation<typeof en.feed> = {
         detailsInvalid: '問題を{{max}}文字以内で入力してください。',
         send: '報告を送信',
         sent: '報告を送信しました。ありがとうございます。',
-        guidelines: 'コミュニティガイドライン',
+        guidelines: 'ガイドライン',
     },
     block: {
         action: '@{{handle}}をブロック',

@@ -32,6 +32,12 @@ export const common: Translation<typeof en.common> = {
     offline: { title: '当前离线', message: '此功能需要联网。你的收藏离线也能使用。' },
     failure: { title: '加载失败' },
     crash: { title: '出了点问题', message: '你的收藏不受影响。请重试以继续。' },
+    permission: {
+        cameraTitle: '相机权限未开启',
+        cameraMessage: '要拍照，请在手机设置中允许 Boxling 使用相机。',
+        galleryTitle: '照片权限未开启',
+        galleryMessage: '要选择照片，请在手机设置中允许 Boxling 访问照片。',
+    },
     discard: {
         title: '放弃修改？',
         message: '修改尚未保存。',

@@ -1,8 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/features/auth';
+import { takeDeferredAction } from '@/features/auth/deferred-action';
 import { setIsOnline } from '@/lib/connectivity';
-import { createFakeServices, FAKE_PHOTO, fakeApi, renderScreen, replyWithError } from '@/test';
+import {
+    createFakeServices,
+    FAKE_PHOTO,
+    fakeApi,
+    pressButton,
+    renderScreen,
+    replyWithError,
+} from '@/test';
 import { clearDraft } from '../draft/lifecycle';
 import { addDraftPhoto } from '../draft/photos';
 import { publishDraft } from '../draft/publish';
@@ -23,8 +31,6 @@ beforeEach(async () => {
     fakeApi.onPost('/posts').reply(201, POST);
 });
 
-const pressButton = async (name: string) =>
-    fireEventAsync.press(await screen.findByRole('button', { name }));
 const listRequests = () => fakeApi.history.map(({ method, url }) => `${method} ${url}`);
 const listPostRequests = () => fakeApi.history.post.filter(({ url }) => url === '/posts');
 const renderComposer = (params = {}) => renderScreen(ComposeScreen, { params, services });
@@ -90,6 +96,25 @@ describe('the composer', () => {
 
         expect(await screen.findByText(/^Offline\. Try again/)).toBeOnTheScreen();
         expect(screen.getByLabelText('Caption')).toHaveDisplayValue('First version');
+    });
+
+    test('publishes nothing when another account signs in after the session expired', async () => {
+        await renderScreen(ComposeScreen, { params: {}, services, user: null });
+        await pressButton('Publish');
+        await act(async () => clearDraft(services.files));
+
+        await act(async () => takeDeferredAction()());
+
+        expect(listRequests()).toEqual([]);
+    });
+
+    test('keeps the draft when the session expires during publishing', async () => {
+        fakeApi.onPost('/posts').reply(replyWithError('unauthenticated'));
+        await renderComposer();
+
+        await act(() => publishDraft(services));
+
+        expect(useDraftStore.getState()).toMatchObject({ text: 'First version', photos: [{}, {}] });
     });
 
     test('keeps nothing of the draft after a sign-out', async () => {

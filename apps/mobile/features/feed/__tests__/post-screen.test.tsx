@@ -1,8 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { queryClient } from '@/lib/query-client';
-import { fakeApi, renderScreen, replyWithError, TEST_USER } from '@/test';
+import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
 import { PostScreen } from '../screens/post-screen';
+import { ReportScreen } from '../screens/report-screen';
 import { COMMENT, POST } from './fixtures';
 
 const POST_URL = `/posts/${POST.id}`;
@@ -14,8 +16,6 @@ beforeEach(() => {
     fakeApi.onGet(COMMENTS_URL).reply(200, { data: [], nextCursor: null });
 });
 
-const pressButton = async (name: string) =>
-    fireEventAsync.press(await screen.findByRole('button', { name }));
 const typeComment = async (text: string) =>
     fireEventAsync.changeText(await screen.findByLabelText('Add a comment'), text);
 const pullToRefresh = () =>
@@ -63,6 +63,45 @@ test('a typed comment survives the cache reset of a sign-in', async () => {
 
     await screen.findByRole('button', { name: 'Retry' });
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Nice find');
+});
+
+test('a comment refused by an expired session stays in the input', async () => {
+    fakeApi.onPost(COMMENTS_URL).reply(replyWithError('unauthenticated'));
+    await renderScreen(PostScreen, { params });
+    await typeComment('Nice find');
+
+    await pressButton('Send comment');
+
+    await screen.findByText(/^Your session has ended/);
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Nice find');
+});
+
+test('a report refused by an expired session leads to sign-in when sent again', async () => {
+    fakeApi.onPost('/reports').reply(replyWithError('unauthenticated'));
+    const { navigation } = await renderScreen(ReportScreen, {
+        params: { targetType: 'post', targetId: POST.id },
+    });
+    await fireEventAsync.press(screen.getByRole('radio', { name: /Spam/ }));
+    await pressButton('Send report');
+    await screen.findByText(/^Your session has ended/);
+
+    await pressButton('Send report');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test('the comments scroll by the height that the keyboard gains', async () => {
+    await renderScreen(PostScreen, { params });
+    await screen.findByText('No comments yet');
+    const [, emitShow] = KeyboardEvents.addListener.mock.calls.findLast(
+        ([eventName]) => eventName === 'keyboardDidShow'
+    );
+    const { scrollTo } = ScrollView.prototype;
+    scrollTo.mockClear();
+
+    for (const height of [300, 300, 350]) emitShow({ height });
+
+    expect(scrollTo.mock.calls.map(([{ y }]) => y)).toEqual([300, 50]);
 });
 
 test('deleting one’s own comment, once confirmed, leaves a placeholder', async () => {

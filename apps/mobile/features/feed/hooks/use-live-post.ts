@@ -19,11 +19,10 @@ export function useLivePost(postId: string): LivePost {
     const { data, error } = useQuery({
         queryKey: QUERY_KEYS.forPost(postId),
         queryFn: ({ signal }) => loadPost(postId, signal),
-        initialData: () => findListedEntry<Post>(QUERY_KEYS.postLists, postId),
         staleTime: 0,
     });
     // Signing in resets the cache. Keeping the post keeps the screen, and a typed comment, in place.
-    const [post, setPost] = useState(data);
+    const [post, setPost] = useState(() => findListedEntry<Post>(QUERY_KEYS.postLists, postId));
     if (data && data !== post) setPost(data);
 
     const comments = usePagedQuery<Comment>({

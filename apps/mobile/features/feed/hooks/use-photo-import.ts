@@ -1,14 +1,12 @@
 import { LIMITS } from '@boxling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '@/components/action-sheet';
+import { offerSystemSettings, type PhotoSource } from '@/components/offer-system-settings';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useServices } from '@/services/context';
 import type { LocalImage } from '@/services/types';
 import { addDraftPhoto } from '../draft/photos';
 import { useDraftStore } from '../draft/store';
-
-type PhotoSource = 'gallery' | 'camera';
 
 export type PhotoImport = {
     /** Photos that are being resized and are not in the draft yet. */
@@ -37,15 +35,6 @@ export function usePhotoImport(): PhotoImport {
         }
     }
 
-    async function explainDeniedPermission(source: PhotoSource): Promise<void> {
-        const shouldOpenSettings = await confirmAction({
-            title: t(`permission.${source}Title`),
-            message: t(`permission.${source}Message`),
-            confirmLabel: t('common:openSettings'),
-        });
-        if (shouldOpenSettings) await services.systemSettings.openSettings();
-    }
-
     async function pickImages(source: PhotoSource): Promise<void> {
         const { photoPicker } = services;
         const photoCount = useDraftStore.getState().photos.length + pendingCount;
@@ -54,7 +43,7 @@ export function usePhotoImport(): PhotoImport {
                 ? await photoPicker.takePhoto()
                 : await photoPicker.pickPhotos(LIMITS.postPhotoCount - photoCount);
         if (result.status === 'picked') await importImages(result.images);
-        if (result.status === 'denied') await explainDeniedPermission(source);
+        if (result.status === 'denied') await offerSystemSettings(services.systemSettings, source);
     }
 
     return {

@@ -30,15 +30,6 @@ export function findDraftErrors({ text, photos }: Draft): DraftError[] {
     return errors;
 }
 
-export function movePhoto(
-    photos: DraftPhoto[],
-    photo: DraftPhoto,
-    targetIndex: number
-): DraftPhoto[] {
-    const otherPhotos = photos.filter(({ id }) => id !== photo.id);
-    return [...otherPhotos.slice(0, targetIndex), photo, ...otherPhotos.slice(targetIndex)];
-}
-
 /** Appends the new ones of `addedTags`, up to the limit of a post. */
 export function mergeTags(tags: PostTag[], addedTags: PostTag[]): PostTag[] {
     const tagsByItemId = new Map([...tags, ...addedTags].map((tag) => [tag.itemId, tag]));

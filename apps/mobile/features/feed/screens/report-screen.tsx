@@ -22,6 +22,7 @@ import { SelectionMark } from '@/components/selection-mark';
 import { Text } from '@/components/text';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useRequireSignIn } from '@/features/auth';
 import { createReport } from '../api';
 
 const CHOICES = [...REPORT_REASON_CODES, 'other'] as const;
@@ -30,6 +31,7 @@ type Choice = (typeof CHOICES)[number];
 export function ReportScreen({ route }: StaticScreenProps<ReportTarget>): ReactElement {
     const { t } = useTranslation('feed');
     const navigation = useNavigation();
+    const requireSignIn = useRequireSignIn();
     const target = route.params;
     const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
     const { control, handleSubmit, formState } = useForm({
@@ -43,7 +45,7 @@ export function ReportScreen({ route }: StaticScreenProps<ReportTarget>): ReactE
     });
 
     function sendReport(reason: string): void {
-        mutate({ ...target, reason }, { onSuccess: closeScreen });
+        requireSignIn(() => mutate({ ...target, reason }, { onSuccess: closeScreen }));
     }
 
     function closeScreen(): void {

@@ -12,6 +12,12 @@ test('posts fill rows of three in order', () => {
     expect(rows.map(({ posts }) => posts.map(({ id }) => id))).toEqual([['a', 'b', 'c'], ['d']]);
 });
 
+test('a deleted post takes no cell', () => {
+    const [row] = buildPostRows([{ id: 'a', deleted: true }, { id: 'b' }]);
+
+    expect(row.posts).toEqual([{ id: 'b' }]);
+});
+
 test('each section of a trade list starts a new row under its heading', () => {
     const tradeList = { spares: createEntries('a'), wanted: createEntries('b') };
 

@@ -1,7 +1,10 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setIsOnline } from '@/lib/connectivity';
-import { fakeApi, renderScreen, replyWithError, TEST_USER } from '@/test';
+import { queryClient } from '@/lib/query-client';
+import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
+import { PROFILE_LIST_KEY } from '../cache';
 import { PushListener } from '../components/push-listener';
+import { BlockedCollectorsScreen } from '../screens/blocked-collectors-screen';
 import { EditProfileScreen } from '../screens/edit-profile-screen';
 import { MyProfileScreen } from '../screens/my-profile-screen';
 import { ProfileScreen } from '../screens/profile-screen';
@@ -13,10 +16,6 @@ const PROFILE = {
     isFollowedByViewer: false,
     followsViewer: false,
 };
-
-async function pressButton(name: string) {
-    await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 function renderProfile(user = TEST_USER) {
     fakeApi.onGet(`/users/${PROFILE.id}`).reply(200, PROFILE);
@@ -53,6 +52,26 @@ describe('the Follow button', () => {
 
         expect(navigation.getCurrentRoute().name).toBe('SignIn');
     });
+});
+
+test('a profile opened from a list shows no follow of the account that signed out', async () => {
+    const page = { data: [{ ...PROFILE, isFollowedByViewer: true }], nextCursor: null };
+    queryClient.setQueryData([PROFILE_LIST_KEY, '/users'], { pages: [page], pageParams: [null] });
+    fakeApi.onGet().networkError();
+    await renderScreen(ProfileScreen, { params: { userId: PROFILE.id } });
+    await screen.findByText('Unfollow');
+
+    await act(() => queryClient.resetQueries());
+
+    await waitFor(() => expect(screen.queryByText('Unfollow')).not.toBeOnTheScreen());
+});
+
+test('Blocked collectors offers sign-in when the session has expired', async () => {
+    fakeApi.onGet('/me/blocks').reply(replyWithError('unauthenticated'));
+
+    await renderScreen(BlockedCollectorsScreen);
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 describe('Edit profile', () => {
@@ -102,4 +121,18 @@ test('a push message about a comment opens its post', async () => {
         name: 'Post',
         params: { postId: 'post-id' },
     });
+});
+
+test('a push message about a comment on the open post shows no toast', async () => {
+    const { navigation, services } = await renderScreen(PushListener, { routeNames: ['Post'] });
+    const [emitMessage] = services.push.onMessage.mock.lastCall;
+    await act(async () => navigation.navigate('Post', { postId: 'open-post' }));
+
+    for (const postId of ['other-post', 'open-post']) {
+        await act(async () =>
+            emitMessage({ type: 'comment', postId, handle: 'kit', text: postId })
+        );
+    }
+
+    expect(await screen.findByText(/^kit commented/)).toHaveTextContent(/other-post/);
 });

@@ -2,10 +2,10 @@ import type { User } from '@boxling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { confirmAction } from '@/components/action-sheet';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { offerSystemSettings } from '@/components/offer-system-settings';
 import { showErrorToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { useServices } from '@/services/context';
@@ -22,24 +22,15 @@ type AvatarPickerProps = {
 };
 
 export function AvatarPicker({ user, value, onChange }: AvatarPickerProps): ReactElement {
-    const { t } = useTranslation(['profile', 'common']);
+    const { t } = useTranslation('profile');
     const styles = useStyles();
     const { photoPicker, imageEditor, systemSettings } = useServices();
     const avatarUrl = value === undefined ? user.avatarUrl : (value?.uri ?? null);
 
-    async function offerSystemSettings(): Promise<void> {
-        const isAccepted = await confirmAction({
-            title: t('edit.deniedTitle'),
-            message: t('edit.deniedMessage'),
-            confirmLabel: t('common:openSettings'),
-        });
-        if (isAccepted) await systemSettings.openSettings();
-    }
-
     async function pickAvatar(): Promise<void> {
         try {
             const result = await photoPicker.pickCroppedPhoto(CROPPER_OPTIONS);
-            if (result.status === 'denied') await offerSystemSettings();
+            if (result.status === 'denied') await offerSystemSettings(systemSettings, 'gallery');
             if (result.status !== 'picked') return;
             onChange(
                 await imageEditor.renderImage(result.images[0], {

@@ -1,12 +1,8 @@
 import type { Profile } from '@boxling/contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentType, ReactElement } from 'react';
-import { ErrorState } from '@/components/error-state';
 import { ListGroupCell } from '@/components/list-group';
-import { PagedListFooter } from '@/components/paged-list-footer';
-import { useBottomInset } from '@/components/use-bottom-inset';
+import { PagedList } from '@/components/paged-list';
 import type { PagedQuery } from '@/lib/use-paged-query';
-import { SCREEN_MARGIN } from '@/theme';
 import { CollectorRow, CollectorRowsSkeleton } from './collector-row';
 
 type CollectorListProps = {
@@ -17,33 +13,12 @@ type CollectorListProps = {
     header?: ReactElement;
 };
 
-export function CollectorList({
-    query,
-    RowAction,
-    emptyState,
-    header,
-}: CollectorListProps): ReactElement {
-    const paddingBottom = useBottomInset() + SCREEN_MARGIN;
-    if (query.status === 'pending') return <CollectorRowsSkeleton />;
-    if (query.status === 'error') return <ErrorState error={query.error} onRetry={query.retry} />;
+export function CollectorList({ query, RowAction, ...props }: CollectorListProps): ReactElement {
     return (
-        <FlashList
-            data={query.entries}
+        <PagedList
+            query={query}
             keyExtractor={(profile) => profile.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            refreshing={query.isRefreshing}
-            onRefresh={query.refresh}
-            onEndReached={query.loadMore}
-            contentContainerStyle={{
-                paddingTop: 12,
-                paddingHorizontal: SCREEN_MARGIN,
-                paddingBottom,
-            }}
-            ListHeaderComponent={query.entries.length > 0 ? header : null}
-            ListEmptyComponent={emptyState}
-            ListFooterComponent={<PagedListFooter query={query} />}
+            skeleton={<CollectorRowsSkeleton />}
             renderItem={({ item: profile, index }) => (
                 <ListGroupCell isFirst={index === 0} isLast={index === query.entries.length - 1}>
                     {/* The key keeps a recycled row from showing another collector's request. */}
@@ -53,6 +28,7 @@ export function CollectorList({
                     />
                 </ListGroupCell>
             )}
+            {...props}
         />
     );
 }

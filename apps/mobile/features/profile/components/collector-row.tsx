@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
     fullWidth: { minWidth: '100%' },
     names: { flex: 1 },
-    skeleton: { marginTop: 12, marginHorizontal: SCREEN_MARGIN },
+    skeleton: { marginHorizontal: SCREEN_MARGIN },
     skeletonLines: { gap: 8 },
 });

@@ -15,7 +15,7 @@ import { ProfileSummary, ProfileSummarySkeleton } from './profile-summary';
 import { ProfileView } from './profile-view';
 
 export function OtherProfile({ userId }: { userId: string }): ReactElement {
-    const { data: profile, error, refetch } = useProfile(userId);
+    const { profile, error, refetch } = useProfile(userId);
     // A cached profile outlasts a network error, but not a block or a deletion.
     const isUnavailable = hasErrorCode(error, 'blocked') || hasErrorCode(error, 'not_found');
 

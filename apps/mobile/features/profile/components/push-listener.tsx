@@ -13,8 +13,16 @@ export function PushListener(): null {
     const { push } = useServices();
     const userId = useCurrentUser()?.id;
 
+    function isPostOpen(postId: string): boolean {
+        const route = navigation.getState()?.routes.at(-1);
+        const params = route?.params ?? {};
+        return route?.name === 'Post' && 'postId' in params && params.postId === postId;
+    }
+
     const showMessage = useEffectEvent((message: PushMessage) => {
         const isComment = message.type === 'comment';
+        // An open post shows the comment itself, and a toast would cover its input.
+        if (isComment && isPostOpen(message.postId)) return;
         // `navigate` would replace a post or profile that is on screen.
         const navigationAction = isComment
             ? StackActions.push('Post', { postId: message.postId })

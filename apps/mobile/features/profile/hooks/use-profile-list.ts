@@ -1,7 +1,7 @@
 import type { Profile } from '@boxling/contract';
 import { type PagedQuery, usePagedQuery } from '@/lib/use-paged-query';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus';
 import { PROFILE_LIST_KEY } from '../cache';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
 
 /**
  * Loads the profiles at `url`. The list is refetched on focus and not after an unfollow, so the

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useItemDetails } from '@/features/catalogue';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus';
 import { fetchTradeList } from '../api';
 import { TRADE_LIST_KEY } from '../cache';
 import { buildTradeSections, type TradeSection } from '../rules/trade-sections';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
 
 export type TradeListQuery = {
     /** Undefined until the list has loaded, and for a user who does not show it. */

@@ -16,8 +16,10 @@ function splitIntoRows<Cell>(cells: Cell[]): Cell[][] {
     );
 }
 
+/** A post that was deleted after the list loaded has no photo, so it is left out. */
 export function buildPostRows(allPosts: Post[]): GridRow[] {
-    return splitIntoRows(allPosts).map((posts, index) => ({
+    const visiblePosts = allPosts.filter((post) => !post.deleted);
+    return splitIntoRows(visiblePosts).map((posts, index) => ({
         key: `posts ${index}`,
         type: 'posts',
         posts,

@@ -7,34 +7,47 @@ import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { SignInPrompt, useCurrentUser } from '@/features/auth';
 import { CollectorList } from '../components/collector-list';
 import { useProfileList } from '../hooks/use-profile-list';
 import { useUnblock } from '../hooks/use-unblock';
 
 export function BlockedCollectorsScreen(): ReactElement {
     const { t } = useTranslation('profile');
-    const query = useProfileList('/me/blocks');
+    const user = useCurrentUser();
     return (
         <Screen>
             <Header title={t('blocks.title')} />
-            <CollectorList
-                query={query}
-                RowAction={UnblockButton}
-                header={
-                    <Text variant="footnote" color="mutedForeground" style={styles.explanation}>
-                        {t('blocks.effect')}
-                    </Text>
-                }
-                emptyState={
-                    <EmptyState
-                        isInline
-                        icon="hand-left-outline"
-                        title={t('blocks.emptyTitle')}
-                        message={t('blocks.emptyMessage')}
-                    />
-                }
-            />
+            {user ? (
+                <BlockedList />
+            ) : (
+                <SignInPrompt title={t('signedOut.title')} message={t('signedOut.message')} />
+            )}
         </Screen>
+    );
+}
+
+function BlockedList(): ReactElement {
+    const { t } = useTranslation('profile');
+    const query = useProfileList('/me/blocks');
+    return (
+        <CollectorList
+            query={query}
+            RowAction={UnblockButton}
+            header={
+                <Text variant="footnote" color="mutedForeground" style={styles.explanation}>
+                    {t('blocks.effect')}
+                </Text>
+            }
+            emptyState={
+                <EmptyState
+                    isInline
+                    icon="hand-left-outline"
+                    title={t('blocks.emptyTitle')}
+                    message={t('blocks.emptyMessage')}
+                />
+            }
+        />
     );
 }
 

@@ -66,4 +66,4 @@ function NoMatches(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({ search: { marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({ search: { marginHorizontal: SCREEN_MARGIN, marginBottom: 12 } });

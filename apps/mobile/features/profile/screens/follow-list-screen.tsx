@@ -59,4 +59,6 @@ export function FollowListScreen({ route }: StaticScreenProps<FollowListParams>)
     );
 }
 
-const styles = StyleSheet.create({ segments: { marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+    segments: { marginHorizontal: SCREEN_MARGIN, marginBottom: 12 },
+});

@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import type { PagedQuery } from '@/lib/use-paged-query';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
+import { useKeyboardScroll } from '../../hooks/use-keyboard-scroll';
 import { PostBody } from '../post/post-body';
 import { RemovedRow } from '../removed-row';
 import { CommentInput } from './comment-input';
@@ -39,6 +40,7 @@ export function PostThread({ post, comments, showsComments }: PostThreadProps): 
     const [isListLoaded, setIsListLoaded] = useState(false);
     const [sentCount, setSentCount] = useState(0);
     const shouldRevealComments = showsComments && isListLoaded && comments.entries.length > 0;
+    useKeyboardScroll(listRef);
 
     useEffect(() => {
         if (!shouldRevealComments) return;

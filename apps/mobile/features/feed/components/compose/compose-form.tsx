@@ -46,6 +46,8 @@ export function ComposeForm({ prefill }: { prefill: DraftPrefill }): ReactElemen
             return;
         }
         requireSignIn(() => {
+            // Signing in to another account replaces the draft.
+            if (useDraftStore.getState().id !== draft.id) return;
             publishDraft(services);
             navigation.navigate('Home', { screen: 'Feed' }, { pop: true });
         });

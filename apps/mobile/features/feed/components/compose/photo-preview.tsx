@@ -5,11 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { moveEntry } from '@/lib/move-entry';
 import { useServices } from '@/services/context';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { removeDraftPhoto } from '../../draft/photos';
 import { useDraftStore } from '../../draft/store';
-import { type DraftPhoto, movePhoto } from '../../rules/draft';
+import type { DraftPhoto } from '../../rules/draft';
 
 const WINDOW_HEIGHT_FRACTION = 0.33;
 
@@ -25,7 +26,7 @@ export function PhotoPreview({ photos, photo }: PhotoPreviewProps): ReactElement
     const source = { uri: photo.uri };
 
     function moveToIndex(targetIndex: number): void {
-        useDraftStore.setState({ photos: movePhoto(photos, photo, targetIndex) });
+        useDraftStore.setState({ photos: moveEntry(photos, photo, targetIndex) });
     }
 
     return (

@@ -1,0 +1,30 @@
+import { colord } from 'colord';
+import type { Bitmap } from '@/services/types';
+import type { ColorScheme } from '@/theme';
+
+const BYTES_PER_PIXEL = 4;
+const HUE_STEP = 20;
+/** Below this mean chroma, out of 255, an image counts as grey. */
+const MIN_MEAN_CHROMA = 1;
+const TONES = { light: { s: 88, l: 82 }, dark: { s: 46, l: 30 } };
+
+/** Returns the hue, in degrees, that has the most chroma in `bitmap`; null for a grey image. */
+export function findDominantHue({ data, width, height }: Bitmap): number | null {
+    const chromaByHue = new Map<number, number>();
+    for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
+        const [r = 0, g = 0, b = 0] = data.subarray(offset, offset + BYTES_PER_PIXEL);
+        const hue = (Math.round(colord({ r, g, b }).hue() / HUE_STEP) * HUE_STEP) % 360;
+        const chroma = Math.max(r, g, b) - Math.min(r, g, b);
+        chromaByHue.set(hue, (chromaByHue.get(hue) ?? 0) + chroma);
+    }
+    const [strongest] = [...chromaByHue].sort(([, left], [, right]) => right - left);
+    const [hue, chroma] = strongest ?? [0, 0];
+    return chroma / (width * height) >= MIN_MEAN_CHROMA ? hue : null;
+}
+
+/** Returns the stops of a gradient around `hue`, on which the status bar stays readable. */
+export function computeBannerColors(hue: number, scheme: ColorScheme): [string, string, string] {
+    const createColor = (hueOffset: number): string =>
+        colord({ h: hue + hueOffset, ...TONES[scheme] }).toHex();
+    return [createColor(12), createColor(-8), createColor(-36)];
+}
