@@ -1,45 +1,59 @@
 /** A square of a 1080 × 1350 photo, in pixels. */
 export type SampleCrop = { left: number; top: number; size: number };
 
-export type SampleComment = { handle: string; text: string; isRemoved?: boolean };
+export type SampleComment = {
+    handle: string;
+    text: string;
+    isRemoved?: boolean;
+    /** The collectors who have reported the comment as spam. */
+    reporterHandles?: string[];
+};
 
 export type SamplePost = {
     handle: string;
     ageHours: number;
     text: string;
-    /** A file in the sample catalogue's `photos` directory. */
-    photoName: string;
+    /** A path in the sample catalogue. */
+    imagePath: string;
+    /** The colour behind a transparent image. */
+    background?: string;
     /** Each crop becomes one photo of the post; by default the post has the whole photo. */
     crops?: SampleCrop[];
     itemNames: string[];
-    comments: SampleComment[];
+    comments?: SampleComment[];
 };
 
 const CENTER_CROP: SampleCrop = { left: 0, top: 150, size: 1080 };
 
 /** Oldest first. */
-export const SAMPLE_POSTS: SamplePost[] = [
+export const RECENT_POSTS: SamplePost[] = [
     {
         handle: 'crumb_club',
         ageHours: 260,
         text: 'First Little Bakery box, and I got the one on the cover. This is going to be expensive.',
-        photoName: 'unboxing-berry-cream-cake.jpg',
+        imagePath: 'photos/unboxing-berry-cream-cake.jpg',
         itemNames: ['Berry Cream Cake'],
-        comments: [{ handle: 'velvet_tent', text: 'That is how it starts.' }],
+        comments: [
+            { handle: 'velvet_tent', text: 'That is how it starts.' },
+            {
+                handle: 'bolt_bin',
+                text: 'SALE! Forty robots, everything must go, tell your friends!',
+                reporterHandles: ['crumb_club', 'velvet_tent'],
+            },
+        ],
     },
     {
         handle: 'moss_and_moon',
         ageHours: 190,
         text: 'Toadstool has claimed the sunniest spot in the flat.',
-        photoName: 'window-toadstool.jpg',
+        imagePath: 'photos/window-toadstool.jpg',
         itemNames: ['Toadstool'],
-        comments: [],
     },
     {
         handle: 'jelly_shelf',
         ageHours: 140,
         text: 'Moon Jelly again. At this point she is supervising my desk. Spares going to a good home!',
-        photoName: 'desk-moon-jelly.jpg',
+        imagePath: 'photos/desk-moon-jelly.jpg',
         crops: [CENTER_CROP],
         itemNames: ['Moon Jelly'],
         comments: [
@@ -51,7 +65,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'bolt_bin',
         ageHours: 120,
         text: 'Special delivery. The little envelope on his chest gets me every time.',
-        photoName: 'books-postie.jpg',
+        imagePath: 'photos/books-postie.jpg',
         itemNames: ['Postie'],
         comments: [{ handle: 'tide_pool', text: 'Best hat in the series.' }],
     },
@@ -59,7 +73,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'snow_globe',
         ageHours: 98,
         text: 'ふたり揃いました！ Finally together, just in time for the first snow.',
-        photoName: 'winter-cocoa.jpg',
+        imagePath: 'photos/winter-cocoa.jpg',
         crops: [CENTER_CROP],
         itemNames: ['Snow Buddy', 'Penguin Parka'],
         comments: [
@@ -71,7 +85,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'crumb_club',
         ageHours: 76,
         text: 'Breakfast is served.',
-        photoName: 'bakery-haul.jpg',
+        imagePath: 'photos/bakery-haul.jpg',
         crops: [CENTER_CROP, { left: 230, top: 480, size: 640 }],
         itemNames: ['Butter Toast', 'Cookie Bear', 'Sprinkle Donut'],
         comments: [
@@ -85,7 +99,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'jelly_shelf',
         ageHours: 60,
         text: 'Rearranged the shelf: one favourite from each series. Who would you swap in?',
-        photoName: 'collection-shelf.jpg',
+        imagePath: 'photos/collection-shelf.jpg',
         itemNames: [
             'Stargazer',
             'Little Reindeer',
@@ -104,7 +118,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'moss_and_moon',
         ageHours: 50,
         text: 'These two do not need watering, which makes them my most successful plants.',
-        photoName: 'garden-pair.jpg',
+        imagePath: 'photos/garden-pair.jpg',
         crops: [CENTER_CROP],
         itemNames: ['Sunflower', 'Bluebell'],
         comments: [{ handle: 'jelly_shelf', text: 'Bluebell looks so peaceful.' }],
@@ -113,16 +127,15 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'bolt_bin',
         ageHours: 33,
         text: 'Rehearsal night. The neighbours have not complained yet.',
-        photoName: 'band-rehearsal.jpg',
+        imagePath: 'photos/band-rehearsal.jpg',
         crops: [CENTER_CROP, { left: 200, top: 480, size: 700 }],
         itemNames: ['Power Chord', 'Lead Vocal', 'Drum Major'],
-        comments: [],
     },
     {
         handle: 'tide_pool',
         ageHours: 20,
         text: 'Three boxes, no doubles. Only the secret to go.',
-        photoName: 'deep-sea-trio.jpg',
+        imagePath: 'photos/deep-sea-trio.jpg',
         crops: [CENTER_CROP],
         itemNames: ['Shark Snack', 'Lantern Angler', 'Octo Cap'],
         comments: [
@@ -135,7 +148,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'velvet_tent',
         ageHours: 7,
         text: 'Payday box. I was hoping for Midnight Cat, but look at that hair.',
-        photoName: 'evening-crescent-moon.jpg',
+        imagePath: 'photos/evening-crescent-moon.jpg',
         itemNames: ['Crescent Moon'],
         comments: [{ handle: 'moss_and_moon', text: 'She is even better under fairy lights.' }],
     },
@@ -143,7 +156,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
         handle: 'crumb_club',
         ageHours: 2,
         text: 'Last box on the shelf, and it was the secret!',
-        photoName: 'secret-golden-gateau.jpg',
+        imagePath: 'photos/secret-golden-gateau.jpg',
         crops: [CENTER_CROP, { left: 240, top: 330, size: 800 }, { left: 0, top: 260, size: 760 }],
         itemNames: ['Golden Gateau', 'Head Baker'],
         comments: [
