@@ -106,8 +106,6 @@ export const moderation = {
         main: 'Main',
         makeMain: 'Make it the main picture',
         hint: 'Up to {{max}} pictures. More angles help Identify find it.',
-        deniedTitle: 'Allow access to add pictures',
-        deniedMessage: 'Turn on camera and photo access for Boxling in your phone’s settings.',
     },
     order: {
         title: 'Reorder',

@@ -6,8 +6,7 @@ export const moderation: Translation<typeof en.moderation> = {
     offline: 'オフラインです。変更には接続が必要です。',
     restricted: {
         title: 'モデレーター専用です',
-        message:
-            'カタログの編集や報告の確認には、モデレーターのアカウントでサインインしてください。',
+        message: 'カタログの編集や報告の確認には、モデレーターのアカウントでログインしてください。',
     },
     tabs: {
         catalogue: 'カタログ',
@@ -107,8 +106,6 @@ export const moderation: Translation<typeof en.moderation> = {
         main: 'メイン',
         makeMain: 'メイン画像にする',
         hint: '最大{{max}}枚。角度が多いほど写真で見つけやすくなります。',
-        deniedTitle: '画像の追加には許可が必要です',
-        deniedMessage: '端末の設定で、Boxling にカメラと写真へのアクセスを許可してください。',
     },
     order: {
         title: '並べ替え',

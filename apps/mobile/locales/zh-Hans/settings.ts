@@ -11,7 +11,7 @@ export const settings: Translation<typeof en.settings> = {
     myPosters: '我的海报',
     importSpreadsheet: '导入表格',
     exportCollection: '导出我的收藏',
-    tradeList: { title: '公开交换清单', hint: '所有人都能在你的主页看到想要的款式和重复款' },
+    tradeList: { title: '公开交换清单', hint: '在主页上公开想要的款式和重复款' },
     blockedCollectors: '已屏蔽的藏家',
     moderatorConsole: '管理后台',
     reportCount_other: '{{count}} 条举报',
@@ -63,7 +63,7 @@ export const settings: Translation<typeof en.settings> = {
         },
         trading: {
             title: '诚信交换',
-            text: '如实描述手办，切勿以假充真。Boxling 不经手付款，也不为交换提供担保。',
+            text: '如实描述潮玩，切勿以假充真。Boxling 不经手付款，也不为交换提供担保。',
         },
         privacy: {
             title: '保护隐私',

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { fakeApi, renderScreen, replyWithError } from '@/test';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { takeDeferredAction } from '@/features/auth/deferred-action';
+import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
 import { createItem } from '@/test/catalogue-fixtures';
 import { AddItemsScreen } from '../screens/add-items-screen';
 import { ConsoleScreen } from '../screens/console-screen';
@@ -10,10 +11,6 @@ const IMAGES = ['photo.HEIC', 'cut-out.png'].map((name) => ({
     width: 900,
     height: 900,
 }));
-
-function pressButton(name) {
-    return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function renderNewItems(names) {
     fakeApi.onPost('/media').reply(201, { url: 'https://api.test/image' });
@@ -64,6 +61,23 @@ test('a retried save does not upload its images again', async () => {
     expect(fakeApi.history.post.filter(({ url }) => url === '/media')).toHaveLength(2);
 });
 
+test('new items are saved after signing in again from an expired session', async () => {
+    fakeApi.onPost('/series/se_1/items').replyOnce(replyWithError('unauthenticated'));
+    fakeApi.onPost('/series/se_1/items').reply(201);
+    const { navigation } = await renderNewItems(['Octo', 'Glow']);
+    await pressButton('Save');
+    await screen.findByText(/^Your session has ended/);
+
+    await pressButton('Save');
+    expect(navigation.getCurrentRoute().name).toBe('SignIn');
+    await act(async () => {
+        navigation.goBack();
+        takeDeferredAction()();
+    });
+
+    expect(await screen.findByText('2 figures added')).toBeOnTheScreen();
+});
+
 test('a repeated name is shown before anything is uploaded', async () => {
     await renderNewItems(['Octo', 'octo']);
 
@@ -94,10 +108,26 @@ test('closing a form with unsaved edits asks first', async () => {
 test('an edit survives a visit to the series picker', async () => {
     await renderRenamedItem('Octo');
 
-    await pressButton('Series');
+    await pressButton(/Series/);
     await pressButton('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Octo');
+});
+
+test('the report queue is loaded again on return from a post', async () => {
+    const listQueueRequests = () => fakeApi.history.get.filter(({ url }) => url === '/reports');
+    fakeApi.onGet('/reports').reply(200, { data: [], nextCursor: null });
+    const { navigation } = await renderScreen(ConsoleScreen, {
+        user: { ...TEST_USER, role: 'moderator' },
+        routeNames: ['Post'],
+    });
+    await userEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+    await screen.findByText('All clear');
+
+    await act(async () => navigation.navigate('Post'));
+    await act(async () => navigation.goBack());
+
+    await waitFor(() => expect(listQueueRequests()).toHaveLength(2));
 });
 
 test('a collector sees no console', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useRequireSignIn } from '@/features/auth';
 import { refreshCatalogue } from '@/features/catalogue';
 import { hasErrorCode } from '@/lib/api-error';
 
@@ -17,7 +18,8 @@ type CatalogueWrite<Result> = {
 
 export type CatalogueWriter = {
     isPending: boolean;
-    runWrite<Result>(write: CatalogueWrite<Result>): Promise<void>;
+    /** After the session has expired, this leads to sign-in first and the form stays as it is. */
+    runWrite<Result>(write: CatalogueWrite<Result>): void;
 };
 
 /** A failed download says nothing about the edit, and the background sync repeats it. */
@@ -28,10 +30,11 @@ async function tryRefreshCatalogue(): Promise<void> {
 /** Sends a screen's catalogue edits, and asks before the screen closes with unsaved ones. */
 export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter {
     const navigation = useNavigation();
+    const requireSignIn = useRequireSignIn();
     const releaseGuard = useDiscardGuard(hasUnsavedChanges);
     const [isPending, setIsPending] = useState(false);
 
-    async function runWrite<Result>({
+    async function sendWrite<Result>({
         sendRequest,
         message,
         onSaved = () => navigation.goBack(),
@@ -57,5 +60,5 @@ export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter 
         }
     }
 
-    return { isPending, runWrite };
+    return { isPending, runWrite: (write) => requireSignIn(() => sendWrite(write)) };
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction, type SheetAction } from '@/components/action-sheet';
+import type { SheetAction } from '@/components/action-sheet';
+import { offerSystemSettings, type PhotoSource } from '@/components/offer-system-settings';
 import { showErrorToast } from '@/components/toast';
 import { useServices } from '@/services/context';
 import type { LocalImage, PhotoPickResult, Size } from '@/services/types';
@@ -14,7 +15,7 @@ type ImagePicker = {
 export function useImagePicker(
     onPicked: (images: [LocalImage, ...LocalImage[]]) => void
 ): ImagePicker {
-    const { t } = useTranslation(['moderation', 'common']);
+    const { t } = useTranslation('moderation');
     const { photoPicker, systemSettings } = useServices();
     // A pick can take seconds to resolve, and the form can change meanwhile.
     const onPickedRef = useRef(onPicked);
@@ -22,24 +23,21 @@ export function useImagePicker(
         onPickedRef.current = onPicked;
     });
 
-    async function handleResult(pendingResult: Promise<PhotoPickResult>): Promise<void> {
+    async function handleResult(
+        source: PhotoSource,
+        pendingResult: Promise<PhotoPickResult>
+    ): Promise<void> {
         try {
             const result = await pendingResult;
             if (result.status === 'picked') onPickedRef.current(result.images);
-            if (result.status !== 'denied') return;
-            const shouldOpenSettings = await confirmAction({
-                title: t('images.deniedTitle'),
-                message: t('images.deniedMessage'),
-                confirmLabel: t('common:openSettings'),
-            });
-            if (shouldOpenSettings) await systemSettings.openSettings();
+            if (result.status === 'denied') await offerSystemSettings(systemSettings, source);
         } catch (error) {
             showErrorToast(error);
         }
     }
 
     function pickPhotos(maxCount: number): Promise<void> {
-        return handleResult(photoPicker.pickPhotos(maxCount));
+        return handleResult('gallery', photoPicker.pickPhotos(maxCount));
     }
 
     function listSources(size: Size, maxCount: number): SheetAction[] {
@@ -48,7 +46,10 @@ export function useImagePicker(
                 label: t('images.crop'),
                 icon: 'crop-outline',
                 onPress: () =>
-                    handleResult(photoPicker.pickCroppedPhoto({ size, isCircular: false })),
+                    handleResult(
+                        'gallery',
+                        photoPicker.pickCroppedPhoto({ size, isCircular: false })
+                    ),
             },
             {
                 label: t('images.whole'),
@@ -58,7 +59,7 @@ export function useImagePicker(
             {
                 label: t('images.camera'),
                 icon: 'camera-outline',
-                onPress: () => handleResult(photoPicker.takePhoto()),
+                onPress: () => handleResult('camera', photoPicker.takePhoto()),
             },
         ];
     }

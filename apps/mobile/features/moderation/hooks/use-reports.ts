@@ -10,9 +10,10 @@ import { showErrorToast, showToast } from '@/components/toast';
 import { useCurrentUser } from '@/features/auth';
 import { queryClient } from '@/lib/query-client';
 import { type PagedQuery, usePagedQuery } from '@/lib/use-paged-query';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus';
 import { dismissReports, fetchReportCount, removeContent, setPostingSuspended } from '../api';
 
-const REPORTS_KEY: QueryKey = ['moderation', 'reports'];
+const REPORTS_KEY = ['moderation', 'reports'] as const;
 const REPORT_COUNT_KEY: QueryKey = [...REPORTS_KEY, 'count'];
 
 /** Returns the number of posts and comments with open reports; 0 until it is known. */
@@ -30,6 +31,9 @@ export function useReportQueue(): PagedQuery<ReportGroup> {
         queryKey: [...REPORTS_KEY, 'queue'],
         url: '/reports',
     });
+    // A moderator can also delete the content on the screen that "Open post" leads to.
+    useRefetchOnFocus(...REPORTS_KEY);
+
     function refresh(): void {
         query.refresh();
         queryClient.invalidateQueries({ queryKey: REPORT_COUNT_KEY });

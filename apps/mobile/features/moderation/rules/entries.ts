@@ -12,8 +12,10 @@ export function isSeries(entry: Entry): entry is Series {
     return 'brandId' in entry;
 }
 
-/** Returns `entries` with `entry` at `index`. */
-export function moveEntry<Value>(entries: readonly Value[], entry: Value, index: number): Value[] {
-    const others = entries.filter((other) => other !== entry);
-    return [...others.slice(0, index), entry, ...others.slice(index)];
+/** Returns `items` in the order of `orderedIds`. An item that is not listed there goes last. */
+export function applyItemOrder(items: readonly Item[], orderedIds: readonly string[]): Item[] {
+    const indexesById = new Map(orderedIds.map((id, index) => [id, index]));
+    const getIndex = ({ id, position }: Item): number =>
+        indexesById.get(id) ?? orderedIds.length + position;
+    return [...items].sort((left, right) => getIndex(left) - getIndex(right));
 }

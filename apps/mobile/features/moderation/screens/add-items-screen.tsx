@@ -53,7 +53,7 @@ export function AddItemsScreen({
         await appendItems(seriesId, newItems);
     }
 
-    const submitForm = handleSubmit(async (values) => {
+    const submitForm = handleSubmit((values) => {
         const names = values.items.map(({ name }) => name);
         const repeatedIndexes = findRepeatedNames(
             names,
@@ -64,7 +64,7 @@ export function AddItemsScreen({
             setError(`items.${index}.name`, error, { shouldFocus: index === repeatedIndexes[0] });
         }
         if (repeatedIndexes.length > 0) return;
-        await writer.runWrite({
+        writer.runWrite({
             sendRequest: () => sendItems(values),
             message: t('newItems.added', { count: names.length }),
         });

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { useCurrentUser } from '@/features/auth';
 import { SCREEN_MARGIN } from '@/theme';
 import { CataloguePane } from '../components/catalogue/catalogue-pane';
+import { OfflineNotice } from '../components/offline-notice';
 import { ReportsPane } from '../components/reports/reports-pane';
 import { SuspensionsPane } from '../components/reports/suspensions-pane';
 import { useOpenReportCount } from '../hooks/use-reports';
@@ -35,6 +36,7 @@ function ConsoleTabs(): ReactElement {
                 onChange={setTab}
                 style={styles.tabs}
             />
+            <OfflineNotice />
             <Pane />
         </>
     );

@@ -1,6 +1,6 @@
 import type { Item } from '@boxling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -9,15 +9,16 @@ import { showActionSheet } from '@/components/action-sheet';
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
-import { getSeriesItems } from '@/features/catalogue';
+import { useSeriesItems } from '@/features/catalogue';
 import { i18n } from '@/lib/i18n';
+import { moveEntry } from '@/lib/move-entry';
 import { useServices } from '@/services/context';
 import { SCREEN_MARGIN } from '@/theme';
 import { saveItemOrder } from '../api';
 import { ItemTile, TILE_COLUMN_COUNT, TILE_GAP } from '../components/catalogue/item-tile';
 import { FormScreen } from '../components/forms/form-screen';
 import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
-import { moveEntry } from '../rules/entries';
+import { applyItemOrder } from '../rules/entries';
 
 /** The sortable grid is not virtualised, so a long series is shown one page at a time. */
 const PAGE_SIZE = 60;
@@ -82,15 +83,21 @@ export function ReorderItemsScreen({
     const { haptics } = useServices();
     const scrollRef = useAnimatedRef<Animated.ScrollView>();
     const paddingBottom = useBottomInset() + SCREEN_MARGIN;
-    const [savedItems] = useState(() => getSeriesItems(seriesId));
-    const [items, setItems] = useState(savedItems);
+    // Another moderator can add or delete items meanwhile, and the server needs each current id.
+    const savedItems = useSeriesItems(seriesId).data;
+    const [orderedIds, setOrderedIds] = useState<string[]>([]);
+    const items = useMemo(() => applyItemOrder(savedItems, orderedIds), [savedItems, orderedIds]);
     const [pageStart, setPageStart] = useState(0);
     const pageEnd = pageStart + PAGE_SIZE;
     const writer = useCatalogueWriter(items.some((item, index) => item !== savedItems[index]));
 
-    function submitOrder(): Promise<void> {
+    function storeOrder(orderedItems: Item[]): void {
+        setOrderedIds(orderedItems.map(({ id }) => id));
+    }
+
+    function submitOrder(): void {
         const itemIds = items.map(({ id }) => id);
-        return writer.runWrite({
+        writer.runWrite({
             sendRequest: () => saveItemOrder(seriesId, itemIds),
             message: t('form.saved'),
         });
@@ -119,7 +126,7 @@ export function ReorderItemsScreen({
                         <ItemTile
                             item={item}
                             index={pageStart + index}
-                            onPress={() => showMoveMenu(items, item, setItems)}
+                            onPress={() => showMoveMenu(items, item, storeOrder)}
                             onLongPress={() => haptics.playImpact()}
                             delayLongPress={DRAG_DELAY_MS}
                         />
@@ -130,7 +137,7 @@ export function ReorderItemsScreen({
                     scrollableRef={scrollRef}
                     dragActivationDelay={DRAG_DELAY_MS}
                     onDragEnd={({ data }) =>
-                        setItems([...items.slice(0, pageStart), ...data, ...items.slice(pageEnd)])
+                        storeOrder([...items.slice(0, pageStart), ...data, ...items.slice(pageEnd)])
                     }
                 />
             </Animated.ScrollView>

@@ -6,7 +6,7 @@ const BYTES_PER_PIXEL = 4;
 const HUE_STEP = 20;
 /** Below this mean chroma, out of 255, an image counts as grey. */
 const MIN_MEAN_CHROMA = 1;
-const TONES = { light: { s: 88, l: 82 }, dark: { s: 46, l: 30 } };
+const TONES = { light: { s: 80, l: 82 }, dark: { s: 46, l: 30 } };
 
 /** Returns the hue, in degrees, that has the most chroma in `bitmap`; null for a grey image. */
 export function findDominantHue({ data, width, height }: Bitmap): number | null {
@@ -26,5 +26,5 @@ export function findDominantHue({ data, width, height }: Bitmap): number | null 
 export function computeBannerColors(hue: number, scheme: ColorScheme): [string, string, string] {
     const createColor = (hueOffset: number): string =>
         colord({ h: hue + hueOffset, ...TONES[scheme] }).toHex();
-    return [createColor(12), createColor(-8), createColor(-36)];
+    return [createColor(14), createColor(-4), createColor(-26)];
 }

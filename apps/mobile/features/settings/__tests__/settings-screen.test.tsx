@@ -1,16 +1,19 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/features/auth';
 import { startOwnershipSync, toggleOwned } from '@/features/ownership';
 import { setIsOnline } from '@/lib/connectivity';
 import { updatePreferences } from '@/lib/preferences';
-import { createFakeServices, fakeApi, renderScreen, replyWithError, TEST_USER } from '@/test';
+import {
+    createFakeServices,
+    fakeApi,
+    pressButton,
+    renderScreen,
+    replyWithError,
+    TEST_USER,
+} from '@/test';
 import { DeleteAccountScreen } from '../screens/delete-account-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { startSettings } from '../start-settings';
-
-async function pressButton(name: string | RegExp) {
-    await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a visitor gets sign-in, language, appearance and the guidelines only', async () => {
     await renderScreen(SettingsScreen, { user: null });

@@ -9,7 +9,6 @@ import { SearchField } from '@/components/search-field';
 import { useBrands, useCatalogueSearch } from '@/features/catalogue';
 import { SCREEN_MARGIN } from '@/theme';
 import { useOpenEntry } from '../../hooks/use-open-entry';
-import { OfflineNotice } from '../offline-notice';
 import { EntryList } from './entry-list';
 import { ResourceView } from './resource-view';
 
@@ -23,7 +22,6 @@ export function CataloguePane(): ReactElement {
 
     return (
         <>
-            <OfflineNotice />
             <SearchField
                 value={query}
                 onChangeText={setQuery}

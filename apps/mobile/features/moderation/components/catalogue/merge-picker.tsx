@@ -27,7 +27,7 @@ export function MergePicker({ item, writer, onClose }: MergePickerProps): ReactE
             isDestructive: true,
         });
         if (isConfirmed)
-            await writer.runWrite({
+            writer.runWrite({
                 sendRequest: () => mergeItem(item.id, target.id),
                 message: t('merge.done', names),
             });

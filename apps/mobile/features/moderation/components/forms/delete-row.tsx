@@ -21,7 +21,7 @@ export function DeleteRow({ kind, entry: { id, name }, writer }: DeleteRowProps)
             isDestructive: true,
         });
         if (!isConfirmed) return;
-        await writer.runWrite({
+        writer.runWrite({
             sendRequest: () => deleteEntry(kind, id),
             message: ({ archivedItemCount: count }) =>
                 count > 0 ? t('deletion.archived', { count }) : t('deletion.done'),

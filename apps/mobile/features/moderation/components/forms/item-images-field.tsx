@@ -8,9 +8,9 @@ import { RemoteImage } from '@/components/remote-image';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSeriesTint } from '@/features/catalogue';
+import { moveEntry } from '@/lib/move-entry';
 import { RADIUS } from '@/theme';
 import { useImagePicker } from '../../hooks/use-image-picker';
-import { moveEntry } from '../../rules/entries';
 import { type DraftImage, getDraftUri } from '../../rules/forms';
 import { AddImagePrompt } from './add-image-prompt';
 

@@ -1,9 +1,9 @@
 import type { Author } from '@boxling/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { AuthorLink, AuthorName } from '@/features/feed';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 import { SuspensionButton } from './suspension-button';
 
 type AuthorRowProps = {
@@ -15,9 +15,13 @@ type AuthorRowProps = {
 };
 
 export function AuthorRow({ author, isSuspended, children }: AuthorRowProps): ReactElement {
+    const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
     return (
-        <View style={styles.row}>
-            <AuthorLink author={author} style={[styles.row, styles.fill]}>
+        <View style={[styles.row, styles.wrapping]}>
+            <AuthorLink
+                author={author}
+                style={[styles.row, styles.fill, isStacked && styles.fullWidth]}
+            >
                 <Avatar user={author} size={40} />
                 <View style={styles.fill}>
                     <AuthorName author={author} />
@@ -31,5 +35,7 @@ export function AuthorRow({ author, isSuspended, children }: AuthorRowProps): Re
 
 const styles = StyleSheet.create({
     row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    wrapping: { flexWrap: 'wrap' },
     fill: { flex: 1 },
+    fullWidth: { minWidth: '100%' },
 });

@@ -83,7 +83,7 @@ export function ReportCard({ group }: GroupProps): ReactElement {
     return (
         <View role="article" style={styles.card}>
             <View style={[styles.row, styles.heading]}>
-                <Text role="heading" variant="headline" style={styles.fill}>
+                <Text role="heading" variant="headline" isCompact style={styles.fill}>
                     {t(`reports.${group.targetType}.title`)}
                 </Text>
                 <Button

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
+import { PagedList } from '@/components/paged-list';
 import { SkeletonGroup } from '@/components/skeleton';
 import { SCREEN_MARGIN } from '@/theme';
 import { useReportQueue } from '../../hooks/use-reports';
-import { PagedList } from './paged-list';
 import { ReportCard, ReportCardSkeleton } from './report-card';
 
 export function ReportsPane(): ReactElement {
@@ -12,7 +12,7 @@ export function ReportsPane(): ReactElement {
     return (
         <PagedList
             query={useReportQueue()}
-            getKey={({ targetId }) => targetId}
+            keyExtractor={({ targetId }) => targetId}
             renderItem={({ item: group }) => <ReportCard group={group} />}
             skeleton={
                 <SkeletonGroup style={{ paddingHorizontal: SCREEN_MARGIN }}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
+import { PagedList } from '@/components/paged-list';
 import { Text } from '@/components/text';
 import { RowsSkeleton } from '@/features/catalogue';
 import { useSuspendedUsers } from '../../hooks/use-reports';
 import { AuthorRow } from './author-row';
-import { PagedList } from './paged-list';
 
 export function SuspensionsPane(): ReactElement {
     const { t } = useTranslation('moderation');
@@ -15,7 +15,7 @@ export function SuspensionsPane(): ReactElement {
     return (
         <PagedList
             query={query}
-            getKey={({ id }) => id}
+            keyExtractor={({ id }) => id}
             renderItem={({ item: user, index }) => (
                 <ListGroupCell isFirst={index === 0} isLast={index === query.entries.length - 1}>
                     <View style={styles.row}>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { moveEntry } from '../rules/entries';
+import { applyItemOrder } from '../rules/entries';
 import { findRepeatedNames, seriesFormSchema } from '../rules/forms';
 
 function parseYear(releaseYear) {
@@ -22,10 +22,10 @@ test('finds names that repeat an earlier or an existing name', () => {
     expect(findRepeatedNames(['Octo', 'Crab', 'octo ', 'ＭＯＯＮ'], ['Moon'])).toEqual([2, 3]);
 });
 
-test.each([
-    ['c', 0, 'cab'],
-    ['a', 1, 'bac'],
-    ['a', 2, 'bca'],
-])('moves %s to index %i', (entry, index, expected) => {
-    expect(moveEntry(['a', 'b', 'c'], entry, index).join('')).toBe(expected);
+test('an item order takes in added items and drops deleted ones', () => {
+    const items = ['a', 'b', 'added'].map((id, position) => ({ id, position }));
+
+    const orderedItems = applyItemOrder(items, ['b', 'deleted', 'a']);
+
+    expect(orderedItems.map(({ id }) => id)).toEqual(['b', 'a', 'added']);
 });
