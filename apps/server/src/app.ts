@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import {
@@ -26,6 +25,7 @@ import { registerRealtime } from './features/realtime/hub';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerAccessControl } from './http/access';
 import { handleError, handleUnknownRoute } from './http/errors';
+import { registerHeaderHook } from './http/headers';
 import { registerHealthRoute } from './http/health';
 import { createLoggerOptions } from './http/logger';
 import { registerOpenApi } from './http/openapi';
@@ -47,7 +47,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     app.setSerializerCompiler(serializerCompiler);
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(handleUnknownRoute);
-    await app.register(helmet);
+    registerHeaderHook(app);
     await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
     await app.register(multipart);
     registerAccessControl(app, dependencies);
