@@ -10,12 +10,17 @@ export type SmtpListener = {
     close(): Promise<void>;
 };
 
-/** Starts an SMTP server on loopback. It refuses recipients whose address starts with "unknown". */
+/**
+ * Starts an SMTP server on loopback. Like a local relay, it offers STARTTLS with a self-signed
+ * certificate. It refuses recipients whose address starts with "unknown".
+ */
 export async function startSmtpListener(requestedPort = 0): Promise<SmtpListener> {
     const messages: SmtpListener['messages'] = [];
     const smtp = new SMTPServer({
-        disabledCommands: ['AUTH', 'STARTTLS'],
+        disabledCommands: ['AUTH'],
         disableReverseLookup: true,
+        greetingDelay: 0,
+        logger: false,
         onRcptTo({ address }, _session, callback): void {
             callback(address.startsWith('unknown') ? new Error(`No mailbox ${address}`) : null);
         },

@@ -16,13 +16,16 @@ declare module 'fastify' {
     }
 }
 
-/** Counts one request against `key`, which is stored hashed. Throws `rate_limited` past `limit`. */
-export async function consumeRateLimit(
-    { database, settings }: Pick<Dependencies, 'database' | 'settings'>,
-    key: string,
+type RateLimitDependencies = Pick<Dependencies, 'database' | 'settings'>;
+
+/** The counter of `key`, which is stored hashed. */
+export type RateLimitCounter = RateLimit & { key: string };
+
+function createLimiter(
+    { database, settings }: RateLimitDependencies,
     limit: RateLimit
-): Promise<void> {
-    const limiter = new RateLimiterPostgres({
+): RateLimiterPostgres {
+    return new RateLimiterPostgres({
         storeClient: database.$client,
         storeType: 'pool',
         tableName: 'rate_limits',
@@ -31,8 +34,15 @@ export async function consumeRateLimit(
         points: Math.ceil(limit.max * settings.rateLimitMultiplier),
         duration: limit.windowSeconds,
     });
+}
+
+/** Counts one request. Throws `rate_limited` past the limit. */
+async function consumeRateLimit(
+    dependencies: RateLimitDependencies,
+    counter: RateLimitCounter
+): Promise<void> {
     try {
-        await limiter.consume(computeSha256(key));
+        await createLimiter(dependencies, counter).consume(computeSha256(counter.key));
     } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
@@ -42,8 +52,29 @@ export async function consumeRateLimit(
     }
 }
 
+/** Runs `action` unless a counter is past its limit. A refused or failed action is not counted. */
+export async function runWithinRateLimits(
+    dependencies: RateLimitDependencies,
+    counters: RateLimitCounter[],
+    action: () => Promise<void>
+): Promise<void> {
+    const consumedCounters: RateLimitCounter[] = [];
+    try {
+        for (const counter of counters) {
+            await consumeRateLimit(dependencies, counter);
+            consumedCounters.push(counter);
+        }
+        await action();
+    } catch (error) {
+        for (const counter of consumedCounters) {
+            await createLimiter(dependencies, counter).reward(computeSha256(counter.key));
+        }
+        throw error;
+    }
+}
+
 /** An IPv6 client controls a whole /64 network, so the network is its key. */
-function getClientKey({ viewer, ip }: FastifyRequest): string {
+export function getClientKey({ viewer, ip }: FastifyRequest): string {
     if (viewer) return viewer.id;
     if (!ipaddr.isValid(ip)) return ip;
     return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
@@ -54,6 +85,6 @@ export function registerRateLimits(app: App, dependencies: Dependencies): void {
         const { config, url } = request.routeOptions;
         if (!config.rateLimit) return;
         const key = `${request.method} ${url} ${getClientKey(request)}`;
-        await consumeRateLimit(dependencies, key, config.rateLimit);
+        await consumeRateLimit(dependencies, { ...config.rateLimit, key });
     });
 }

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { getBearerToken, getSignedInUser } from '../../http/access';
+import { getClientKey } from '../../http/rate-limit';
 import type { App } from '../../http/types';
 import { findOrCreateUser, setHandle } from './repository';
 import { serializeUser } from './serialize-user';
@@ -28,8 +29,8 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
                 response: { 200: z.object({ expiresInSeconds: z.int() }) },
             },
         },
-        async ({ body }) => {
-            await sendSignInCode(dependencies, body);
+        async (request) => {
+            await sendSignInCode(dependencies, request.body, getClientKey(request));
             return { expiresInSeconds: LIMITS.codeLifetimeMinutes * 60 };
         }
     );

@@ -5,14 +5,22 @@ import { signInCodes } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { computeSha256 } from '../../hash';
 import { ApiError } from '../../http/errors';
-import { consumeRateLimit } from '../../http/rate-limit';
+import { type RateLimitCounter, runWithinRateLimits } from '../../http/rate-limit';
 import { createSignInMail } from './sign-in-mail';
 
-/** The daily limit bounds the guesses at one address's codes. */
-const ADDRESS_RATE_LIMITS = [
-    { max: 5, windowSeconds: 10 * 60 },
-    { max: 20, windowSeconds: 24 * 60 * 60 },
-];
+const DAY_SECONDS = 24 * 60 * 60;
+
+/**
+ * The daily limit bounds the guesses at one address's codes. A single client cannot reach it, and
+ * so cannot lock the address's owner out for the day.
+ */
+function listAddressCounters(email: string, clientKey: string): RateLimitCounter[] {
+    return [
+        { key: `daily codes ${email} ${clientKey}`, max: 10, windowSeconds: DAY_SECONDS },
+        { key: `daily codes ${email}`, max: 30, windowSeconds: DAY_SECONDS },
+        { key: `recent codes ${email}`, max: 5, windowSeconds: 10 * 60 },
+    ];
+}
 
 function generateCode(): string {
     return String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, '0');
@@ -22,17 +30,22 @@ function hashCode({ email, code }: VerifyRequest): string {
     return computeSha256(`${email} ${code}`);
 }
 
-/** Mails a new code to `email`, which invalidates the previous one. */
+/** Mails a new code to `email`. It replaces the previous one once the mail server has taken it. */
 export async function sendSignInCode(
     dependencies: Dependencies,
-    { email, language }: CodeRequest
+    { email, language }: CodeRequest,
+    clientKey: string
 ): Promise<void> {
     const { database, mailer, clock } = dependencies;
-    for (const limit of ADDRESS_RATE_LIMITS) {
-        await consumeRateLimit(dependencies, `code ${limit.windowSeconds} ${email}`, limit);
-    }
-
     const code = generateCode();
+    await runWithinRateLimits(dependencies, listAddressCounters(email, clientKey), () =>
+        mailer.send(createSignInMail(email, code, language)).catch((cause: unknown) => {
+            throw new ApiError('mail_unavailable', 'the mail server did not accept the message', {
+                cause,
+            });
+        })
+    );
+
     const values = {
         emailHash: computeSha256(email),
         codeHash: hashCode({ email, code }),
@@ -43,12 +56,6 @@ export async function sendSignInCode(
         .insert(signInCodes)
         .values(values)
         .onConflictDoUpdate({ target: signInCodes.emailHash, set: values });
-
-    await mailer.send(createSignInMail(email, code, language)).catch((cause: unknown) => {
-        throw new ApiError('mail_unavailable', 'the mail server did not accept the message', {
-            cause,
-        });
-    });
 }
 
 /** Uses one attempt at the code of `request.email`, and deletes the code when it matches. */

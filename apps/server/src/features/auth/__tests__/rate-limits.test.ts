@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { lt } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestServer } from '../../../../test/test-server';
 import { buildApp } from '../../../app';
+import { rateLimits } from '../../../database/schema';
+
+const FAILING_MAILER = { send: () => Promise.reject(new Error('connection refused')) };
 
 const server = await createTestServer({ settings: { rateLimitMultiplier: 1 } });
 
-async function buildInstance(settings = {}) {
-    const app = await buildApp({ ...server, settings: { ...server.settings, ...settings } });
+async function buildInstance(settings = {}, mailer = server.mailer) {
+    const app = await buildApp({
+        ...server,
+        mailer,
+        settings: { ...server.settings, ...settings },
+    });
     onTestFinished(() => app.close());
     return app;
 }
@@ -87,4 +95,33 @@ test('the multiplier scales the limits', async () => {
             remoteAddress: '192.0.2.103',
         }))
     ).toBe(10);
+});
+
+test('one client cannot use up the daily codes of an address', async () => {
+    const email = 'pestered@example.com';
+    for (let windowIndex = 0; windowIndex < 7; windowIndex += 1) {
+        await countAccepted(5, () => ({ email, remoteAddress: '192.0.2.104' }));
+        await server.database.delete(rateLimits).where(lt(rateLimits.expire, Date.now() + 601_000));
+    }
+
+    expect((await requestCode({ email, remoteAddress: '192.0.2.105' })).statusCode).toBe(200);
+});
+
+test('requests during a mail outage do not count against the address', async () => {
+    const app = await buildInstance({ logLevel: 'silent' }, FAILING_MAILER);
+    const options = { email: 'outage@example.com', remoteAddress: '192.0.2.106' };
+    for (let index = 0; index < 12; index += 1) await requestCode({ ...options, app });
+
+    expect((await requestCode(options)).statusCode).toBe(200);
+});
+
+test('a code that cannot be mailed leaves the previous one valid', async () => {
+    const app = await buildInstance({ logLevel: 'silent' }, FAILING_MAILER);
+    const email = 'kept@example.com';
+    await requestCode({ email, remoteAddress: '192.0.2.107' });
+    const body = { email, code: server.sentMails.at(-1).text.match(/\d{6}/)[0] };
+
+    await requestCode({ email, remoteAddress: '192.0.2.107', app });
+
+    expect((await server.request('POST', '/auth/verify', { body })).statusCode).toBe(200);
 });
