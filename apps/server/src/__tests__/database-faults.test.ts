@@ -63,3 +63,17 @@ test('instances that start together migrate a new database once', async () => {
 
     expect(await databases[0].$count(installation)).toBe(1);
 });
+
+test('both transactions of a deadlock succeed', async () => {
+    const heldKeys = new Set();
+    const lockInOrder = (firstKey, secondKey) =>
+        runTransaction(server.database, async (transaction) => {
+            await transaction.execute(sql`select pg_advisory_xact_lock(${firstKey})`);
+            heldKeys.add(firstKey);
+            await expect.poll(() => heldKeys.size).toBe(2);
+            await transaction.execute(sql`select pg_advisory_xact_lock(${secondKey})`);
+            return firstKey;
+        });
+
+    expect(await Promise.all([lockInOrder(1, 2), lockInOrder(2, 1)])).toEqual([1, 2]);
+});

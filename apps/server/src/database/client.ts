@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isDeadlock } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The system default would take two hours to detect a database host that has vanished. */
@@ -13,12 +14,13 @@ export type Database = Executor & { $client: pg.Pool };
 /** A lost connection also rejects the client's queries, which is where it is reported. */
 function ignoreConnectionError(): void {}
 
-export function createDatabase(databaseUrl: string): Database {
+export function createDatabase(databaseUrl: string, poolOptions: pg.PoolConfig = {}): Database {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         keepAlive: true,
         keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+        ...poolOptions,
     });
     // An 'error' event without a listener would end the process.
     pool.on('error', ignoreConnectionError);
@@ -26,14 +28,21 @@ export function createDatabase(databaseUrl: string): Database {
     return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-/** Replaces Drizzle's pooled `transaction`, which leaks its connection when BEGIN fails. */
+/**
+ * Replaces Drizzle's pooled `transaction`, which leaks its connection when BEGIN fails. A
+ * transaction that PostgreSQL aborts to end a deadlock runs once more.
+ */
 export async function runTransaction<Result>(
     database: Database,
     callback: (transaction: Executor) => Promise<Result>
 ): Promise<Result> {
     const client = await database.$client.connect();
+    const connection = drizzle(client, DRIZZLE_OPTIONS);
     try {
-        return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
+        return await connection.transaction(callback);
+    } catch (error) {
+        if (!isDeadlock(error)) throw error;
+        return await connection.transaction(callback);
     } finally {
         client.release();
     }

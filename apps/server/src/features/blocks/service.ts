@@ -1,5 +1,5 @@
 import { type Database, runTransaction } from '../../database/client';
-import { deleteFollow, lockUserPair } from '../follows/repository';
+import { deleteFollows, lockUserPair } from '../follows/repository';
 import { insertBlock } from './repository';
 
 /** Blocks a user, and ends the follows between the two in both directions. */
@@ -7,7 +7,7 @@ export function blockUser(database: Database, blockerId: string, blockedId: stri
     return runTransaction(database, async (transaction) => {
         await lockUserPair(transaction, blockerId, blockedId);
         await insertBlock(transaction, blockerId, blockedId);
-        await deleteFollow(transaction, blockerId, blockedId);
-        await deleteFollow(transaction, blockedId, blockerId);
+        await deleteFollows(transaction, [blockerId], [blockedId]);
+        await deleteFollows(transaction, [blockedId], [blockerId]);
     });
 }

@@ -1,7 +1,7 @@
 import { type Database, runTransaction } from '../../database/client';
 import { ApiError } from '../../http/errors';
 import { isBlockedEitherWay } from '../blocks/repository';
-import { deleteFollow, insertFollow, lockUserPair } from './repository';
+import { deleteFollows, insertFollow, lockUserPair } from './repository';
 
 /** Returns false when the follow already exists. */
 export function followUser(
@@ -26,6 +26,6 @@ export function unfollowUser(
 ): Promise<boolean> {
     return runTransaction(database, async (transaction) => {
         await lockUserPair(transaction, followerId, followeeId);
-        return deleteFollow(transaction, followerId, followeeId);
+        return (await deleteFollows(transaction, [followerId], [followeeId])) > 0;
     });
 }

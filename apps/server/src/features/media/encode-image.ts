@@ -76,10 +76,8 @@ export async function encodeImage(source: Buffer): Promise<EncodedImage> {
         side: MEDIA_SIZES.large,
         sourcePixels: LIMITS.uploadPixels,
     });
-    const [large, thumbnail] = await Promise.all([
-        encodeWebp(image, 'large'),
-        encodeWebp(image, 'thumbnail'),
-    ]);
+    const large = await encodeWebp(image, 'large');
+    const thumbnail = await encodeWebp(image, 'thumbnail');
     return {
         files: { large, thumbnail },
         sourceHash: computeSha256(source),

@@ -1,4 +1,5 @@
 import { LIMITS, uploadedMediaSchema, uuidSchema } from '@boxling/contract';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { getSignedInUser } from '../../http/access';
@@ -6,6 +7,9 @@ import { ApiError } from '../../http/errors';
 import { readUploadedFile } from '../../http/multipart';
 import type { App } from '../../http/types';
 import { storeImage } from './service';
+
+/** sharp runs on Node's four pool threads, which file reads, gzip and DNS lookups also need. */
+const UPLOAD_CONCURRENCY = 2;
 
 const IMAGE_HEADERS = {
     'content-type': 'image/webp',
@@ -15,6 +19,7 @@ const IMAGE_HEADERS = {
 
 export function registerMediaRoutes(app: App, dependencies: Dependencies): void {
     const { mediaStorage } = dependencies;
+    const limitConcurrency = pLimit(UPLOAD_CONCURRENCY);
 
     app.post(
         '/media',
@@ -28,10 +33,8 @@ export function registerMediaRoutes(app: App, dependencies: Dependencies): void 
         },
         async (request, reply) => {
             const source = await readUploadedFile(request, LIMITS.uploadBytes);
-            const { id, width, height } = await storeImage(
-                dependencies,
-                source,
-                getSignedInUser(request).id
+            const { id, width, height } = await limitConcurrency(() =>
+                storeImage(dependencies, source, getSignedInUser(request).id)
             );
             return reply.status(201).send({ url: mediaStorage.getUrl(id), width, height });
         }

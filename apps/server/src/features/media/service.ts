@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
-import { type Executor, getOnlyRow } from '../../database/client';
+import { type Executor, getOnlyRow, runTransaction } from '../../database/client';
 import { isAnyOf, isUnreferenced } from '../../database/conditions';
 import { type MediaRow, media } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
@@ -9,6 +9,11 @@ import { encodeImage } from './encode-image';
 
 const UNUSED_UPLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const MEDIA_URL = /\/media\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/large\.webp$/;
+const IS_UNUSED = isUnreferenced(media.id);
+
+function throwStorageError(cause: unknown): never {
+    throw new ApiError('service_unavailable', 'the media storage is not writable', { cause });
+}
 
 /** Validates and stores an image. `uploaderId` is null for an imported one. */
 export async function storeImage(
@@ -24,14 +29,10 @@ export async function storeImage(
             .values({ ...properties, id: randomUUID(), uploaderId, createdAt: clock.now() })
             .returning()
     );
-    try {
-        await Promise.all([
-            mediaStorage.write(row.id, 'large', files.large),
-            mediaStorage.write(row.id, 'thumbnail', files.thumbnail),
-        ]);
-    } catch (cause) {
-        throw new ApiError('service_unavailable', 'the media storage is not writable', { cause });
-    }
+    await Promise.all([
+        mediaStorage.write(row.id, 'large', files.large),
+        mediaStorage.write(row.id, 'thumbnail', files.thumbnail),
+    ]).catch(throwStorageError);
     return row;
 }
 
@@ -69,15 +70,18 @@ export function resolveUploads(
     return resolveMediaUrls(executor, urls, eq(media.uploaderId, uploaderId));
 }
 
-async function deleteUnreferencedMedia(
+/** The rows commit after the files are gone, so the clean-up repeats an interrupted deletion. */
+function deleteUnreferencedMedia(
     { database, mediaStorage }: StorageDependencies,
     condition: SQL
 ): Promise<void> {
-    const rows = await database
-        .delete(media)
-        .where(and(condition, isUnreferenced(media.id)))
-        .returning({ id: media.id });
-    for (const { id } of rows) await mediaStorage.delete(id);
+    return runTransaction(database, async (transaction) => {
+        const rows = await transaction
+            .delete(media)
+            .where(and(condition, IS_UNUSED))
+            .returning({ id: media.id });
+        await Promise.all(rows.map(({ id }) => mediaStorage.delete(id))).catch(throwStorageError);
+    });
 }
 
 /** Deletes those of `mediaIds` that no row references. Call it after the transaction commits. */

@@ -1,47 +1,9 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
-import { itemMerges, items, type OwnershipRow, ownership, users } from '../../database/schema';
+import { type OwnershipRow, ownership, users } from '../../database/schema';
 
 export type OwnershipRecord = Omit<OwnershipRow, 'version'>;
-
-/**
- * Maps each of `itemIds` to itself or, when merged, to its target; unknown ids are left out. The
- * items cannot be deleted or merged until the transaction ends.
- */
-export async function lockCurrentItemIds(
-    transaction: Executor,
-    itemIds: string[]
-): Promise<Map<string, string>> {
-    const rows = await transaction
-        .select({ id: items.id })
-        .from(items)
-        .where(isAnyOf(items.id, itemIds))
-        .orderBy(items.id)
-        .for('key share');
-    const currentIds = new Map(rows.map(({ id }) => [id, id]));
-    const absentIds = itemIds.filter((id) => !currentIds.has(id));
-    if (absentIds.length === 0) return currentIds;
-
-    const merges = await transaction
-        .select({ sourceId: itemMerges.sourceItemId, targetId: items.id })
-        .from(itemMerges)
-        .innerJoin(items, eq(items.id, itemMerges.targetItemId))
-        .where(isAnyOf(itemMerges.sourceItemId, absentIds))
-        .for('key share', { of: items });
-    for (const { sourceId, targetId } of merges) currentIds.set(sourceId, targetId);
-    return currentIds;
-}
-
-/** Serialises writes to these users' collections, so that their versions commit in order. */
-export async function lockCollections(transaction: Executor, userIds: string[]): Promise<void> {
-    await transaction
-        .select({ id: users.id })
-        .from(users)
-        .where(isAnyOf(users.id, userIds))
-        .orderBy(users.id)
-        .for('no key update');
-}
 
 export function findRecords(
     executor: Executor,
@@ -68,7 +30,7 @@ export function listRecordsAfter(
         .limit(limit);
 }
 
-/** Stores `records` under new versions. The caller holds `lockCollections`. */
+/** Stores `records` under new versions. The caller holds `lockUsers`, so they commit in order. */
 export async function saveRecords(
     transaction: Executor,
     records: OwnershipRecord[]

@@ -2,15 +2,15 @@ import type { Ownership, OwnershipBatch, OwnershipPage, OwnershipResult } from '
 import { and, eq } from 'drizzle-orm';
 import { type Executor, runTransaction } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
+import { lockUsers } from '../../database/lock-users';
 import { ownership } from '../../database/schema';
 import { createSyncCursors, resolveSyncCursor } from '../../database/sync-cursor';
 import type { StorageDependencies } from '../../dependencies';
+import { lockCurrentItemIds } from '../catalogue/current-item-ids';
 import {
     addToOwnedCount,
     findRecords,
     listRecordsAfter,
-    lockCollections,
-    lockCurrentItemIds,
     type OwnershipRecord,
     saveRecords,
 } from './repository';
@@ -38,7 +38,7 @@ export function writeOwnership(
             transaction,
             changes.map(({ itemId }) => itemId)
         );
-        await lockCollections(transaction, [userId]);
+        await lockUsers(transaction, [userId]);
         const storedRecords = await findRecords(transaction, userId, [...currentIds.values()]);
 
         const records = new Map(storedRecords.map((record) => [record.itemId, record]));
@@ -94,7 +94,7 @@ export async function transferOwnership(
         .from(ownership)
         .where(isOfSource);
     const userIds = collectors.map(({ userId }) => userId);
-    await lockCollections(transaction, userIds);
+    await lockUsers(transaction, userIds);
 
     const sources = await transaction.delete(ownership).where(isOfSource).returning();
     const targets = await transaction

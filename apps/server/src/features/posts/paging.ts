@@ -5,7 +5,7 @@ import { ApiError } from '../../http/errors';
 export type Sequenced<Entry> = { sequence: number; entry: Entry };
 
 export function parseSequenceCursor(cursor: string | undefined): number | undefined {
-    if (cursor === undefined) return undefined;
+    if (!cursor) return undefined;
     if (!/^\d{1,15}$/.test(cursor)) {
         throw new ApiError('invalid_cursor', 'cursor must be the nextCursor of a page');
     }

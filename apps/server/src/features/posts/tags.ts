@@ -1,26 +1,16 @@
 import { eq, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/client';
-import { isAnyOf } from '../../database/conditions';
-import { itemMerges, items, postTags } from '../../database/schema';
+import { postTags } from '../../database/schema';
 import { ApiError } from '../../http/errors';
+import { lockCurrentItemIds } from '../catalogue/current-item-ids';
 
 /** Returns the distinct current ids of `itemIds`, in order: a merged item yields its target. */
-async function resolveItemIds(executor: Executor, itemIds: string[]): Promise<string[]> {
-    const rows = await unionAll(
-        executor
-            .select({ requestedId: items.id, currentId: items.id })
-            .from(items)
-            .where(isAnyOf(items.id, itemIds)),
-        executor
-            .select({ requestedId: itemMerges.sourceItemId, currentId: itemMerges.targetItemId })
-            .from(itemMerges)
-            .where(isAnyOf(itemMerges.sourceItemId, itemIds))
-    );
+async function resolveItemIds(transaction: Executor, itemIds: string[]): Promise<string[]> {
+    const currentIdsByItemId = await lockCurrentItemIds(transaction, itemIds);
     const currentIds = itemIds.map((itemId) => {
-        const row = rows.find(({ requestedId }) => requestedId === itemId);
-        if (!row) throw new ApiError('not_found', `no item has id ${itemId}`);
-        return row.currentId;
+        const currentId = currentIdsByItemId.get(itemId);
+        if (!currentId) throw new ApiError('not_found', `no item has id ${itemId}`);
+        return currentId;
     });
     return [...new Set(currentIds)];
 }

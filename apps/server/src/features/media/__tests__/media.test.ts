@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { getSizedImageUrl, LIMITS } from '@boxling/contract';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
     createFileForm,
     createJpeg,
@@ -9,6 +9,7 @@ import {
     createUpload,
     createUser,
 } from '../../../../test/factories';
+import { publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
 import { deleteExpiredData } from '../../../clean-up';
 import { encodeImage } from '../encode-image';
@@ -139,4 +140,15 @@ test('uploads answer 503 until the media directory is writable again', async () 
     const afterFault = await uploadFile(await createJpeg());
 
     expect([duringFault.statusCode, afterFault.statusCode]).toEqual([503, 201]);
+});
+
+test('the clean-up removes a photo whose deletion failed', async () => {
+    const post = await publishPost(server, user);
+    vi.spyOn(server.mediaStorage, 'delete').mockRejectedValueOnce(new Error('EROFS'));
+    await server.request('DELETE', `/posts/${post.id}`, { as: user });
+    server.clock.advance(25 * HOUR_MS);
+
+    await deleteExpiredData(server);
+
+    expect((await server.request('GET', post.photoUrls[0])).statusCode).toBe(404);
 });

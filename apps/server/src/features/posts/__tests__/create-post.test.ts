@@ -1,8 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createJpeg, createSeries, createUpload, createUser } from '../../../../test/factories';
+import { countLockWaiters } from '../../../../test/locks';
 import { publishPost } from '../../../../test/post-factories';
 import { createTestServer } from '../../../../test/test-server';
-import { itemMerges } from '../../../database/schema';
+import { runTransaction } from '../../../database/client';
+import { itemMerges, items } from '../../../database/schema';
 
 const server = await createTestServer();
 const limitedServer = await createTestServer({ settings: { rateLimitMultiplier: 0.01 } });
@@ -90,6 +93,22 @@ test('the tags of a merged item and of its target become one tag', async () => {
     const post = await publishPost(server, author, { itemIds: ['it_merged', secondItemId] });
 
     expect(post.itemIds).toEqual([secondItemId]);
+});
+
+test('a tag follows a merge that commits while the post is being published', async () => {
+    const [source, target] = (await createSeries(server)).items;
+
+    const { response } = await runTransaction(server.database, async (transaction) => {
+        await transaction.delete(items).where(eq(items.id, source.id));
+        await transaction
+            .insert(itemMerges)
+            .values({ sourceItemId: source.id, targetItemId: target.id });
+        const response = Promise.resolve(sendPost({ itemIds: [source.id] }));
+        await expect.poll(() => countLockWaiters(server.database)).toBe(1);
+        return { response };
+    });
+
+    expect((await response).json().itemIds).toEqual([target.id]);
 });
 
 test.each([

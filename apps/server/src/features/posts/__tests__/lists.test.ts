@@ -86,6 +86,12 @@ describe.each([
         expect((await readPage(getUrl(), reader)).ids).toEqual([]);
     });
 
+    test('reads the first page for an empty cursor', async () => {
+        const { ids } = await readPage(getUrl(), reader);
+
+        expect((await readPage(`${getUrl()}&cursor=`, reader)).ids).toEqual(ids);
+    });
+
     test('rejects a malformed cursor', async () => {
         const response = await server.request('GET', `${getUrl()}&cursor=1e99`, { as: reader });
 
