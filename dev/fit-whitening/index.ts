@@ -16,7 +16,7 @@ import { generateTrainingObjects, type TrainingObject } from './training-objects
 const VIEWS_PER_OBJECT = 10;
 const DIRECTION_COUNT = 384;
 /** Each direction is shrunk to this fraction of the variance along the weakest of them. */
-const REMAINING_VARIANCE = 0.3;
+const REMAINING_VARIANCE = 0.95;
 
 const network = await loadNetwork();
 const random = createRandom('whitening');

@@ -7,7 +7,7 @@ export const CONFIDENT_MATCH_SCORE = 0.55;
 
 export const candidateSchema = z.object({
     itemId: catalogueIdSchema,
-    /** Estimated probability that the photo shows this item. */
+    /** Confidence that the photo shows this item. The scores of a response sum to less than 1. */
     score: z.number().min(0).max(1),
 });
 export type Candidate = z.infer<typeof candidateSchema>;

@@ -7,7 +7,7 @@ import { groupBy } from '../../group-by';
 import { EMBEDDING_VERSION, type ItemEmbedding } from './embedding';
 
 /** The cost of the comparison grows with the square of this count. */
-const SHORTLIST_IMAGE_COUNT = 16;
+const SHORTLIST_IMAGE_COUNT = 18;
 /** Both limits leave room for a full list of candidates, however many images each item has. */
 const NEAREST_IMAGE_COUNT = LIMITS.candidateCount * LIMITS.itemImageCount;
 const MAX_IMAGES_PER_ITEM = Math.floor(SHORTLIST_IMAGE_COUNT / LIMITS.candidateCount);

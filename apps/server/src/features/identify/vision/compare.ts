@@ -6,7 +6,7 @@ import { computeRowProducts } from './matrices';
 /** Regularises the whitening, as a fraction of the mean squared length of a residual. */
 const WHITENING_RIDGE = 0.3;
 /** Regularises the contrast between images; a larger value approaches the plain cosine. */
-const CONTRAST_RIDGE = 3;
+const CONTRAST_RIDGE = 2;
 
 type Products = { vectors: Matrix; residuals: Matrix; residualsByVectors: Matrix };
 
