@@ -39,7 +39,7 @@ export function BestMatchCard({ match, cropUri, onPress }: BestMatchCardProps): 
         >
             <View style={styles.images}>
                 <View style={styles.image}>
-                    <Image {...cropProps} blurRadius={20} />
+                    <Image {...cropProps} blurRadius={20} style={styles.backdrop} />
                     <Image {...cropProps} contentFit="contain" />
                 </View>
                 <ItemImage item={item} style={styles.image} />
@@ -71,6 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
     card: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.card },
     images: { flexDirection: 'row', gap: 2, aspectRatio: 7 / 4 },
     image: { flex: 1, overflow: 'hidden', borderRadius: 0 },
+    // Enlarged, so that the blur's faded edge is clipped.
+    backdrop: { flex: 1, transform: [{ scale: 1.5 }] },
     rarity: { position: 'absolute', top: 8, right: 8 },
     footer: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 14 },
     summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
