@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { StorageDependencies } from '../../dependencies';
 import { type IndexingRun, indexCatalogue } from './indexer';
+import { getCatalogueVersion } from './repository';
 import { createIndexingPool } from './worker-pools';
 
 const THREAD_COUNT = 2;
@@ -21,9 +22,22 @@ export function startBackgroundIndexing(
         signal: abortController.signal,
     };
     let activeRun: Promise<void> | null = null;
+    let indexedCatalogueVersion: number | null = null;
+
+    async function indexChanges(): Promise<void> {
+        const catalogueVersion = await getCatalogueVersion(dependencies.database);
+        if (catalogueVersion === indexedCatalogueVersion) return;
+        await indexCatalogue(dependencies, run);
+        indexedCatalogueVersion = catalogueVersion;
+    }
+
+    function resetFailures(): void {
+        run.failedMediaIds.clear();
+        indexedCatalogueVersion = null;
+    }
 
     function startRun(): void {
-        activeRun ??= indexCatalogue(dependencies, run)
+        activeRun ??= indexChanges()
             .catch((error: unknown) => logger.error({ err: error }, 'indexing failed'))
             .finally(() => {
                 activeRun = null;
@@ -32,7 +46,7 @@ export function startBackgroundIndexing(
 
     startRun();
     const pollTimer = setInterval(startRun, POLL_INTERVAL_MS);
-    const retryTimer = setInterval(() => run.failedMediaIds.clear(), FAILURE_RETRY_INTERVAL_MS);
+    const retryTimer = setInterval(resetFailures, FAILURE_RETRY_INTERVAL_MS);
 
     return async function stopIndexing(): Promise<void> {
         clearInterval(pollTimer);

@@ -1,7 +1,14 @@
 import type { IdentifyStatus } from '@boxling/contract';
-import { and, count, eq, exists, gte, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, exists, gte, isNull, max, not, type SQL, sql } from 'drizzle-orm';
 import { type Executor, getOnlyRow } from '../../database/client';
-import { imageEmbeddings, indexedVersions, itemImages, items, media } from '../../database/schema';
+import {
+    catalogueChanges,
+    imageEmbeddings,
+    indexedVersions,
+    itemImages,
+    items,
+    media,
+} from '../../database/schema';
 import { EMBEDDING_VERSION, type Embedding } from './embedding';
 
 export type PendingImage = { mediaId: string; isTransparent: boolean };
@@ -18,6 +25,14 @@ function isImageOfActiveItem(executor: Executor): SQL {
             .innerJoin(items, eq(items.id, itemImages.itemId))
             .where(and(eq(itemImages.mediaId, media.id), not(items.isArchived)))
     );
+}
+
+/** Returns a number that every edit of the catalogue increases. */
+export async function getCatalogueVersion(executor: Executor): Promise<number> {
+    const rows = await executor
+        .select({ version: max(catalogueChanges.version) })
+        .from(catalogueChanges);
+    return getOnlyRow(rows).version ?? 0;
 }
 
 /** Lists the images of active items that have no up-to-date embedding. */
