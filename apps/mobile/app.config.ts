@@ -56,6 +56,7 @@ export default withAsyncStorageSize({
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.USE_BIOMETRIC',
             'android.permission.USE_FINGERPRINT',
+            'android.permission.VIBRATE',
         ],
     },
     plugins: [

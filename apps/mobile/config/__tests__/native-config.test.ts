@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
+import devConfig from '../../../../dev/app.json';
 import { runExpo } from '../../../../dev/expo-cli';
 
 const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
@@ -33,6 +34,12 @@ function getUsageDescriptions() {
     return Object.fromEntries(entries);
 }
 
+test('the dev server opens the app by its own scheme and identifiers', () => {
+    const { scheme, ios, android } = devConfig.expo;
+
+    expect(config).toMatchObject({ scheme, ios, android });
+});
+
 test('iOS declares only the camera and photo library permissions', () => {
     expect(Object.keys(getUsageDescriptions()).sort()).toEqual([
         'NSCameraUsageDescription',
@@ -59,7 +66,6 @@ test('Android declares only the permissions that the app uses', () => {
     expect(permissions.sort()).toEqual([
         'android.permission.CAMERA',
         'android.permission.INTERNET',
-        'android.permission.VIBRATE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
 });

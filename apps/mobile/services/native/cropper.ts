@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { openCropper } from 'react-native-image-crop-picker';
 import { i18n } from '@/lib/i18n';
 import type { CropperOptions, LocalImage, PhotoPickResult } from '../types';
@@ -9,26 +8,19 @@ import { hasNativeErrorCode } from './native-error';
 /** The iOS cropper decodes its whole source, which takes 190 MB for a 48-megapixel photo. */
 const SOURCE_MAX_SIDE = 3000;
 
-const IOS_PICKER_DISMISSAL_MS = 600;
-
 /**
- * On iOS, expo-image-picker resolves while its view controller is still being dismissed, and
- * reports no event afterwards. A cropper presented during that transition never appears.
+ * Opens the native cropper on a photo that the picker has just returned. On iOS the picker may
+ * still be closing; the library then presents from the view controller beneath it.
  */
-async function waitForPickerDismissal(): Promise<void> {
-    if (Platform.OS !== 'ios') return;
-    await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
-}
-
-/** Opens the native cropper on a photo that the picker has just returned. */
 export async function cropPickedPhoto(
     photo: LocalImage,
     { size, isCircular }: CropperOptions
 ): Promise<PhotoPickResult> {
-    const [source] = await Promise.all([
-        imageEditor.renderImage(photo, { maxSide: SOURCE_MAX_SIDE, format: 'jpeg', quality: 0.95 }),
-        waitForPickerDismissal(),
-    ]);
+    const source = await imageEditor.renderImage(photo, {
+        maxSide: SOURCE_MAX_SIDE,
+        format: 'jpeg',
+        quality: 0.95,
+    });
     try {
         const { path, width, height } = await openCropper({
             ...size,

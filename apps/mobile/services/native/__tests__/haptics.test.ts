@@ -1,13 +1,20 @@
-import { impactAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { haptics } from '../haptics';
+
+const mockPlayEffect = jest.fn(async (_effect: string) => {});
 
 jest.mock('expo-haptics', () => ({
     ...jest.requireActual('expo-haptics'),
-    impactAsync: jest.fn(async () => {}),
+    impactAsync: (effect: string) => mockPlayEffect(effect),
+    notificationAsync: (effect: string) => mockPlayEffect(effect),
+    performAndroidHapticsAsync: (effect: string) => mockPlayEffect(effect),
 }));
 
-test('playImpact plays a light impact', () => {
-    haptics.playImpact();
+test.each([
+    ['playImpact', { ios: 'light', android: 'virtual-key' }],
+    ['playSuccess', { ios: 'success', android: 'confirm' }],
+] as const)("%s plays the platform's own effect", (method, effects) => {
+    haptics[method]();
 
-    expect(impactAsync).toHaveBeenCalledWith('light');
+    expect(mockPlayEffect).toHaveBeenLastCalledWith(Platform.select(effects));
 });
