@@ -59,3 +59,15 @@ test('pickDocument returns null when the user cancels', async () => {
 
     expect(await files.pickDocument()).toBeNull();
 });
+
+test('createUploadBody appends the file by URI, name and type', async () => {
+    const append = jest.spyOn(FormData.prototype, 'append');
+
+    await files.createUploadBody('file:///cache/crop.jpg', 'image/jpeg');
+
+    expect(append).toHaveBeenCalledWith('file', {
+        uri: 'file:///cache/crop.jpg',
+        name: 'crop.jpg',
+        type: 'image/jpeg',
+    });
+});
