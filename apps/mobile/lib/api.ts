@@ -28,9 +28,15 @@ export function formatBearerHeader(token: string): string {
     return `Bearer ${token}`;
 }
 
+/** React Native on Android reports a timeout as a network error whose text is OkHttp's message. */
+function isTimeout({ code, request }: AxiosError): boolean {
+    if (code === AxiosError.ERR_NETWORK) return request?.responseText === 'timeout';
+    return code === AxiosError.ETIMEDOUT;
+}
+
 function convertAxiosError(error: AxiosError): ApiError {
     if (error.code === AxiosError.ERR_CANCELED) return new ApiError('cancelled', error.message);
-    if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout', error.message);
+    if (isTimeout(error)) return new ApiError('timeout', error.message);
     if (!error.response) return new ApiError('offline', error.message);
 
     const { status, data } = error.response;

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { AxiosError } from 'axios';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { api, setApiCredentials, setApiUrl } from '../api';
 import { setIsOnline } from '../connectivity';
@@ -70,4 +71,11 @@ test("a 401 for an earlier session's token is not reported", async () => {
     });
     await expect(api.get('/')).rejects.toThrow();
     expect(onRejected).not.toHaveBeenCalled();
+});
+
+test("Android's network error with the text 'timeout' rejects as timeout", async () => {
+    const request = { responseText: 'timeout' };
+    const adapter = (config) =>
+        Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, request));
+    await expect(api.get('/', { adapter })).rejects.toMatchObject({ code: 'timeout' });
 });
