@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
+import { CompactTextContext } from './compact-text-context';
 import { useBottomInset } from './use-bottom-inset';
 
 const VERTICAL_PADDING = 12;
@@ -11,7 +12,11 @@ type BottomBarProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 export function BottomBar({ children, style }: BottomBarProps): ReactElement {
     const styles = useStyles();
     const paddingBottom = Math.max(useBottomInset(), VERTICAL_PADDING);
-    return <View style={[styles.bar, { paddingBottom }, style]}>{children}</View>;
+    return (
+        <View style={[styles.bar, { paddingBottom }, style]}>
+            <CompactTextContext value>{children}</CompactTextContext>
+        </View>
+    );
 }
 
 const useStyles = createThemedStyles((colors) => ({

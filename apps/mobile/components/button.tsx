@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type ColorName, MIN_TOUCH_SIZE, RADIUS, useTheme } from '@/theme';
+import { type ColorName, MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 7,
         paddingVertical: 4,
-        borderRadius: RADIUS.pill,
+        // A label that wraps makes a rounded rectangle, which keeps its corners off the text.
+        borderRadius: METRICS.regular.minHeight / 2,
     },
     link: { paddingHorizontal: 4 },
     label: { flexShrink: 1 },

@@ -1,3 +1,5 @@
+import { colord } from 'colord';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -8,8 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles, MIN_TOUCH_SIZE, MOTION, SCREEN_MARGIN } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, MOTION, SCREEN_MARGIN, useTheme } from '@/theme';
 import { BackButton, HEADER_HEIGHT } from './header';
+
+const SCRIM_FADE_HEIGHT = 28;
 
 type CollapsingHeaderProps = {
     scrollOffset: SharedValue<number>;
@@ -18,6 +22,8 @@ type CollapsingHeaderProps = {
     /** Replaces the back button. */
     leading?: ReactNode;
     action?: ReactNode;
+    /** Pass false for a cover whose top edge already contrasts with the status bar. */
+    hasScrim?: boolean;
     /** Shown between the buttons once the cover has scrolled away. */
     children: ReactNode;
 };
@@ -28,6 +34,7 @@ export function CollapsingHeader({
     coverHeight,
     leading = <BackButton />,
     action,
+    hasScrim = true,
     children,
 }: CollapsingHeaderProps): ReactElement {
     const styles = useStyles();
@@ -53,6 +60,7 @@ export function CollapsingHeader({
                 { height, paddingTop: insets.top },
             ]}
         >
+            {hasScrim && <StatusBarScrim />}
             <Animated.View style={[styles.background, fadeStyle]} />
             <View style={styles.action}>{leading}</View>
             <Animated.View style={[styles.content, fadeStyle]}>
@@ -60,6 +68,20 @@ export function CollapsingHeader({
             </Animated.View>
             <View style={styles.action}>{action}</View>
         </View>
+    );
+}
+
+/** Fades the cover into the background colour, which the status bar's text contrasts with. */
+function StatusBarScrim(): ReactElement {
+    const styles = useStyles();
+    const height = useSafeAreaInsets().top + SCRIM_FADE_HEIGHT;
+    const background = colord(useTheme().colors.background);
+    const getColor = (alpha: number): string => background.alpha(alpha).toRgbString();
+    return (
+        <LinearGradient
+            colors={[getColor(0.75), getColor(0.65), getColor(0.5), getColor(0.18), getColor(0)]}
+            style={[styles.scrim, { height }]}
+        />
     );
 }
 
@@ -74,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
         gap: 10,
         paddingHorizontal: SCREEN_MARGIN - 2,
     },
+    scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
     transparentBar: { pointerEvents: 'box-none' },
     background: {
         position: 'absolute',

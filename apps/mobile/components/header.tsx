@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/theme';
+import { CompactTextContext } from './compact-text-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -49,7 +50,9 @@ export function Header({ title, backKind, onBack, children }: HeaderProps): Reac
                     {title}
                 </Text>
             )}
-            <View style={[styles.side, styles.actions]}>{children}</View>
+            <View style={[styles.side, styles.actions]}>
+                <CompactTextContext value>{children}</CompactTextContext>
+            </View>
         </View>
     );
 }
@@ -73,7 +76,9 @@ export function TabHeader({
             >
                 {title}
             </Text>
-            <View style={styles.actions}>{children}</View>
+            <View style={styles.actions}>
+                <CompactTextContext value>{children}</CompactTextContext>
+            </View>
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import type { ImageContentFit } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '@/theme';
@@ -16,6 +16,8 @@ type ImagePagerProps = {
     height: number;
     indicator: 'dots' | 'counter';
     contentFit?: ImageContentFit;
+    /** Shown for an image that cannot be loaded. */
+    fallback?: ReactNode;
     pageStyle?: StyleProp<ViewStyle>;
     imageStyle?: StyleProp<ViewStyle>;
 };
@@ -28,6 +30,7 @@ export function ImagePager({
     height,
     indicator,
     contentFit,
+    fallback,
     pageStyle,
     imageStyle,
 }: ImagePagerProps): ReactElement {
@@ -64,6 +67,7 @@ export function ImagePager({
                                 url={url}
                                 size="large"
                                 contentFit={contentFit}
+                                fallback={fallback}
                                 style={[styles.image, imageStyle]}
                             />
                         )}

@@ -4,6 +4,7 @@ import { type ColorName, type TextVariant, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export type ListRowProps = Omit<TouchableProps, 'children'> & {
     title: string;
@@ -28,6 +29,7 @@ export function ListRow({
     style,
     ...props
 }: ListRowProps): ReactElement {
+    const isLargeText = useIsLargeText();
     const hasChevron = props.onPress !== undefined && trailing === undefined;
     const content = (
         <>
@@ -36,18 +38,23 @@ export function ListRow({
                 <Text
                     variant={titleVariant}
                     color={isDestructive ? 'destructive' : 'foreground'}
-                    numberOfLines={3}
+                    numberOfLines={isLargeText ? undefined : 3}
                 >
                     {title}
                 </Text>
                 {subtitle !== undefined && (
-                    <Text variant="footnote" color="mutedForeground" numberOfLines={4}>
+                    <Text
+                        variant="footnote"
+                        color="mutedForeground"
+                        numberOfLines={isLargeText ? undefined : 4}
+                    >
                         {subtitle}
                     </Text>
                 )}
+                {value !== undefined && isLargeText && <Text color="mutedForeground">{value}</Text>}
             </View>
-            {value !== undefined && (
-                <Text color="mutedForeground" isCompact style={styles.value}>
+            {value !== undefined && !isLargeText && (
+                <Text color="mutedForeground" style={styles.value}>
                     {value}
                 </Text>
             )}

@@ -5,6 +5,7 @@ import { Button } from './button';
 import type { StateAction } from './empty-state';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 type NoticeProps = {
     icon: IconName;
@@ -23,8 +24,12 @@ export function Notice({
     style,
 }: NoticeProps): ReactElement {
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     return (
-        <View aria-live="polite" style={[styles.notice, isError && styles.error, style]}>
+        <View
+            aria-live="polite"
+            style={[styles.notice, isLargeText && styles.stacked, isError && styles.error, style]}
+        >
             <Icon name={icon} size={18} color={isError ? 'destructive' : 'foreground'} />
             <Text variant="footnote" style={styles.message}>
                 {message}
@@ -35,7 +40,7 @@ export function Notice({
                     size="small"
                     label={action.label}
                     onPress={() => action.onPress()}
-                    style={styles.action}
+                    style={isLargeText ? styles.stackedAction : styles.action}
                 />
             )}
         </View>
@@ -55,4 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     error: { borderWidth: 1, borderColor: colors.destructive, backgroundColor: colors.card },
     message: { flex: 1, paddingVertical: 10 },
     action: { maxWidth: '45%' },
+    stacked: { flexWrap: 'wrap', rowGap: 0 },
+    stackedAction: { width: '100%' },
 }));

@@ -14,13 +14,14 @@ type RemoteImageProps = Pick<ImageProps, 'contentFit' | 'blurRadius'> & {
     style?: StyleProp<ViewStyle>;
 };
 
-/** A decorative, disk-cached image. A large image that fails to load gives way to its thumbnail. */
+/** A decorative, disk-cached image. Its thumbnail shows until a large image has loaded. */
 export function RemoteImage({
     url,
     size = 'thumbnail',
+    contentFit = 'cover',
+    blurRadius,
     fallback,
     style,
-    ...imageProps
 }: RemoteImageProps): ReactElement {
     const isOnline = useIsOnline();
     // Failures are scoped to a connectivity state, so that a reconnect loads the image again.
@@ -29,21 +30,24 @@ export function RemoteImage({
         uris: [],
     });
     const failedUris = failures.isOnline === isOnline ? failures.uris : [];
-    const candidateUris = url
-        ? [getSizedImageUrl(url, size), getSizedImageUrl(url, 'thumbnail')]
-        : [];
-    const uri = candidateUris.find((candidateUri) => !failedUris.includes(candidateUri));
+    const thumbnailUri = url ? getSizedImageUrl(url, 'thumbnail') : undefined;
+    const uri = [url && getSizedImageUrl(url, size), thumbnailUri].find(
+        (candidateUri) => candidateUri && !failedUris.includes(candidateUri)
+    );
 
     return (
         <View aria-hidden style={[styles.frame, style]}>
             {uri ? (
                 <Image
                     source={{ uri }}
+                    placeholder={uri === thumbnailUri ? undefined : { uri: thumbnailUri }}
+                    contentFit={contentFit}
+                    placeholderContentFit={contentFit}
+                    blurRadius={blurRadius}
                     recyclingKey={uri}
                     cachePolicy="memory-disk"
                     onError={() => setFailures({ isOnline, uris: [...failedUris, uri] })}
                     style={StyleSheet.absoluteFill}
-                    {...imageProps}
                 />
             ) : (
                 (fallback ?? <Icon name="image-outline" size={24} color="mutedForeground" />)

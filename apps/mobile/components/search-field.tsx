@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { createThemedStyles, RADIUS } from '@/theme';
+import { createThemedStyles, MAX_FONT_SCALE, RADIUS } from '@/theme';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextInput } from './text-input';
@@ -30,6 +30,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactElement
                 autoCorrect={false}
                 enterKeyHint="search"
                 maxLength={MAX_QUERY_LENGTH}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
                 style={styles.input}
                 {...props}
             />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,8 @@ import { BottomBar } from './bottom-bar';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useToastsAtTop } from './toast';
+import { useBackButton } from './use-back-button';
 
 type SelectionToolbarProps = {
     selection: Selection;
@@ -25,6 +28,9 @@ export function SelectionToolbar({
 }: SelectionToolbarProps): ReactElement {
     const { t } = useTranslation();
     const isAllSelected = selectedCount > 0 && selectedCount === allIds.length;
+    const isFocused = useIsFocused();
+    useBackButton(isFocused, selection.endSelection);
+    useToastsAtTop(isFocused);
     return (
         <BottomBar style={styles.bar}>
             <View style={styles.row}>

@@ -11,6 +11,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MOTION, RADIUS, SCREEN_MARGIN } from '@/theme';
 import { Text } from './text';
+import { useToastsAtTop } from './toast';
 import { useBackButton } from './use-back-button';
 
 const ANIMATION_CONFIG = { duration: MOTION.shortMs };
@@ -44,6 +45,7 @@ export function Sheet({ isOpen, onClose, title, message, children }: SheetProps)
     }, [isOpen]);
 
     useBackButton(isOpen, onClose);
+    useToastsAtTop(isOpen);
 
     function handleDismiss(): void {
         if (!isPresentedRef.current) return;

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant, useTheme } from '@/theme';
+import { CompactTextContext } from './compact-text-context';
 
 export type TextProps = NativeTextProps & {
     variant?: TextVariant;
@@ -22,9 +23,11 @@ export function Text({
     ...props
 }: TextProps): ReactElement {
     const { colors } = useTheme();
+    const isInBar = useContext(CompactTextContext);
+    const variantScale = variant === 'title' || variant === 'largeTitle' ? 'title' : 'content';
     return (
         <NativeText
-            maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+            maxFontSizeMultiplier={MAX_FONT_SCALE[isCompact || isInBar ? 'compact' : variantScale]}
             style={[
                 TEXT_VARIANTS[variant],
                 { color: colors[color] },

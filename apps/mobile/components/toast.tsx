@@ -1,7 +1,8 @@
 import { ToastPosition, Toasts, toast } from '@backpackapp-io/react-native-toast';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { hasErrorCode } from '@/lib/api-error';
 import { getErrorMessage } from '@/lib/error-message';
 import { ColorSchemeContext, createThemedStyles, RADIUS } from '@/theme';
@@ -16,6 +17,21 @@ const BOTTOM_BAR_CLEARANCE = 48;
 
 type ToastOptions = { icon?: IconName; action?: StateAction };
 
+const useToastStore = create(() => ({ bottomPanelCount: 0 }));
+
+/** Moves toasts to the top while `isActive`, so that they do not cover a panel at the bottom. */
+export function useToastsAtTop(isActive: boolean): void {
+    useEffect(() => {
+        if (!isActive) return;
+        changeBottomPanelCount(1);
+        return () => changeBottomPanelCount(-1);
+    }, [isActive]);
+}
+
+function changeBottomPanelCount(difference: number): void {
+    useToastStore.setState((state) => ({ bottomPanelCount: state.bottomPanelCount + difference }));
+}
+
 /** Shows `message` in place of any current toast. */
 export function showToast(message: string, { icon, action }: ToastOptions = {}): void {
     const closingAction = action && {
@@ -28,7 +44,6 @@ export function showToast(message: string, { icon, action }: ToastOptions = {}):
     toast.remove();
     toast(message, {
         accessabilityMessage: message,
-        position: ToastPosition.BOTTOM,
         duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
         disableShadow: true,
         // A screen reader treats the whole toast as one button and cannot reach the inner one.
@@ -52,9 +67,16 @@ export function showErrorToast(error: unknown): void {
 
 export function ToastHost(): ReactElement {
     const insets = useSafeAreaInsets();
+    const hasBottomPanel = useToastStore((state) => state.bottomPanelCount > 0);
     // The library offsets a bottom toast down by the top inset and up by twice the bottom inset.
     const bottom = BOTTOM_BAR_CLEARANCE + insets.top - insets.bottom;
-    return <Toasts preventScreenReaderFromHiding extraInsets={{ bottom }} />;
+    return (
+        <Toasts
+            preventScreenReaderFromHiding
+            defaultPosition={hasBottomPanel ? ToastPosition.TOP : ToastPosition.BOTTOM}
+            extraInsets={{ bottom }}
+        />
+    );
 }
 
 function ToastCard({
