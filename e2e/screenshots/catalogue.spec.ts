@@ -8,6 +8,7 @@ import {
     openBrand,
     openItem,
     openSeries,
+    openTab,
     pressButton,
     routeApi,
     setOffline,
@@ -48,6 +49,15 @@ test('search', async ({ page }) => {
     await captureScreen(page, 'catalogue/search');
     await page.getByRole('searchbox').fill('labubu');
     await captureScreen(page, 'catalogue/search-empty');
+});
+
+test('the Search screen', async ({ page }) => {
+    await openApp(page, await signInAs(TEST_LOGINS.collector.email));
+    await page.getByText('Almost there').waitFor();
+    await openTab(page, 'Identify');
+    await setOffline(page, true);
+    await pressButton(page, 'Search by name');
+    await captureScreen(page, 'catalogue/search-screen');
 });
 
 test('completing a series', async ({ page }) => {

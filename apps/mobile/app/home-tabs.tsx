@@ -1,19 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Screen } from '@/components/screen';
-import { SignInPrompt } from '@/features/auth';
 import { CatalogueScreen, catalogueScreens } from '@/features/catalogue';
 import { CollectionScreen } from '@/features/collection';
 import { FeedScreen } from '@/features/feed';
 import { IdentifyScreen } from '@/features/identify';
 import { MyProfileScreen } from '@/features/profile';
 import { TabBar } from './tab-bar';
-
-const Pending = () => (
-    <Screen>
-        <SignInPrompt title="Boxling" message="" />
-    </Screen>
-);
 
 const CatalogueStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },

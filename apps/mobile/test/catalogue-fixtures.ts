@@ -7,9 +7,10 @@ import {
 import {
     applyOwnershipChange,
     type OwnershipRecord,
-    type OwnershipRecords,
+    type RecordSnapshot,
     UNTRACKED,
 } from '@/features/ownership/rules/ownership';
+import { ImmutableMap } from '@/lib/immutable-map';
 
 export type SeriesFixture = { series: Series; items: Item[] };
 
@@ -105,11 +106,13 @@ export function createCatalogue(fixtures: SeriesFixture[], brands?: Brand[]): Ca
 /** Creates synced records. An item id alone stands for one owned copy. */
 export function createRecords(
     entries: (string | (Partial<OwnershipRecord> & { itemId: string }))[]
-): OwnershipRecords {
+): RecordSnapshot {
     const records = entries.map((entry): OwnershipRecord => {
         const fields = typeof entry === 'string' ? { itemId: entry } : entry;
         const value = applyOwnershipChange(UNTRACKED, { status: 'owned', ...fields });
         return { updatedAt: 1, syncState: 'synced', attempts: 0, ...fields, ...value };
     });
-    return new Map(records.map((record) => [record.itemId, record]));
+    return new ImmutableMap<OwnershipRecord>().applyUpdates(
+        records.map((record) => [record.itemId, record])
+    );
 }

@@ -4,7 +4,6 @@ export { CompletionBadge } from './components/completion-badge';
 export { ItemImage } from './components/item-image';
 export { ItemRow } from './components/item-row';
 export { OwnershipToggle } from './components/ownership-toggle';
-export { ProgressBar } from './components/progress-bar';
 export { ProgressSummary } from './components/progress-summary';
 export { RarityBadge } from './components/rarity-badge';
 export { SeriesCelebration } from './components/series-celebration';

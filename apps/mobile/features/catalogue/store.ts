@@ -7,8 +7,6 @@ import type { CatalogueState } from './data/catalogue-cache';
 import { createCatalogueClient } from './data/catalogue-client';
 import { type Catalogue, findItemDetails, type ItemDetails } from './rules/catalogue';
 import { listBrandSeries, listBrands, listSeriesItems } from './rules/listings';
-import { computeSeriesProgress, type SeriesProgress } from './rules/progress';
-import { findSearchResults, type SearchResults } from './rules/search';
 import { createTrackedSeriesSelector, type TrackedSeries } from './rules/tracked-series';
 
 export const catalogueClient = createCatalogueClient(AsyncStorage, catalogueTransport);
@@ -53,18 +51,6 @@ export function getSeriesItems(seriesId: string): readonly Item[] {
     return listSeriesItems(getCatalogue(), seriesId);
 }
 
-export function getSeriesProgress(seriesId: string): SeriesProgress {
-    return computeSeriesProgress(
-        getSeries(seriesId),
-        getSeriesItems(seriesId),
-        getOwnershipRecords()
-    );
-}
-
 export function getTrackedSeries(): readonly TrackedSeries[] {
     return selectTrackedSeries(getCatalogue(), getOwnershipRecords());
-}
-
-export function searchCatalogue(query: string): SearchResults {
-    return findSearchResults(getCatalogue(), query);
 }

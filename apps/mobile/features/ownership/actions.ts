@@ -1,3 +1,4 @@
+import type { Item } from '@boxling/contract';
 import { showToast } from '@/components/toast';
 import { i18n } from '@/lib/i18n';
 import type { Unsubscribe } from '@/services/types';
@@ -69,6 +70,13 @@ export function setQuantity(itemId: string, quantity: number): void {
 
 export function setNote(itemId: string, note: string): void {
     changeItem(itemId, { note });
+}
+
+/** For a list that `item` leaves once it is owned: the toast names it and offers Undo. */
+export function markItemOwned(item: Pick<Item, 'id' | 'name'>): void {
+    const result = editOwnership([{ itemId: item.id, status: 'owned' }]);
+    if (result.changedCount === 0) return;
+    showUndoToast(i18n.t('ownership:markedItemOwned', { name: item.name }), result);
 }
 
 export function markItemsOwned(itemIds: readonly string[]): void {

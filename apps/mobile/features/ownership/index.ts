@@ -3,12 +3,11 @@ export * from './hooks/use-ownership';
 export {
     applyOwnershipChange,
     getDuplicateCount,
-    type OwnershipChange,
     type OwnershipEdit,
     type OwnershipRecord,
     type OwnershipRecords,
     type OwnershipValue,
-    type SyncState,
+    type RecordSnapshot,
 } from './rules/ownership';
-export { getOwnership, getOwnershipRecords, type ItemOwnership, useOwnershipStore } from './store';
+export { getOwnership, getOwnershipRecords, useOwnershipStore } from './store';
 export * from './sync';

@@ -5,8 +5,8 @@ import { createOwnershipTransport } from './api';
 import { createOwnershipClient, type OwnershipClient } from './data/ownership-client';
 import { INITIAL_OWNERSHIP_STATE, type OwnershipState } from './data/ownership-state';
 import {
-    type OwnershipRecords,
     type OwnershipValue,
+    type RecordSnapshot,
     type SyncState,
     UNTRACKED,
 } from './rules/ownership';
@@ -63,6 +63,6 @@ export function getOwnership(itemId: string): ItemOwnership {
     return selectOwnership(useOwnershipStore.getState(), itemId);
 }
 
-export function getOwnershipRecords(): OwnershipRecords {
+export function getOwnershipRecords(): RecordSnapshot {
     return useOwnershipStore.getState().records;
 }

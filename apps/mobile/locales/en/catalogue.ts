@@ -83,6 +83,7 @@ export const catalogue = {
         noSpares: 'No spares',
         note: 'Private note',
         notePlaceholder: 'Where you found it, what you paid…',
+        noteTooLong: 'Only the first {{max}} characters are saved.',
         noteSignIn: 'Sign in to add one',
         post: 'Post about this',
         archived:

@@ -119,15 +119,9 @@ export const collection = {
         complete: { title: 'Nothing missing', message: 'Every series you’ve started is complete.' },
     },
     failure: {
-        offline: {
-            title: 'Offline',
-            message:
-                'Connect once to bring your collection to this phone. After that it works anywhere.',
-        },
-        error: {
-            title: 'Your collection didn’t load',
-            message: 'It’s safe in your account. Try again in a moment.',
-        },
+        offline:
+            'Connect once to bring your collection to this phone. After that it works anywhere.',
+        error: 'It’s safe in your account. Try again in a moment.',
     },
     incomplete: {
         loading: 'Bringing the rest of your collection to this phone…',

@@ -1,5 +1,6 @@
 export const ownership = {
     removedCopies: 'Removed all {{count}} copies',
+    markedItemOwned: '{{name}} marked owned',
     markedOwned_one: '{{count}} figure marked owned',
     markedOwned_other: '{{count}} figures marked owned',
     removedWanted_one: '{{count}} figure removed from Wanted',

@@ -83,6 +83,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
         noSpares: 'ダブりなし',
         note: '自分用メモ',
         notePlaceholder: '見つけた場所や値段など',
+        noteTooLong: '保存されるのは最初の{{max}}文字までです。',
         noteSignIn: 'ログインすると追加できます',
         post: '投稿する',
         archived:

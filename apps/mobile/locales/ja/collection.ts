@@ -121,14 +121,8 @@ export const collection: Translation<typeof en.collection> = {
         },
     },
     failure: {
-        offline: {
-            title: 'オフライン',
-            message: '一度接続するとコレクションがこの端末に保存され、どこでも使えます。',
-        },
-        error: {
-            title: 'コレクションを読み込めませんでした',
-            message: 'データはアカウントに残っています。少し待ってからお試しください。',
-        },
+        offline: '一度接続するとコレクションがこの端末に保存され、どこでも使えます。',
+        error: 'データはアカウントに残っています。少し待ってからお試しください。',
     },
     incomplete: {
         loading: 'コレクションの残りを読み込んでいます…',

@@ -3,7 +3,8 @@ import type { Translation } from '../translation';
 
 export const ownership: Translation<typeof en.ownership> = {
     removedCopies: '{{count}}個すべてを削除しました',
-    markedOwned_other: '{{count}}種を所持済みにしました',
+    markedItemOwned: '「{{name}}」を所持にしました',
+    markedOwned_other: '{{count}}種を所持にしました',
     removedWanted_other: '{{count}}種を「欲しい」から外しました',
     markedWanted_other: '{{count}}種を「欲しい」に追加しました',
     nothingToWant: 'すべて所持済みか「欲しい」に追加済みです。',

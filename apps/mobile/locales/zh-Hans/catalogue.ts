@@ -61,6 +61,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
         noSpares: '没有重复款',
         note: '私密备注',
         notePlaceholder: '在哪里抽到的、花了多少钱…',
+        noteTooLong: '只会保存前 {{max}} 个字符。',
         noteSignIn: '登录后即可添加',
         post: '发布动态',
         archived: '这款（{{series}}）已从图鉴中下架，但仍保留在你的收藏中。',

@@ -84,8 +84,8 @@ export const collection: Translation<typeof en.collection> = {
         complete: { title: '一款不缺', message: '你开始收集的系列都已集齐。' },
     },
     failure: {
-        offline: { title: '离线', message: '联网一次即可把收藏同步到此手机，之后随时可用。' },
-        error: { title: '收藏加载失败', message: '数据仍安全保存在你的账号中，请稍后重试。' },
+        offline: '联网一次即可把收藏同步到此手机，之后随时可用。',
+        error: '数据仍安全保存在你的账号中，请稍后重试。',
     },
     incomplete: {
         loading: '正在加载其余收藏…',

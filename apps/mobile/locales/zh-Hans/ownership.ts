@@ -3,7 +3,8 @@ import type { Translation } from '../translation';
 
 export const ownership: Translation<typeof en.ownership> = {
     removedCopies: '已移除全部 {{count}} 个',
-    markedOwned_other: '已将 {{count}} 款标记为已拥有',
+    markedItemOwned: '已将“{{name}}”标为已拥有',
+    markedOwned_other: '已将 {{count}} 款标为已拥有',
     removedWanted_other: '已将 {{count}} 款移出“想要”',
     markedWanted_other: '已将 {{count}} 款标为想要',
     nothingToWant: '这些款式都已拥有或已标为想要。',

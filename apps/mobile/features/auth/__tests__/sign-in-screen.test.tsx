@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, renderScreen, replyWithError } from '@/test';
 import { SignInScreen } from '../screens/sign-in-screen';
 
@@ -17,6 +17,24 @@ test.each([
     fakeApi.onPost('/auth/code').reply(replyWithError(code));
     await submitEmail();
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('the return key requests no second code while a request is in flight', async () => {
+    let sendResponse = (_response: [number]) => {};
+    fakeApi.onPost('/auth/code').reply(
+        () =>
+            new Promise((resolve) => {
+                sendResponse = resolve;
+            })
+    );
+    await submitEmail();
+    await waitFor(() => expect(fakeApi.history.post).toHaveLength(1));
+
+    fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing');
+    sendResponse([204]);
+
+    await screen.findByText('Check your inbox');
+    expect(fakeApi.history.post).toHaveLength(1);
 });
 
 test('a new code can be requested when the countdown ends', async () => {

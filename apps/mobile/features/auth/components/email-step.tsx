@@ -45,7 +45,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
                 autoCorrect={false}
                 inputMode="email"
                 enterKeyHint="send"
-                onSubmitEditing={() => submitEmail()}
+                onSubmitEditing={formState.isSubmitting ? undefined : () => submitEmail()}
             />
             <Button
                 label={t('email.submit')}

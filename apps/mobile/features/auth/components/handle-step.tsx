@@ -44,7 +44,7 @@ export function HandleStep({ token, onClaimed }: HandleStepProps): ReactElement 
                 autoComplete="off"
                 autoCorrect={false}
                 enterKeyHint="done"
-                onSubmitEditing={() => submitHandle()}
+                onSubmitEditing={formState.isSubmitting ? undefined : () => submitHandle()}
             />
             <Button
                 label={t('handle.submit')}

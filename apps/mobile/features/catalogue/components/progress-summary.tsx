@@ -5,6 +5,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useSeriesProgress } from '../data';
 import { ProgressBar } from './progress-bar';
+import { useIsLongName } from './use-is-long-name';
 
 type ProgressSummaryProps = {
     series: Series;
@@ -22,35 +23,46 @@ export function ProgressSummary({
     style,
 }: ProgressSummaryProps): ReactElement {
     const progress = useSeriesProgress(series.id);
+    const isLongName = useIsLongName(series.name);
+    const count = (
+        <View style={styles.count}>
+            {progress.isComplete && !isLarge && <Icon name="trophy" size={14} color="gold" />}
+            <Text
+                variant={isLarge ? 'bodyStrong' : 'footnoteStrong'}
+                color={isLarge ? 'foreground' : 'mutedForeground'}
+                isCompact
+                isTabular
+            >
+                {`${progress.ownedCount} / ${progress.totalCount}`}
+            </Text>
+        </View>
+    );
     return (
         <View style={[styles.summary, style]}>
             <View style={styles.row}>
                 <Text
                     variant={isLarge ? 'headline' : 'bodyStrong'}
-                    numberOfLines={3}
-                    style={styles.name}
+                    numberOfLines={4}
+                    style={styles.flexible}
                 >
                     {series.name}
                     {detail !== undefined && (
                         <Text variant="footnote" color="mutedForeground">{`  ${detail}`}</Text>
                     )}
                 </Text>
-                {progress.isComplete && !isLarge && <Icon name="trophy" size={14} color="gold" />}
-                <Text
-                    variant={isLarge ? 'bodyStrong' : 'footnoteStrong'}
-                    color={isLarge ? 'foreground' : 'mutedForeground'}
-                    isTabular
-                >
-                    {`${progress.ownedCount} / ${progress.totalCount}`}
-                </Text>
+                {!isLongName && count}
             </View>
-            <ProgressBar progress={progress} />
+            <View style={styles.row}>
+                <ProgressBar progress={progress} style={styles.flexible} />
+                {isLongName && count}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     summary: { gap: 8, justifyContent: 'space-between' },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    name: { flex: 1 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    flexible: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 export { normalizeSearchText } from '@/lib/search-text';
 export * from '../hooks/use-catalogue';
+export * from '../hooks/use-collection-status';
 export * from '../hooks/use-progress';
 export * from '../hooks/use-resources';
-export { type BoxOdds, computeBoxOdds } from '../rules/box-odds';
+export type { BoxOdds } from '../rules/box-odds';
 export type { Catalogue, ItemDetails } from '../rules/catalogue';
 export { computeSeriesProgress, type ItemFilter, type SeriesProgress } from '../rules/progress';
 export type { SearchResults } from '../rules/search';
@@ -27,11 +28,8 @@ export {
     getItemDetails,
     getSeries,
     getSeriesItems,
-    getSeriesProgress,
-    getTrackedSeries,
     loadItemDetails,
     refreshCatalogue,
-    searchCatalogue,
 } from '../store';
 export { onSeriesCompleted } from './completion';
 export { startCatalogueSync } from './start-catalogue-sync';

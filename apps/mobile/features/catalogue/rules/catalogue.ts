@@ -42,7 +42,7 @@ export function hasEffect(catalogue: Catalogue, change: CatalogueChange): boolea
     return JSON.stringify(current, keys) !== JSON.stringify(entry, keys);
 }
 
-function compareItems(left: Item, right: Item): number {
+export function compareItems(left: Item, right: Item): number {
     return left.position - right.position || (left.id < right.id ? -1 : 1);
 }
 

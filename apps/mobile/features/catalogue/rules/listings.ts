@@ -1,7 +1,7 @@
 import type { Brand, Item, Series } from '@boxling/contract';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { sortByName } from '@/lib/natural-order';
 import { type Catalogue, NO_ITEMS } from './catalogue';
-import { memoizeByIdentity } from './memoize';
 
 function isListed(entry: { isArchived: boolean }): boolean {
     return !entry.isArchived;

@@ -1,5 +1,6 @@
 import type { Item, Series } from '@boxling/contract';
 import type { OwnershipRecords } from '@/features/ownership';
+import { memoizeByIdentity } from '@/lib/memoize';
 
 /** Shown as "ownedCount / totalCount". An owned secret adds one to both. */
 export type SeriesProgress = {
@@ -21,19 +22,23 @@ export function isRegularItem(item: Item): boolean {
     return !item.isSecret && !item.isArchived;
 }
 
+export const listRegularItems = memoizeByIdentity((items: readonly Item[]): readonly Item[] =>
+    items.filter(isRegularItem)
+);
+
 export function isListedSecret(item: Item): boolean {
     return item.isSecret && !item.isArchived;
 }
 
-/** `items` may be incomplete: regular items that are not cached yet count as missing. */
+/** Regular items of `series` that are not cached yet count as missing. */
 export function countProgress(
     series: Pick<Series, 'itemCount'> | undefined,
-    items: readonly Item[],
+    cachedRegularCount: number,
     ownedItems: readonly Item[]
 ): SeriesProgress {
     const ownedRegularCount = ownedItems.filter(isRegularItem).length;
     const ownedSecretCount = ownedItems.filter(isListedSecret).length;
-    const regularCount = Math.max(series?.itemCount ?? 0, items.filter(isRegularItem).length);
+    const regularCount = Math.max(series?.itemCount ?? 0, cachedRegularCount);
     return {
         ownedCount: ownedRegularCount + ownedSecretCount,
         totalCount: regularCount + ownedSecretCount,
@@ -48,7 +53,11 @@ export function computeSeriesProgress(
     items: readonly Item[],
     records: OwnershipRecords
 ): SeriesProgress {
-    return countProgress(series, items, filterItems(items, 'owned', records));
+    return countProgress(
+        series,
+        listRegularItems(items).length,
+        filterItems(items, 'owned', records)
+    );
 }
 
 export function getOwnedFraction({ ownedCount, totalCount }: SeriesProgress): number {

@@ -1,7 +1,7 @@
 import type { Brand, Item, Series } from '@boxling/contract';
 import type { Catalogue } from './catalogue';
-import { listBrands, listSeriesItems, sortAllSeries } from './listings';
-import { type IndexedName, indexEntry, indexItems, indexName } from './search-index';
+import { listBrands } from './listings';
+import { type IndexedName, indexAllSeries, indexEntry, indexName } from './search-index';
 
 /** Each list holds the best matches first, at most 100 of them. */
 export type SearchResults = {
@@ -110,13 +110,16 @@ export function findSearchResults(catalogue: Catalogue, queryText: string): Sear
         brandRanking.addEntry(brand, scoreName(name, query, query.words));
         wordsByBrand.set(brand.id, addParentScores(query.words, name));
     }
-    for (const series of sortAllSeries(catalogue.series)) {
+    for (const { series, name, items } of indexAllSeries(catalogue)) {
         const brandWords = wordsByBrand.get(series.brandId);
-        if (!brandWords || series.isArchived) continue;
-        const name = indexEntry(series);
+        if (!brandWords) continue;
         seriesRanking.addEntry(series, scoreName(name, query, brandWords));
         const seriesWords = addParentScores(brandWords, name);
-        for (const indexedItem of indexItems(listSeriesItems(catalogue, series.id))) {
+        const canMatch = seriesWords.every(
+            ({ word, parentScore }) => parentScore > 0 || items.joinedText.includes(word.text)
+        );
+        if (!canMatch) continue;
+        for (const indexedItem of items.entries) {
             const score = scoreName(indexedItem, query, seriesWords);
             if (score === 0) continue;
             itemMatchCount += 1;

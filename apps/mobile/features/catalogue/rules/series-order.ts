@@ -1,6 +1,6 @@
 import type { Series } from '@boxling/contract';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { sortByName } from '@/lib/natural-order';
-import { memoizeByIdentity } from './memoize';
 import { compareClosestFirst, getOwnedFraction } from './progress';
 import type { TrackedSeries } from './tracked-series';
 
@@ -16,21 +16,24 @@ function compareNewestFirst(left: Series, right: Series): number {
     return (right.releaseYear ?? 0) - (left.releaseYear ?? 0);
 }
 
+const sortSeriesByYear = memoizeByIdentity((series: readonly Series[]): readonly Series[] =>
+    sortSeriesByName(series).slice().sort(compareNewestFirst)
+);
+
 /** Ties keep their natural name order. */
 export function sortSeries(
     series: readonly Series[],
     order: SeriesSortOrder,
     trackedSeries: readonly TrackedSeries[]
 ): readonly Series[] {
-    const sortedSeries = sortSeriesByName(series).slice();
-    if (order === 'name') return sortedSeries;
-    if (order === 'newest') return sortedSeries.sort(compareNewestFirst);
+    if (order === 'name') return sortSeriesByName(series);
+    if (order === 'newest') return sortSeriesByYear(series);
     const fractions = new Map(
         trackedSeries.map((tracked) => [tracked.series.id, getOwnedFraction(tracked.progress)])
     );
-    return sortedSeries.sort(
-        (left, right) => (fractions.get(right.id) ?? 0) - (fractions.get(left.id) ?? 0)
-    );
+    return sortSeriesByName(series)
+        .slice()
+        .sort((left, right) => (fractions.get(right.id) ?? 0) - (fractions.get(left.id) ?? 0));
 }
 
 export const TRACKED_SORT_ORDERS = ['closest', 'recent', 'name', 'newest'] as const;

@@ -3,7 +3,7 @@ import { type Catalogue, NO_ITEMS } from './catalogue';
 import type { TrackedSeries } from './tracked-series';
 
 /** Bounds the mobile data and disk space that prefetching uses. */
-export const MAX_PREFETCH_COUNT = 2000;
+const MAX_PREFETCH_COUNT = 2000;
 
 /** Returns the thumbnails of the tracked series, the most recently edited series first. */
 export function listThumbnailUrls(

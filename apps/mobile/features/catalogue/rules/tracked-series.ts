@@ -1,12 +1,13 @@
 import type { Item, Series } from '@boxling/contract';
-import type { OwnershipRecords } from '@/features/ownership';
-import { type Catalogue, EMPTY_CATALOGUE, NO_ITEMS } from './catalogue';
+import type { OwnershipRecord, OwnershipRecords, RecordSnapshot } from '@/features/ownership';
+import { ImmutableMap } from '@/lib/immutable-map';
+import { type Catalogue, compareItems, EMPTY_CATALOGUE, NO_ITEMS } from './catalogue';
 import { sortAllSeries } from './listings';
 import {
     compareClosestFirst,
     countProgress,
     getOwnedFraction,
-    isRegularItem,
+    listRegularItems,
     type SeriesProgress,
 } from './progress';
 
@@ -16,8 +17,9 @@ export type TrackedSeries = {
     progress: SeriesProgress;
     ownedItems: Item[];
     wantedItems: Item[];
-    /** The unowned regular items; empty unless an item of the series is owned. */
-    missingItems: Item[];
+    regularItems: readonly Item[];
+    /** The number of unowned `regularItems`; 0 unless an item of the series is owned. */
+    missingItemCount: number;
     /** The owned items with a quantity above 1. */
     spareItems: Item[];
     copyCount: number;
@@ -37,45 +39,45 @@ export type CollectionTotals = {
 
 export type TrackedSeriesSelector = (
     catalogue: Catalogue,
-    records: OwnershipRecords
+    records: RecordSnapshot
 ) => readonly TrackedSeries[];
 
-const NO_RECORDS: OwnershipRecords = new Map();
+const NO_RECORDS: RecordSnapshot = new ImmutableMap();
 const ALMOST_THERE_MIN_FRACTION = 0.5;
 const ALMOST_THERE_MAX_COUNT = 10;
 
+/** `candidateItems` must include every owned and wanted item of the series, in order. */
 function computeTrackedSeries(
     catalogue: Catalogue,
     seriesId: string,
+    candidateItems: readonly Item[],
     records: OwnershipRecords
 ): TrackedSeries | undefined {
-    const series = catalogue.series.get(seriesId);
-    if (!series) return undefined;
-    const items = catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS;
     const ownedItems: Item[] = [];
     const wantedItems: Item[] = [];
-    const unownedItems: Item[] = [];
     const spareItems: Item[] = [];
     let copyCount = 0;
     let updatedAt = 0;
-    for (const item of items) {
+    for (const item of candidateItems) {
         const record = records.get(item.id);
-        if (record?.status !== 'owned' && isRegularItem(item)) unownedItems.push(item);
         if (!record || record.status === 'none') continue;
         (record.status === 'owned' ? ownedItems : wantedItems).push(item);
         if (record.quantity > 1) spareItems.push(item);
         copyCount += record.quantity;
         updatedAt = Math.max(updatedAt, record.updatedAt);
     }
-    if (ownedItems.length === 0 && wantedItems.length === 0) return undefined;
-    const missingItems = ownedItems.length > 0 ? unownedItems : [];
-    const progress = countProgress(series, items, ownedItems);
+    const series = catalogue.series.get(seriesId);
+    if (!series || (ownedItems.length === 0 && wantedItems.length === 0)) return undefined;
+    const regularItems = listRegularItems(catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS);
+    const progress = countProgress(series, regularItems.length, ownedItems);
+    const ownedRegularCount = progress.ownedCount - progress.ownedSecretCount;
     return {
         series,
         progress,
         ownedItems,
         wantedItems,
-        missingItems,
+        regularItems,
+        missingItemCount: ownedItems.length > 0 ? regularItems.length - ownedRegularCount : 0,
         spareItems,
         copyCount,
         updatedAt,
@@ -83,69 +85,63 @@ function computeTrackedSeries(
 }
 
 /** A change of sync state alone does not count as a change. */
-function findSeriesWithChangedRecords(
-    catalogue: Catalogue,
-    previousRecords: OwnershipRecords,
-    records: OwnershipRecords
-): Set<string> {
-    const seriesIds = new Set<string>();
-    function addSeriesOf(itemId: string): void {
-        const item = catalogue.items.get(itemId);
-        if (item) seriesIds.add(item.seriesId);
-    }
-    let retainedCount = 0;
-    records.forEach((record, itemId) => {
-        const previous = previousRecords.get(itemId);
-        if (previous) retainedCount += 1;
-        const isUnchanged =
-            previous === record ||
-            (previous?.updatedAt === record.updatedAt &&
-                previous.status === record.status &&
-                previous.quantity === record.quantity);
-        if (!isUnchanged) addSeriesOf(itemId);
-    });
-    if (retainedCount === previousRecords.size) return seriesIds;
-    for (const itemId of previousRecords.keys()) {
-        if (!records.has(itemId)) addSeriesOf(itemId);
-    }
-    return seriesIds;
-}
-
-/** Returns the series whose entry or item list differs between two catalogue snapshots. */
-function findEditedSeriesIds(previous: Catalogue, catalogue: Catalogue): string[] {
-    if (previous === catalogue) return [];
-    return Array.from(catalogue.series.keys()).filter(
-        (seriesId) =>
-            previous.series.get(seriesId) !== catalogue.series.get(seriesId) ||
-            previous.itemsBySeries.get(seriesId) !== catalogue.itemsBySeries.get(seriesId)
+function isSameVersion(left: OwnershipRecord, right: OwnershipRecord): boolean {
+    return (
+        left.updatedAt === right.updatedAt &&
+        left.status === right.status &&
+        left.quantity === right.quantity
     );
 }
 
+/** Groups the items whose record changed by series id. */
+function groupChangedItems(
+    catalogue: Catalogue,
+    previousRecords: RecordSnapshot,
+    records: RecordSnapshot
+): Map<string, Item[]> {
+    const itemsBySeries = new Map<string, Item[]>();
+    for (const itemId of records.listChangedIds(previousRecords, isSameVersion)) {
+        const item = catalogue.items.get(itemId);
+        if (!item) continue;
+        const group = itemsBySeries.get(item.seriesId);
+        if (group) group.push(item);
+        else itemsBySeries.set(item.seriesId, [item]);
+    }
+    return itemsBySeries;
+}
+
 /**
- * Creates a selector of the tracked series in natural order. After a change it recomputes only the
- * affected series; the others keep their identity, so their rows do not re-render.
+ * Creates a selector of the tracked series in natural order. After an edit it recomputes only the
+ * affected series; the others keep their identity, so their rows are reused.
  */
 export function createTrackedSeriesSelector(): TrackedSeriesSelector {
-    const trackedById = new Map<string, TrackedSeries | undefined>();
     let previous = { catalogue: EMPTY_CATALOGUE, records: NO_RECORDS };
+    // Has a key for every series, in natural order; setting a value keeps its position.
+    const trackedById = new Map<string, TrackedSeries | undefined>();
     let result: readonly TrackedSeries[] = [];
 
+    function resetCatalogue(catalogue: Catalogue): void {
+        previous = { catalogue, records: NO_RECORDS };
+        trackedById.clear();
+        for (const { id } of sortAllSeries(catalogue.series)) trackedById.set(id, undefined);
+        result = [];
+    }
+
     return (catalogue, records) => {
-        if (catalogue === previous.catalogue && records === previous.records) return result;
-        const changedSeriesIds = new Set([
-            ...findSeriesWithChangedRecords(catalogue, previous.records, records),
-            ...findEditedSeriesIds(previous.catalogue, catalogue),
-        ]);
-        const isUnchanged =
-            changedSeriesIds.size === 0 && catalogue.series === previous.catalogue.series;
+        if (catalogue !== previous.catalogue) resetCatalogue(catalogue);
+        if (records === previous.records) return result;
+        const changedItemsBySeries = groupChangedItems(catalogue, previous.records, records);
         previous = { catalogue, records };
-        if (isUnchanged) return result;
-        for (const seriesId of changedSeriesIds) {
-            trackedById.set(seriesId, computeTrackedSeries(catalogue, seriesId, records));
-        }
-        result = sortAllSeries(catalogue.series)
-            .map((series) => trackedById.get(series.id))
-            .filter((tracked) => tracked !== undefined);
+        if (changedItemsBySeries.size === 0) return result;
+        changedItemsBySeries.forEach((changedItems, seriesId) => {
+            // In a series that was not tracked, only the changed items can be owned or wanted.
+            const candidateItems = trackedById.get(seriesId)
+                ? (catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS)
+                : changedItems.sort(compareItems);
+            const tracked = computeTrackedSeries(catalogue, seriesId, candidateItems, records);
+            trackedById.set(seriesId, tracked);
+        });
+        result = Array.from(trackedById.values()).filter((tracked) => tracked !== undefined);
         return result;
     };
 }
@@ -175,6 +171,6 @@ export function computeCollectionTotals(trackedSeries: readonly TrackedSeries[])
             ({ ownedItems }) => ownedItems.filter((item) => item.isSecret).length
         ),
         wantedCount: sumCounts(({ wantedItems }) => wantedItems.length),
-        missingCount: sumCounts(({ missingItems }) => missingItems.length),
+        missingCount: sumCounts(({ missingItemCount }) => missingItemCount),
     };
 }

@@ -14,6 +14,7 @@ import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+import { useScrollReset } from '@/lib/use-scroll-reset';
 import { RADIUS, SCREEN_MARGIN } from '@/theme';
 import { BrandLogo } from '../components/brand-logo';
 import { SeriesCard } from '../components/browse/series-card';
@@ -39,6 +40,7 @@ export function BrandScreen({ route }: StaticScreenProps<{ brandId: string }>): 
     const [isHeadingHidden, setIsHeadingHidden] = useState(false);
     const seriesList = useSortedSeries(data, sortOrder);
     const refreshProps = usePullToRefresh(refresh);
+    const listRef = useScrollReset<Series>(sortOrder);
     const paddingBottom = useBottomInset();
 
     function showSortMenu(): void {
@@ -64,6 +66,7 @@ export function BrandScreen({ route }: StaticScreenProps<{ brandId: string }>): 
                 )}
             </Header>
             <FlashList
+                ref={listRef}
                 data={seriesList}
                 keyExtractor={(series) => series.id}
                 getItemType={(series) => (series.coverUrl ? 'card' : 'row')}

@@ -55,7 +55,7 @@ export function ItemScreen({ itemId, footer }: ItemScreenProps): ReactElement {
                 <ItemPanel {...details} />
                 {footer}
             </FormScrollView>
-            <CollapsingHeader scrollOffset={scrollOffset} coverHeight={heroHeight}>
+            <CollapsingHeader scrollOffset={scrollOffset} coverHeight={heroHeight} hasScrim={false}>
                 <Text variant="headline" isCentered isCompact numberOfLines={1}>
                     {details.item.name}
                 </Text>

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -6,11 +6,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
-import { useBackButton } from '@/components/use-back-button';
 import { useBottomInset } from '@/components/use-bottom-inset';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { useCurrentUser } from '@/features/auth';
 import { useOwnershipSelector } from '@/features/ownership';
 import { useSelection } from '@/lib/use-selection';
-import { MAX_FONT_SCALE, SCREEN_MARGIN } from '@/theme';
+import { SCREEN_MARGIN } from '@/theme';
 import { EmptyGrid } from '../components/series/empty-grid';
 import { ItemTile, TILE_MARGIN } from '../components/series/item-tile';
 import { SelectionBar } from '../components/series/selection-bar';
@@ -26,7 +27,8 @@ const PLACEHOLDER_COVER_HEIGHT = 130;
 
 export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>): ReactElement {
     const { seriesId } = route.params;
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const columnCount = useIsLargeText() ? 2 : 3;
     const topInset = useSafeAreaInsets().top;
     const paddingBottom = useBottomInset() + GRID_PADDING;
     const series = useSeries(seriesId);
@@ -34,12 +36,12 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
     const isStarted = useOwnershipSelector((records) =>
         items.some((item) => records.get(item.id)?.status === 'owned')
     );
-    const [filter, setFilter] = useState<ItemFilter>('all');
+    const [chosenFilter, setFilter] = useState<ItemFilter>('all');
+    const filter = useCurrentUser() ? chosenFilter : 'all';
     const filteredItems = useFilteredItems(items, filter);
     const scrollOffset = useSharedValue(0);
     const selection = useSelection();
     const isSelecting = selection.selectedIds !== null;
-    useBackButton(useIsFocused() && isSelecting, selection.endSelection);
 
     if (!series || series.isArchived) {
         return (
@@ -60,7 +62,7 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
         <Screen isFullBleed>
             <FlashList
                 data={filteredItems}
-                numColumns={fontScale > MAX_FONT_SCALE.compact ? 2 : 3}
+                numColumns={columnCount}
                 keyExtractor={(item) => item.id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}

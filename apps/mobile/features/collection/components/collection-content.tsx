@@ -1,18 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '@/components/segmented-control';
-import { useBackButton } from '@/components/use-back-button';
-import {
-    computeCollectionTotals,
-    sortTrackedSeries,
-    type TrackedSeries,
-} from '@/features/catalogue';
+import { computeCollectionTotals, type TrackedSeries } from '@/features/catalogue';
 import { useSelection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
-import { type CollectionView, getSegment, getViewItems, SEGMENTS } from '../rules/rows';
-import { useSortOrder } from '../store';
+import { useListedSeries } from '../hooks/use-listed-series';
+import { type CollectionView, getSegment, SEGMENTS } from '../rules/rows';
 import { CollectionList } from './collection-list';
 import { EmptyView } from './empty-view';
 import { ListHeader } from './list-header';
@@ -32,17 +26,9 @@ export function CollectionContent({
     const { t } = useTranslation('collection');
     const totals = useMemo(() => computeCollectionTotals(trackedSeries), [trackedSeries]);
     const [view, setView] = useState<CollectionView>(totals.figureCount > 0 ? 'owned' : 'wanted');
-    const sortOrder = useSortOrder(getSegment(view));
+    const listedSeries = useListedSeries(trackedSeries, view);
     const selection = useSelection();
     const isSelecting = selection.selectedIds !== null;
-    useBackButton(useIsFocused() && isSelecting, selection.endSelection);
-
-    const listedSeries = useMemo(() => {
-        const seriesWithItems = trackedSeries.filter(
-            (tracked) => getViewItems(tracked, view).length > 0
-        );
-        return sortTrackedSeries(seriesWithItems, sortOrder);
-    }, [trackedSeries, view, sortOrder]);
 
     function changeView(nextView: CollectionView): void {
         selection.endSelection();

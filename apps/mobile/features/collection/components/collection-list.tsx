@@ -3,13 +3,18 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TrackedSeries } from '@/features/catalogue';
+import { refreshCollection, type TrackedSeries } from '@/features/catalogue';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import type { Selection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
-import { refreshCollection } from '../hooks/use-collection-status';
 import { useGridLayout } from '../hooks/use-grid-layout';
-import { buildCollectionRows, type CollectionRow, type CollectionView } from '../rules/rows';
+import {
+    type CollectionRow,
+    type CollectionView,
+    createRowBuilder,
+    getRowItems,
+    getRowKey,
+} from '../rules/rows';
 import { OddsSheet } from './odds-sheet';
 import { SeriesCardFooter, SeriesCardHeader, SeriesCardItems } from './series-card';
 
@@ -35,10 +40,11 @@ export function CollectionList({
     const listRef = useRef<FlashListRef<CollectionRow>>(null);
     useScrollToTop(listRef);
 
-    const rows = useMemo(
-        () => buildCollectionRows(trackedSeries, { view, columnCount, expandedSeriesIds }),
-        [trackedSeries, view, columnCount, expandedSeriesIds]
+    const buildRows = useMemo(
+        () => createRowBuilder({ view, columnCount, expandedSeriesIds }),
+        [view, columnCount, expandedSeriesIds]
     );
+    const rows = useMemo(() => buildRows(trackedSeries), [buildRows, trackedSeries]);
     const expandSeries = useCallback(
         (seriesId: string) => setExpandedSeriesIds((seriesIds) => new Set(seriesIds).add(seriesId)),
         []
@@ -46,12 +52,15 @@ export function CollectionList({
     const openOdds = useCallback((series: Series) => setOddsSheet({ series, isOpen: true }), []);
 
     function renderRow({ item: row }: { item: CollectionRow }): ReactElement {
-        if (row.type === 'header') return <SeriesCardHeader series={row.series} />;
+        const { series } = row.tracked;
+        if (row.type === 'header') return <SeriesCardHeader series={series} />;
         if (row.type === 'items')
-            return <SeriesCardItems items={row.items} view={view} selection={selection} />;
+            return (
+                <SeriesCardItems items={getRowItems(row, view)} view={view} selection={selection} />
+            );
         return (
             <SeriesCardFooter
-                series={row.series}
+                series={series}
                 hiddenCount={row.hiddenCount}
                 hasOdds={row.hasOdds}
                 onExpand={expandSeries}
@@ -65,7 +74,7 @@ export function CollectionList({
             <FlashList
                 ref={listRef}
                 data={rows}
-                keyExtractor={(row) => row.key}
+                keyExtractor={getRowKey}
                 getItemType={(row) => row.type}
                 renderItem={renderRow}
                 maintainVisibleContentPosition={{ disabled: true }}

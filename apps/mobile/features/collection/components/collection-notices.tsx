@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/notice';
+import { refreshCollection, useCollectionStatus } from '@/features/catalogue';
 import { useHasSaveError } from '@/features/ownership';
-import { refreshCollection, useCollectionStatus } from '../hooks/use-collection-status';
 
 /** Says when the list is not the whole collection, or cannot be saved. */
 export function CollectionNotices(): ReactElement {

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DownloadFailure } from '@/components/download-failure';
 import { EmptyState } from '@/components/empty-state';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
+import { refreshCollection, useCollectionStatus } from '@/features/catalogue';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '@/theme';
 import { useBrowseAction } from '../hooks/use-browse-action';
-import { refreshCollection, useCollectionStatus } from '../hooks/use-collection-status';
 import { CARD_PADDING, TILE_GAP, useGridLayout } from '../hooks/use-grid-layout';
 
 /** The loading, offline, error or empty state of a collection with nothing to list. */
 export function CollectionPlaceholder(): ReactElement {
-    const { t } = useTranslation(['collection', 'common']);
+    const { t } = useTranslation('collection');
     const navigation = useNavigation();
     const status = useCollectionStatus();
     const browseAction = useBrowseAction();
@@ -19,11 +20,10 @@ export function CollectionPlaceholder(): ReactElement {
     if (status === 'loading') return <CollectionSkeleton />;
     if (status !== 'ready') {
         return (
-            <EmptyState
-                icon={status === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
-                title={t(`failure.${status}.title`)}
-                message={t(`failure.${status}.message`)}
-                action={{ label: t('common:retry'), onPress: refreshCollection }}
+            <DownloadFailure
+                status={status}
+                message={t(`failure.${status}`)}
+                onRetry={refreshCollection}
             />
         );
     }

@@ -12,7 +12,7 @@ import { ItemImage } from '@/features/catalogue';
 import { useOwnership } from '@/features/ownership';
 import { createThemedStyles, RADIUS } from '@/theme';
 import type { CollectionView } from '../rules/rows';
-import { TileAction } from './tile-action';
+import { TileActions } from './tile-actions';
 
 type CollectionTileProps = {
     item: Item;
@@ -81,7 +81,12 @@ export const CollectionTile = memo(function CollectionTile({
                 </Text>
             </Touchable>
             {!isSelecting && (
-                <TileAction item={item} view={view} hasFailed={syncState === 'failed'} />
+                <TileActions
+                    imageSize={width}
+                    item={item}
+                    view={view}
+                    hasFailed={syncState === 'failed'}
+                />
             )}
         </View>
     );

@@ -1,5 +1,6 @@
 import type { Item, Series } from '@boxling/contract';
 import type { TrackedSeries } from '@/features/catalogue';
+import { memoizeByIdentity } from '@/lib/memoize';
 
 export const SEGMENTS = ['owned', 'wanted', 'missing'] as const;
 export type Segment = (typeof SEGMENTS)[number];
@@ -8,10 +9,10 @@ export type Segment = (typeof SEGMENTS)[number];
 export type CollectionView = Segment | 'spares';
 
 /** A series card is split into rows, so that a long series is virtualised too. */
-export type CollectionRow = { key: string } & (
-    | { type: 'header'; series: Series }
-    | { type: 'items'; items: readonly Item[] }
-    | { type: 'footer'; series: Series; hiddenCount: number; hasOdds: boolean }
+export type CollectionRow = { tracked: TrackedSeries } & (
+    | { type: 'header' }
+    | { type: 'items'; startIndex: number; endIndex: number }
+    | { type: 'footer'; hiddenCount: number; hasOdds: boolean }
 );
 
 export type RowOptions = {
@@ -21,21 +22,40 @@ export type RowOptions = {
 };
 
 /** The items that a card shows until it is expanded; a multiple of every column count. */
-export const COLLAPSED_ITEM_COUNT = 24;
+const COLLAPSED_ITEM_COUNT = 24;
 
 const ITEM_LIST_NAMES = {
     owned: 'ownedItems',
     spares: 'spareItems',
     wanted: 'wantedItems',
-    missing: 'missingItems',
 } as const;
 
 export function getSegment(view: CollectionView): Segment {
     return view === 'spares' ? 'owned' : view;
 }
 
-export function getViewItems(tracked: TrackedSeries, view: CollectionView): readonly Item[] {
-    return tracked[ITEM_LIST_NAMES[view]];
+// Computed on demand: the missing items far outnumber the records, and few are on screen.
+const listMissingItems = memoizeByIdentity((tracked: TrackedSeries): readonly Item[] => {
+    if (tracked.missingItemCount === 0) return [];
+    const ownedItems = new Set(tracked.ownedItems);
+    return tracked.regularItems.filter((item) => !ownedItems.has(item));
+});
+
+function getViewItems(tracked: TrackedSeries, view: CollectionView): readonly Item[] {
+    return view === 'missing' ? listMissingItems(tracked) : tracked[ITEM_LIST_NAMES[view]];
+}
+
+export function countViewItems(tracked: TrackedSeries, view: CollectionView): number {
+    return view === 'missing' ? tracked.missingItemCount : getViewItems(tracked, view).length;
+}
+
+export function getRowKey(row: CollectionRow): string {
+    return `${row.tracked.series.id}/${row.type === 'items' ? row.startIndex : row.type}`;
+}
+
+export function getRowItems(row: CollectionRow, view: CollectionView): readonly Item[] {
+    if (row.type !== 'items') return [];
+    return getViewItems(row.tracked, view).slice(row.startIndex, row.endIndex);
 }
 
 export function listViewItemIds(
@@ -45,31 +65,35 @@ export function listViewItemIds(
     return trackedSeries.flatMap((tracked) => getViewItems(tracked, view).map(({ id }) => id));
 }
 
-export function buildCollectionRows(
-    trackedSeries: readonly TrackedSeries[],
+function buildCardRows(
+    tracked: TrackedSeries,
     { view, columnCount, expandedSeriesIds }: RowOptions
 ): CollectionRow[] {
-    const rows: CollectionRow[] = [];
-    for (const tracked of trackedSeries) {
-        const { series, progress } = tracked;
-        const items = getViewItems(tracked, view);
-        if (items.length === 0) continue;
-        const isExpanded = expandedSeriesIds.has(series.id);
-        const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+    const itemCount = countViewItems(tracked, view);
+    if (itemCount === 0) return [];
+    const isExpanded = expandedSeriesIds.has(tracked.series.id);
+    const shownCount = isExpanded ? itemCount : Math.min(itemCount, COLLAPSED_ITEM_COUNT);
 
-        rows.push({ key: `${series.id}/header`, type: 'header', series });
-        for (let start = 0; start < shownItems.length; start += columnCount) {
-            const rowItems = shownItems.slice(start, start + columnCount);
-            rows.push({ key: `${series.id}/${start}`, type: 'items', items: rowItems });
-        }
-        rows.push({
-            key: `${series.id}/footer`,
-            type: 'footer',
-            series,
-            hiddenCount: items.length - shownItems.length,
-            // The odds of a partly downloaded series would be wrong.
-            hasOdds: view === 'missing' && items.length === progress.missingCount,
-        });
+    const rows: CollectionRow[] = [{ tracked, type: 'header' }];
+    for (let startIndex = 0; startIndex < shownCount; startIndex += columnCount) {
+        rows.push({ tracked, type: 'items', startIndex, endIndex: startIndex + columnCount });
     }
+    // The odds of a partly downloaded series would be wrong.
+    const hasOdds = view === 'missing' && itemCount === tracked.progress.missingCount;
+    rows.push({ tracked, type: 'footer', hiddenCount: itemCount - shownCount, hasOdds });
     return rows;
+}
+
+/** Creates a function that builds the list's rows and reuses those of each unchanged series. */
+export function createRowBuilder(
+    options: RowOptions
+): (trackedSeries: readonly TrackedSeries[]) => CollectionRow[] {
+    const getCardRows = memoizeByIdentity((tracked: TrackedSeries) =>
+        buildCardRows(tracked, options)
+    );
+    return (trackedSeries) => {
+        const rows: CollectionRow[] = [];
+        for (const tracked of trackedSeries) rows.push(...getCardRows(tracked));
+        return rows;
+    };
 }

@@ -70,9 +70,9 @@ const stepArbitrary = fc.record({
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 60, size: 'max' });
 const skewArbitrary = fc.integer({ min: -1000 * HOUR_MS, max: 1000 * HOUR_MS });
 
-function getValues(records: ReadonlyMap<string, OwnershipValue>) {
+function getValues(records: { values(): Iterable<OwnershipValue & { itemId: string }> }) {
     return new Map(
-        Array.from(records, ([itemId, { status, quantity, note }]) => [
+        Array.from(records.values(), ({ itemId, status, quantity, note }) => [
             itemId,
             { status, quantity, note },
         ])

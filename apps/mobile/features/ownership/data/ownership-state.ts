@@ -1,9 +1,10 @@
-import type { OwnershipRecord, OwnershipRecords } from '../rules/ownership';
+import { ImmutableMap } from '@/lib/immutable-map';
+import type { OwnershipRecord, RecordSnapshot } from '../rules/ownership';
 
 export type OwnershipState = {
-    records: OwnershipRecords;
+    records: RecordSnapshot;
     /** The pending and failed records. One entry per item coalesces repeated edits. */
-    queue: OwnershipRecords;
+    queue: ReadonlyMap<string, OwnershipRecord>;
     cursor: string | null;
     /** Server time minus device time. */
     clockOffsetMs: number;
@@ -19,7 +20,7 @@ export type OwnershipState = {
 export type RecordUpdate = readonly [itemId: string, record: OwnershipRecord | null];
 
 export const INITIAL_OWNERSHIP_STATE: OwnershipState = {
-    records: new Map(),
+    records: new ImmutableMap(),
     queue: new Map(),
     cursor: null,
     clockOffsetMs: 0,
@@ -34,15 +35,12 @@ export function applyRecordUpdates(
     updates: readonly RecordUpdate[]
 ): Pick<OwnershipState, 'records' | 'queue'> {
     if (updates.length === 0) return { records: state.records, queue: state.queue };
-    const records = new Map(state.records);
     const queue = new Map(state.queue);
     for (const [itemId, record] of updates) {
-        if (record) records.set(itemId, record);
-        else records.delete(itemId);
         if (record && record.syncState !== 'synced') queue.set(itemId, record);
         else queue.delete(itemId);
     }
-    return { records, queue };
+    return { records: state.records.applyUpdates(updates), queue };
 }
 
 export type SyncCounts = { pendingCount: number; failedCount: number };

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@/lib/api-error';
 import { createSyncedRecord, rebaseEdit, resolveConflict } from '../rules/conflicts';
-import type { OwnershipRecord, OwnershipRecords } from '../rules/ownership';
+import type { OwnershipRecord } from '../rules/ownership';
 import type { LocalOwnership } from './local-ownership';
 import type { OwnershipState } from './ownership-state';
 import type { OwnershipTransport } from './transport';
@@ -8,7 +8,11 @@ import type { OwnershipTransport } from './transport';
 /** A smaller difference between two clock offsets can be network latency. */
 const MIN_CLOCK_CHANGE_MS = 30_000;
 
-type Download = { records: OwnershipRecords; cursor: string; clockOffsetMs: number };
+type Download = {
+    records: ReadonlyMap<string, OwnershipRecord>;
+    cursor: string;
+    clockOffsetMs: number;
+};
 
 async function downloadRecords(
     transport: OwnershipTransport,

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useIsOnline } from '@/lib/connectivity';
 import { type DownloadStatus, getDownloadStatus } from '@/lib/download-status';
 import { countQueue, type SyncCounts } from '../data/ownership-state';
-import type { OwnershipRecords } from '../rules/ownership';
+import type { OwnershipRecords, RecordSnapshot } from '../rules/ownership';
 import { type ItemOwnership, selectOwnership, useOwnershipStore } from '../store';
 
 /** Re-renders only when this item's record changes. */
@@ -16,7 +16,7 @@ export function useOwnershipRecords(): OwnershipRecords {
 
 /** Re-renders only when the result of `selectValue` changes, by shallow comparison. */
 export function useOwnershipSelector<Value>(
-    selectValue: (records: OwnershipRecords) => Value
+    selectValue: (records: RecordSnapshot) => Value
 ): Value {
     return useOwnershipStore(useShallow((state) => selectValue(state.records)));
 }

@@ -1,4 +1,5 @@
 import { LIMITS, type OwnershipStatus } from '@boxling/contract';
+import type { ImmutableMap } from '@/lib/immutable-map';
 
 /** Invariant: `status` is `owned` exactly when `quantity` is at least 1. */
 export type OwnershipValue = { status: OwnershipStatus; quantity: number; note: string };
@@ -15,7 +16,10 @@ export type OwnershipRecord = OwnershipValue & {
 };
 
 /** Records by item id, including removals (status `none`). */
-export type OwnershipRecords = ReadonlyMap<string, OwnershipRecord>;
+export type RecordSnapshot = ImmutableMap<OwnershipRecord>;
+
+/** The read operations of a `RecordSnapshot`. */
+export type OwnershipRecords = Pick<RecordSnapshot, 'get' | 'size' | 'values'>;
 
 export type OwnershipChange = Partial<OwnershipValue>;
 export type OwnershipEdit = OwnershipChange & { itemId: string };

@@ -9,6 +9,8 @@ import { ListGroupCell } from '@/components/list-group';
 import { SectionTitle } from '@/components/section-title';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { useScrollReset } from '@/lib/use-scroll-reset';
 import { SCREEN_MARGIN } from '@/theme';
 import { getBrand, useCatalogueSearch, useCatalogueStatus } from '../../data';
 import { ItemRow } from '../item-row';
@@ -25,6 +27,7 @@ type Result =
 export function SearchResults({ query }: { query: string }): ReactElement {
     const { t } = useTranslation('catalogue');
     const { brands, series, items, itemMatchCount } = useCatalogueSearch(query);
+    const listRef = useScrollReset<Result>(query);
     const paddingBottom = useBottomInset() + SCREEN_MARGIN;
     const results = useMemo(
         () => [
@@ -37,6 +40,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 
     return (
         <FlashList
+            ref={listRef}
             data={results}
             keyExtractor={(result) => result.entity.id}
             getItemType={(result) => result.type}
@@ -77,6 +81,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 
 function ResultRow({ type, entity }: Result): ReactElement {
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     if (type === 'brand') return <BrandRow brand={entity} />;
     if (type === 'series') {
         return (
@@ -95,8 +100,10 @@ function ResultRow({ type, entity }: Result): ReactElement {
                 onPress={() => navigation.navigate('Item', { itemId: entity.id })}
                 style={styles.itemRow}
             />
-            <OwnershipToggle item={entity} status="owned" />
-            <OwnershipToggle item={entity} status="wanted" />
+            <View style={!isLargeText && styles.toggleRow}>
+                <OwnershipToggle item={entity} status="owned" />
+                <OwnershipToggle item={entity} status="wanted" />
+            </View>
         </View>
     );
 }
@@ -119,5 +126,6 @@ const styles = StyleSheet.create({
     inset: { marginHorizontal: SCREEN_MARGIN },
     footer: { padding: SCREEN_MARGIN },
     itemResult: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+    toggleRow: { flexDirection: 'row' },
     itemRow: { flex: 1, paddingRight: 4 },
 });

@@ -10,10 +10,11 @@ export function ItemHero({ item, height }: { item: Item; height: number }): Reac
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const backgroundColor = useSeriesTint(item.seriesId);
+    const placeholder = <ImagePlaceholder backgroundColor={backgroundColor} />;
     return (
         <View style={[styles.hero, { height, backgroundColor, paddingTop: insets.top }]}>
             {item.imageUrls.length === 0 ? (
-                <ImagePlaceholder backgroundColor={backgroundColor} />
+                placeholder
             ) : (
                 <ImagePager
                     urls={item.imageUrls}
@@ -22,6 +23,7 @@ export function ItemHero({ item, height }: { item: Item; height: number }): Reac
                     height={height - insets.top}
                     indicator="dots"
                     contentFit="contain"
+                    fallback={placeholder}
                     pageStyle={styles.page}
                 />
             )}

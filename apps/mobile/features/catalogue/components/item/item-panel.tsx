@@ -11,6 +11,7 @@ import { SCREEN_MARGIN } from '@/theme';
 import type { ItemDetails } from '../../data';
 import { RarityBadge } from '../rarity-badge';
 import { SeriesRow } from '../series-row';
+import { useIsLongName } from '../use-is-long-name';
 import { NoteField } from './note-field';
 import { QuantityRow } from './quantity-row';
 import { StatusButton } from './status-button';
@@ -19,10 +20,15 @@ import { StatusButton } from './status-button';
 export function ItemPanel({ item, series, brand }: ItemDetails): ReactElement {
     const { t } = useTranslation('catalogue');
     const navigation = useNavigation();
+    const isLongName = useIsLongName(item.name);
     return (
         <View style={styles.panel}>
             <View style={styles.titleRow}>
-                <Text role="heading" variant="largeTitle" isCompact style={styles.title}>
+                <Text
+                    role="heading"
+                    variant={isLongName ? 'title' : 'largeTitle'}
+                    style={styles.title}
+                >
                     {item.name}
                 </Text>
                 <RarityBadge item={item} size="regular" />
@@ -83,5 +89,5 @@ const styles = StyleSheet.create({
         gap: 6,
     },
     title: { flexShrink: 1 },
-    statusRow: { flexDirection: 'row', gap: 10 },
+    statusRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

@@ -1,9 +1,10 @@
-import { LIMITS, truncateCodePoints } from '@boxling/contract';
+import { countCodePoints, LIMITS, truncateCodePoints } from '@boxling/contract';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { CharacterCounter } from '@/components/character-counter';
+import { FieldError } from '@/components/field-error';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
@@ -20,18 +21,18 @@ export function NoteField({ itemId }: { itemId: string }): ReactElement {
     const { note } = useOwnership(itemId);
     const [isEditing, setIsEditing] = useState(false);
     const [draft, setDraft] = useState<string | null>(null);
+    const isTooLong = countCodePoints(draft ?? '') > LIMITS.noteLength;
     const saveNote = useDebouncedCallback(setNote, SAVE_DELAY_MS);
     useEffect(() => () => saveNote.flush(), [saveNote]);
 
     function changeDraft(text: string): void {
-        const limitedText = truncateCodePoints(text, LIMITS.noteLength);
-        setDraft(limitedText);
-        saveNote(itemId, limitedText);
+        setDraft(text);
+        saveNote(itemId, truncateCodePoints(text, LIMITS.noteLength));
     }
 
     function finishEditing(): void {
         saveNote.flush();
-        setDraft(null);
+        if (!isTooLong) setDraft(null);
         setIsEditing(false);
     }
 
@@ -64,6 +65,9 @@ export function NoteField({ itemId }: { itemId: string }): ReactElement {
                 onBlur={finishEditing}
                 style={styles.input}
             />
+            {isTooLong && (
+                <FieldError message={t('item.noteTooLong', { max: LIMITS.noteLength })} />
+            )}
         </View>
     );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { STATUS_APPEARANCE } from '../ownership-toggle';
 import { type ToggleStatus, useStatusToggle } from '../use-status-toggle';
 
@@ -15,6 +16,7 @@ export function StatusButton({
     const { t } = useTranslation('catalogue');
     const { isOn, toggleStatus } = useStatusToggle(itemId, status);
     const { onIcon, offIcon, color } = STATUS_APPEARANCE[status];
+    const isLargeText = useIsLargeText();
     const onLabel = t(`item.${status}.on`);
     return (
         <Button
@@ -25,9 +27,9 @@ export function StatusButton({
             icon={isOn ? onIcon : offIcon}
             variant={isOn ? color : 'card'}
             onPress={toggleStatus}
-            style={styles.button}
+            style={isLargeText ? styles.fullWidth : styles.halfWidth}
         />
     );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ halfWidth: { flex: 1 }, fullWidth: { width: '100%' } });

@@ -8,6 +8,7 @@ import { useBrand, useSeriesProgress } from '../../data';
 import { CompletionBadge } from '../completion-badge';
 import { ProgressBar } from '../progress-bar';
 import { SeriesCover } from '../series-cover';
+import { useIsLongName } from '../use-is-long-name';
 
 const PANEL_OVERLAP = 20;
 
@@ -19,6 +20,7 @@ export function SeriesSummary({ series, coverHeight, children }: SeriesSummaryPr
     const styles = useStyles();
     const brand = useBrand(series.brandId);
     const progress = useSeriesProgress(series.id);
+    const isLongName = useIsLongName(series.name);
     const size =
         series.secretCount > 0
             ? t('series.sizeWithSecrets', {
@@ -33,12 +35,24 @@ export function SeriesSummary({ series, coverHeight, children }: SeriesSummaryPr
                 <CompletionBadge seriesId={series.id} style={styles.badge} />
             </View>
             <View style={styles.panel}>
+                {isLongName && (
+                    <Text role="heading" variant="title">
+                        {series.name}
+                    </Text>
+                )}
                 <View style={styles.titleRow}>
                     <View style={styles.names}>
-                        <Text role="heading" variant="largeTitle" isCompact style={styles.title}>
-                            {series.name}
-                        </Text>
-                        <Text variant="footnote" color="mutedForeground">
+                        {!isLongName && (
+                            <Text
+                                role="heading"
+                                variant="largeTitle"
+                                isCompact
+                                style={styles.title}
+                            >
+                                {series.name}
+                            </Text>
+                        )}
+                        <Text variant="footnote" color="mutedForeground" isCompact>
                             {[brand?.name, series.releaseYear, size].filter(Boolean).join(' · ')}
                         </Text>
                     </View>

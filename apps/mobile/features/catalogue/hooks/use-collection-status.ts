@@ -1,7 +1,8 @@
 import { showErrorToast } from '@/components/toast';
-import { refreshCatalogue, useCatalogueStatus } from '@/features/catalogue';
 import { refreshOwnership, useOwnershipSelector, useOwnershipStatus } from '@/features/ownership';
 import type { DownloadStatus } from '@/lib/download-status';
+import { refreshCatalogue } from '../store';
+import { useCatalogueStatus } from './use-catalogue';
 
 /** Returns `ready` once the records, and the catalogue that names them, are on the phone. */
 export function useCollectionStatus(): DownloadStatus {
