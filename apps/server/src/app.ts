@@ -1,11 +1,7 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
-import {
-    serializerCompiler,
-    validatorCompiler,
-    type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -27,16 +23,25 @@ import { registerAccessControl } from './http/access';
 import { handleError, handleUnknownRoute } from './http/errors';
 import { registerHeaderHook } from './http/headers';
 import { registerHealthRoute } from './http/health';
-import { createLoggerOptions } from './http/logger';
+import { createLoggerOptions, RequestLogController } from './http/logger';
 import { registerOpenApi } from './http/openapi';
 import { registerRateLimits } from './http/rate-limit';
+import { compileSerializer } from './http/serializer';
 import type { App } from './http/types';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+/** A stream costs more than compressing a page of posts at once. */
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 3 },
+};
 
 export async function buildApp(dependencies: Dependencies): Promise<App> {
     const app = Fastify({
         logger: createLoggerOptions(dependencies),
+        logController: new RequestLogController(),
         trustProxy: dependencies.settings.trustedProxies ?? false,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: handleError,
@@ -44,11 +49,11 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     }).withTypeProvider<ZodTypeProvider>();
 
     app.setValidatorCompiler(validatorCompiler);
-    app.setSerializerCompiler(serializerCompiler);
+    app.setSerializerCompiler(compileSerializer);
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(handleUnknownRoute);
     registerHeaderHook(app);
-    await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    await app.register(compress, COMPRESSION_OPTIONS);
     await app.register(multipart);
     registerAccessControl(app, dependencies);
     registerRateLimits(app, dependencies);

@@ -5,6 +5,8 @@ import { isDeadlock } from './errors';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The system default would take two hours to detect a database host that has vanished. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
+/** A new connection has to authenticate and to prepare its statements again. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** Runs queries, on the pool or in a transaction. */
@@ -18,6 +20,7 @@ export function createDatabase(databaseUrl: string, poolOptions: pg.PoolConfig =
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_TIMEOUT_MS,
         keepAlive: true,
         keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
         ...poolOptions,
@@ -26,6 +29,26 @@ export function createDatabase(databaseUrl: string, poolOptions: pg.PoolConfig =
     pool.on('error', ignoreConnectionError);
     pool.on('connect', (client) => client.on('error', ignoreConnectionError));
     return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Each connection keeps one executor, and with it the queries of `definePreparedQuery`. */
+const connectionExecutors = new WeakMap<pg.PoolClient, Executor>();
+
+async function attemptTransaction<Result>(
+    client: pg.PoolClient,
+    callback: (transaction: Executor) => Promise<Result>
+): Promise<Result> {
+    const executor = connectionExecutors.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    connectionExecutors.set(client, executor);
+    await client.query('begin');
+    try {
+        const result = await callback(executor);
+        await client.query('commit');
+        return result;
+    } catch (error) {
+        await client.query('rollback');
+        throw error;
+    }
 }
 
 /**
@@ -37,12 +60,11 @@ export async function runTransaction<Result>(
     callback: (transaction: Executor) => Promise<Result>
 ): Promise<Result> {
     const client = await database.$client.connect();
-    const connection = drizzle(client, DRIZZLE_OPTIONS);
     try {
-        return await connection.transaction(callback);
+        return await attemptTransaction(client, callback);
     } catch (error) {
         if (!isDeadlock(error)) throw error;
-        return await connection.transaction(callback);
+        return await attemptTransaction(client, callback);
     } finally {
         client.release();
     }

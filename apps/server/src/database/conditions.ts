@@ -1,9 +1,9 @@
-import { is, type SQL, sql } from 'drizzle-orm';
+import { is, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as schema from './schema';
 
 /** Like `inArray`, but sends one array parameter, so the length of `values` has no limit. */
-export function isAnyOf(column: PgColumn, values: readonly string[]): SQL {
+export function isAnyOf(column: PgColumn, values: readonly string[] | Placeholder): SQL {
     return sql`${column} = any(${sql.param(values)})`;
 }
 

@@ -1,13 +1,22 @@
 import type { Executor } from './client';
 
-/** Builds a frequent query once per database, since Drizzle takes longer to build than to run it. */
-export function definePreparedQuery<Query>(
-    prepareQuery: (executor: Executor) => Query
-): (executor: Executor) => Query {
-    const queries = new WeakMap<Executor, Query>();
-    return function getPreparedQuery(executor: Executor): Query {
-        const query = queries.get(executor) ?? prepareQuery(executor);
+/** The value of each `sql.placeholder` of a query, by name. */
+export type PlaceholderValues = Record<string, unknown>;
+
+type PreparedQuery<Result> = { execute(values: PlaceholderValues): Promise<Result> };
+
+/**
+ * Defines a frequent query, which Drizzle then builds once and PostgreSQL parses once for each
+ * connection. Both take longer than running it. `name` must be unique.
+ */
+export function definePreparedQuery<Result>(
+    name: string,
+    buildQuery: (executor: Executor) => { prepare(name: string): PreparedQuery<Result> }
+): (executor: Executor, values?: PlaceholderValues) => Promise<Result> {
+    const queries = new WeakMap<Executor, PreparedQuery<Result>>();
+    return function runQuery(executor: Executor, values: PlaceholderValues = {}): Promise<Result> {
+        const query = queries.get(executor) ?? buildQuery(executor).prepare(name);
         queries.set(executor, query);
-        return query;
+        return query.execute(values);
     };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { computeSha256 } from '../hash';
 import { type Executor, getOnlyRow } from './client';
+import { definePreparedQuery } from './prepared-query';
 import { installation } from './schema';
 
 const SYNC_CURSOR = /^([\da-f]{16})\.(\d{1,15})$/;
@@ -8,13 +9,13 @@ const SYNC_CURSOR = /^([\da-f]{16})\.(\d{1,15})$/;
 /** A position in a sequence of versions. Versions are comparable only within one `epoch`. */
 export type SyncPosition = { epoch: string; version: number };
 
+const selectInstallation = definePreparedQuery('installation', (executor) =>
+    executor.select({ id: installation.id, tableOid: sql<number>`tableoid` }).from(installation)
+);
+
 /** A restored dump reuses versions, but its tables get new OIDs, which starts a new epoch. */
 async function getEpoch(executor: Executor, scope: string): Promise<string> {
-    const { id, tableOid } = getOnlyRow(
-        await executor
-            .select({ id: installation.id, tableOid: sql<number>`tableoid` })
-            .from(installation)
-    );
+    const { id, tableOid } = getOnlyRow(await selectInstallation(executor));
     return computeSha256(`${id} ${tableOid} ${scope}`).slice(0, 16);
 }
 

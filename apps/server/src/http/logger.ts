@@ -1,4 +1,9 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+    type FastifyReply,
+    type FastifyRequest,
+    type FastifyServerOptions,
+    LogController,
+} from 'fastify';
 import pg from 'pg';
 import { unwrapQueryError } from '../database/errors';
 import type { Dependencies } from '../dependencies';
@@ -38,6 +43,21 @@ function serializeError(thrown: unknown): LoggedError {
 /** Logs the route pattern, because a path or query string can hold user text. */
 function serializeRequest(request: FastifyRequest): { method: string; url?: string } {
     return { method: request.method, url: request.routeOptions.url };
+}
+
+/** Logs one line for each request, where Fastify logs two. */
+export class RequestLogController extends LogController {
+    override incomingRequest(): void {}
+
+    override requestCompleted(
+        error: Error | null | undefined,
+        request: FastifyRequest,
+        reply: FastifyReply
+    ): void {
+        const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+        if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+        else reply.log.info(fields, 'request completed');
+    }
 }
 
 export function createLoggerOptions({

@@ -35,6 +35,7 @@ export const users = pgTable(
     (table) => [
         check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
         index('users_avatar_index').on(table.avatarMediaId),
+        index('users_suspended_index').on(table.handle).where(sql`${table.isPostingSuspended}`),
         index('users_handle_prefix_index').on(sql`(${table.handle} collate "C")`),
     ]
 );

@@ -114,7 +114,7 @@ export const itemMerges = pgTable(
 
 export const catalogueEntity = pgEnum('catalogue_entity', ['brand', 'series', 'item']);
 
-/** The latest change of each brand, series and item, deleted ones included. */
+/** The latest change of each brand, series and item, merged items included. */
 export const catalogueChanges = pgTable('catalogue_changes', {
     entityId: text().primaryKey(),
     entity: catalogueEntity().notNull(),

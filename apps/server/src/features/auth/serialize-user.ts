@@ -1,8 +1,17 @@
 import type { User } from '@boxling/contract';
-import type { UserRow } from '../../database/schema';
+import { getTableColumns } from 'drizzle-orm';
+import { type UserRow, users } from '../../database/schema';
 import type { MediaStorage } from '../media/storage';
 
-export function serializeUser(row: UserRow, mediaStorage: MediaStorage): User {
+const {
+    email: _email,
+    isPostingSuspended: _isSuspended,
+    ...publicColumns
+} = getTableColumns(users);
+export const PUBLIC_USER_COLUMNS = publicColumns;
+export type PublicUserRow = Pick<UserRow, keyof typeof PUBLIC_USER_COLUMNS>;
+
+export function serializeUser(row: PublicUserRow, mediaStorage: MediaStorage): User {
     return {
         id: row.id,
         handle: row.handle,

@@ -11,13 +11,12 @@ const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 type SessionDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
-const getSessionQuery = definePreparedQuery((executor) =>
+const selectSession = definePreparedQuery('session', (executor) =>
     executor
         .select({ user: users, expiresAt: sessions.expiresAt })
         .from(sessions)
         .innerJoin(users, eq(users.id, sessions.userId))
         .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-        .prepare('find_session')
 );
 
 /** Returns the bearer token of a new session. Only its hash is stored. */
@@ -38,7 +37,7 @@ export async function findSessionUser(
 ): Promise<UserRow | null> {
     const now = clock.now();
     const tokenHash = computeSha256(token);
-    const [session] = await getSessionQuery(database).execute({ tokenHash });
+    const [session] = await selectSession(database, { tokenHash });
     if (!session || session.expiresAt <= now) return null;
 
     const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);

@@ -1,45 +1,60 @@
-import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/client';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { blocks } from '../../database/schema';
 
-/** A subquery for the users whom `userId` has blocked or is blocked by. */
-function selectHiddenUserIds(userId: string): SQL {
-    return sql`
-        select blocked_id as id from blocks where blocker_id = ${userId}
+/** The id of the account that a prepared query runs for. A visitor's is sent as null. */
+export const VIEWER_ID = sql.placeholder('viewerId');
+
+/** Matches the rows whose user is null, or has no block with `VIEWER_ID` in either direction. */
+export function isNotBlocked(userIdColumn: SQLWrapper): SQL {
+    return sql`(${userIdColumn} is null or ${userIdColumn} not in (
+        select blocked_id from blocks where blocker_id = ${VIEWER_ID}
         union all
-        select blocker_id from blocks where blocked_id = ${userId}`;
+        select blocker_id from blocks where blocked_id = ${VIEWER_ID}
+    ))`;
 }
 
-/**
- * Matches the rows whose user has no block with the viewer in either direction, and those whose
- * `userIdColumn` is null. There is no condition for a visitor.
- */
-export function isNotBlocked(
-    viewerId: string | undefined,
-    userIdColumn: SQLWrapper
+function matchBlock(
+    blockerId: string | SQLWrapper,
+    blockedId: string | SQLWrapper
 ): SQL | undefined {
-    if (viewerId === undefined) return undefined;
-    return sql`(${userIdColumn} is null or ${userIdColumn} not in (${selectHiddenUserIds(viewerId)}))`;
+    return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 }
+
+const selectBlocksOfPair = definePreparedQuery('blocks_of_pair', (executor) => {
+    const [userId, otherUserId] = [sql.placeholder('userId'), sql.placeholder('otherUserId')];
+    return executor
+        .select({ blockerId: blocks.blockerId })
+        .from(blocks)
+        .where(or(matchBlock(userId, otherUserId), matchBlock(otherUserId, userId)));
+});
 
 export async function isBlockedEitherWay(
     executor: Executor,
     userId: string,
     otherUserId: string
 ): Promise<boolean> {
-    const { rows } = await executor.execute(
-        sql`select from (${selectHiddenUserIds(userId)}) hidden where id = ${otherUserId}`
-    );
-    return rows.length > 0;
+    return (await selectBlocksOfPair(executor, { userId, otherUserId })).length > 0;
 }
 
-export async function listHiddenUserIds(executor: Executor, userId: string): Promise<string[]> {
-    const { rows } = await executor.execute<{ id: string }>(selectHiddenUserIds(userId));
-    return rows.map(({ id }) => id);
-}
+const selectHiddenUsers = definePreparedQuery('hidden_users', (executor) =>
+    unionAll(
+        executor
+            .select({ id: blocks.blockedId })
+            .from(blocks)
+            .where(eq(blocks.blockerId, VIEWER_ID)),
+        executor
+            .select({ id: blocks.blockerId })
+            .from(blocks)
+            .where(eq(blocks.blockedId, VIEWER_ID))
+    )
+);
 
-function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
-    return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+/** Lists the users whom `viewerId` has blocked or is blocked by. */
+export async function listHiddenUserIds(executor: Executor, viewerId: string): Promise<string[]> {
+    return (await selectHiddenUsers(executor, { viewerId })).map(({ id }) => id);
 }
 
 export async function hasBlocked(

@@ -1,7 +1,17 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { itemMerges, items } from '../../database/schema';
+
+const selectItemsForShare = definePreparedQuery('lock_items', (executor) =>
+    executor
+        .select({ id: items.id })
+        .from(items)
+        .where(isAnyOf(items.id, sql.placeholder('itemIds')))
+        .orderBy(items.id)
+        .for('key share')
+);
 
 /**
  * Maps each of `itemIds` to itself or, when merged, to its target; unknown ids are left out. The
@@ -11,12 +21,7 @@ export async function lockCurrentItemIds(
     transaction: Executor,
     itemIds: string[]
 ): Promise<Map<string, string>> {
-    const rows = await transaction
-        .select({ id: items.id })
-        .from(items)
-        .where(isAnyOf(items.id, itemIds))
-        .orderBy(items.id)
-        .for('key share');
+    const rows = await selectItemsForShare(transaction, { itemIds });
     const currentIds = new Map(rows.map(({ id }) => [id, id]));
     const absentIds = itemIds.filter((id) => !currentIds.has(id));
     if (absentIds.length === 0) return currentIds;

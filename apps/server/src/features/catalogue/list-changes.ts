@@ -1,23 +1,47 @@
 import type { CatalogueChange, CatalogueChangePage } from '@boxling/contract';
-import { gt } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { brands, catalogueChanges, items, series } from '../../database/schema';
 import { createSyncCursors, resolveSyncCursor } from '../../database/sync-cursor';
 import type { Dependencies } from '../../dependencies';
-import { type CatalogueSource, findBrands, findItems, findSeries } from './repository';
+import {
+    type CatalogueSource,
+    defineBrandQuery,
+    defineItemQuery,
+    defineSeriesQuery,
+} from './entry-queries';
 
-const PAGE_SIZE = 1000;
+export const CHANGE_PAGE_SIZE = 500;
+
+const IDS = sql.placeholder('ids');
+const selectBrands = defineBrandQuery('brands_by_ids', isAnyOf(brands.id, IDS));
+const selectSeries = defineSeriesQuery('series_by_ids', isAnyOf(series.id, IDS));
+const selectItems = defineItemQuery('items_by_ids', isAnyOf(items.id, IDS));
+
+const selectChanges = definePreparedQuery('catalogue_changes', (executor) =>
+    executor
+        .select()
+        .from(catalogueChanges)
+        .where(gt(catalogueChanges.version, sql.placeholder('version')))
+        .orderBy(catalogueChanges.version)
+        .limit(CHANGE_PAGE_SIZE)
+);
+
+type ChangeRow = typeof catalogueChanges.$inferSelect;
 
 async function findCurrentStates(
     source: CatalogueSource,
-    ids: string[]
+    rows: ChangeRow[]
 ): Promise<Map<string, CatalogueChange>> {
     const states = new Map<string, CatalogueChange>();
-    if (ids.length === 0) return states;
+    if (rows.length === 0) return states;
+    const listIds = (entity: ChangeRow['entity']): string[] =>
+        rows.filter((row) => row.entity === entity).map(({ entityId }) => entityId);
     const [foundBrands, foundSeries, foundItems] = await Promise.all([
-        findBrands(source, isAnyOf(brands.id, ids)),
-        findSeries(source, isAnyOf(series.id, ids)),
-        findItems(source, isAnyOf(items.id, ids)),
+        selectBrands(source, { ids: listIds('brand') }),
+        selectSeries(source, { ids: listIds('series') }),
+        selectItems(source, { ids: listIds('item') }),
     ]);
     for (const brand of foundBrands) states.set(brand.id, { type: 'brand', brand });
     for (const entry of foundSeries) states.set(entry.id, { type: 'series', series: entry });
@@ -35,22 +59,14 @@ export async function listCatalogueChanges(
 ): Promise<CatalogueChangePage> {
     const { database, settings } = dependencies;
     const start = await resolveSyncCursor(database, settings.publicUrl, cursor);
-    const rows = await database
-        .select()
-        .from(catalogueChanges)
-        .where(gt(catalogueChanges.version, start.version))
-        .orderBy(catalogueChanges.version)
-        .limit(PAGE_SIZE);
-    const states = await findCurrentStates(
-        dependencies,
-        rows.map(({ entityId }) => entityId)
-    );
+    const rows = await selectChanges(database, { version: start.version });
+    const states = await findCurrentStates(dependencies, rows);
     return {
         data: rows.map(
             ({ entity, entityId }) =>
                 states.get(entityId) ?? { type: 'removal', entity, id: entityId }
         ),
-        ...createSyncCursors(start, rows, PAGE_SIZE),
+        ...createSyncCursors(start, rows, CHANGE_PAGE_SIZE),
         isReset: start.isReset,
     };
 }

@@ -1,11 +1,10 @@
-import { type Page, type ReportGroup, type ReportTarget, uuidSchema } from '@boxling/contract';
+import type { Page, ReportGroup, ReportTarget } from '@boxling/contract';
 import { and, countDistinct, eq, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { type Executor, getOnlyRow } from '../../database/client';
 import { reports } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
 import { groupBy } from '../../group-by';
-import { ApiError } from '../../http/errors';
+import { formatTimeCursor, parseTimeCursor } from '../../http/time-cursor';
 import { findComments } from '../comments/repository';
 import { findPosts } from '../posts/repository';
 import { findSuspendedIds } from './suspensions';
@@ -14,16 +13,12 @@ export const REPORT_PAGE_SIZE = 20;
 
 const isOpen = eq(reports.state, 'open');
 const firstReportedAt = sql`min(${reports.createdAt})`.mapWith(reports.createdAt);
-/** A cursor is `<firstReportedAt in epoch milliseconds>_<targetId>`. */
-const cursorPartsSchema = z.tuple([z.string().regex(/^\d{1,13}$/), uuidSchema]);
 
 type TargetRow = ReportTarget & { reasons: string[]; firstReportedAt: Date };
 
-function isAfterCursor(cursor: string): SQL {
-    const parts = cursorPartsSchema.safeParse(cursor.split('_')).data;
-    if (!parts) throw new ApiError('invalid_cursor', 'cursor is not from this list');
-    const [time, targetId] = parts;
-    return sql`(${firstReportedAt}, ${reports.targetId}) > (${new Date(Number(time))}, ${targetId})`;
+function isAfterCursor(cursor: string | undefined): SQL | undefined {
+    const start = parseTimeCursor(cursor);
+    return start && sql`(${firstReportedAt}, ${reports.targetId}) > (${start.time}, ${start.id})`;
 }
 
 function listTargets(executor: Executor, cursor: string | undefined): Promise<TargetRow[]> {
@@ -37,7 +32,7 @@ function listTargets(executor: Executor, cursor: string | undefined): Promise<Ta
         .from(reports)
         .where(isOpen)
         .groupBy(reports.targetType, reports.targetId)
-        .having(cursor ? isAfterCursor(cursor) : undefined)
+        .having(isAfterCursor(cursor))
         .orderBy(firstReportedAt, reports.targetId)
         .limit(REPORT_PAGE_SIZE);
 }
@@ -80,7 +75,12 @@ export async function listReportGroups(
         };
     });
     const last = targets[REPORT_PAGE_SIZE - 1];
-    return { data, nextCursor: last ? `${last.firstReportedAt.getTime()}_${last.targetId}` : null };
+    return {
+        data,
+        nextCursor: last
+            ? formatTimeCursor({ time: last.firstReportedAt, id: last.targetId })
+            : null,
+    };
 }
 
 export async function countReportedTargets(executor: Executor): Promise<number> {

@@ -1,20 +1,36 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { type OwnershipRow, ownership, users } from '../../database/schema';
 
 export type OwnershipRecord = Omit<OwnershipRow, 'version'>;
+
+const IS_OF_USER = eq(ownership.userId, sql.placeholder('userId'));
+
+const selectRecords = definePreparedQuery('ownership_by_items', (executor) =>
+    executor
+        .select()
+        .from(ownership)
+        .where(and(IS_OF_USER, isAnyOf(ownership.itemId, sql.placeholder('itemIds'))))
+);
 
 export function findRecords(
     executor: Executor,
     userId: string,
     itemIds: string[]
 ): Promise<OwnershipRecord[]> {
-    return executor
+    return selectRecords(executor, { userId, itemIds });
+}
+
+const selectRecordsAfter = definePreparedQuery('ownership_after_version', (executor) =>
+    executor
         .select()
         .from(ownership)
-        .where(and(eq(ownership.userId, userId), isAnyOf(ownership.itemId, itemIds)));
-}
+        .where(and(IS_OF_USER, gt(ownership.version, sql.placeholder('version'))))
+        .orderBy(ownership.version)
+        .limit(sql.placeholder('limit'))
+);
 
 export function listRecordsAfter(
     executor: Executor,
@@ -22,41 +38,49 @@ export function listRecordsAfter(
     version: number,
     limit: number
 ): Promise<OwnershipRow[]> {
-    return executor
-        .select()
-        .from(ownership)
-        .where(and(eq(ownership.userId, userId), gt(ownership.version, version)))
-        .orderBy(ownership.version)
-        .limit(limit);
+    return selectRecordsAfter(executor, { userId, version, limit });
 }
+
+const upsertRecords = definePreparedQuery('upsert_ownership', (executor) =>
+    executor
+        .insert(ownership)
+        .select(sql`
+            select *, nextval('ownership_version_seq')
+            from json_to_recordset(${sql.placeholder('json')}) as record(
+                "userId" uuid, "itemId" text, status ownership_status,
+                quantity integer, note text, "updatedAt" timestamptz
+            )`)
+        .onConflictDoUpdate({
+            target: [ownership.userId, ownership.itemId],
+            set: {
+                status: sql`excluded.status`,
+                quantity: sql`excluded.quantity`,
+                note: sql`excluded.note`,
+                updatedAt: sql`excluded.updated_at`,
+                version: sql`excluded.version`,
+            },
+        })
+);
 
 /** Stores `records` under new versions. The caller holds `lockUsers`, so they commit in order. */
 export async function saveRecords(
     transaction: Executor,
     records: OwnershipRecord[]
 ): Promise<void> {
-    if (records.length === 0) return;
-    // One JSON parameter is several times faster to build than six parameters for each record.
-    await transaction.execute(sql`
-        insert into ownership (user_id, item_id, status, quantity, note, updated_at)
-        select * from json_to_recordset(${JSON.stringify(records)}) as record(
-            "userId" uuid, "itemId" text, status ownership_status,
-            quantity integer, note text, "updatedAt" timestamptz
-        )
-        on conflict (user_id, item_id) do update set
-            status = excluded.status, quantity = excluded.quantity, note = excluded.note,
-            updated_at = excluded.updated_at, version = excluded.version
-    `);
+    if (records.length > 0) await upsertRecords(transaction, { json: JSON.stringify(records) });
 }
+
+const updateOwnedCounts = definePreparedQuery('update_owned_counts', (executor) =>
+    executor
+        .update(users)
+        .set({ ownedCount: sql`${users.ownedCount} + ${sql.placeholder('difference')}` })
+        .where(isAnyOf(users.id, sql.placeholder('userIds')))
+);
 
 export async function addToOwnedCount(
     transaction: Executor,
     userIds: string[],
     difference: number
 ): Promise<void> {
-    if (difference === 0) return;
-    await transaction
-        .update(users)
-        .set({ ownedCount: sql`${users.ownedCount} + ${difference}` })
-        .where(isAnyOf(users.id, userIds));
+    if (difference !== 0) await updateOwnedCounts(transaction, { userIds, difference });
 }

@@ -1,6 +1,7 @@
 import type { Post } from '@boxling/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { type UserRow, users } from '../../database/schema';
 import { ApiError } from '../../http/errors';
 import type { MediaStorage } from '../media/storage';
@@ -23,13 +24,17 @@ export function serializeAuthor(
     return { authorId: id, author: { id, handle, displayName, avatarUrl } };
 }
 
-/** Checks that the account may post, and keeps it from being deleted until the commit. */
-export async function lockAuthor(transaction: Executor, authorId: string): Promise<void> {
-    const [author] = await transaction
+const selectAuthorForShare = definePreparedQuery('lock_author', (executor) =>
+    executor
         .select({ isPostingSuspended: users.isPostingSuspended })
         .from(users)
-        .where(eq(users.id, authorId))
-        .for('key share');
+        .where(eq(users.id, sql.placeholder('authorId')))
+        .for('key share')
+);
+
+/** Checks that the account may post, and keeps it from being deleted until the commit. */
+export async function lockAuthor(transaction: Executor, authorId: string): Promise<void> {
+    const [author] = await selectAuthorForShare(transaction, { authorId });
     if (!author) throw new ApiError('unauthenticated', 'the account has been deleted');
     if (author.isPostingSuspended) {
         throw new ApiError(

@@ -28,7 +28,10 @@ export function registerPostListRoutes(app: App, dependencies: Dependencies): vo
         (request) => {
             const { tab, cursor } = request.query;
             return tab === 'following'
-                ? listFollowingPosts(dependencies, getSignedInUser(request).id, cursor)
+                ? listFollowingPosts(dependencies, {
+                      viewerId: getSignedInUser(request).id,
+                      cursor,
+                  })
                 : listLatestPosts(dependencies, { viewerId: request.viewer?.id, cursor });
         }
     );
@@ -45,7 +48,11 @@ export function registerPostListRoutes(app: App, dependencies: Dependencies): vo
             },
         },
         ({ params, query, viewer }) =>
-            listUserPosts(dependencies, params.id, { viewerId: viewer?.id, cursor: query.cursor })
+            listUserPosts(dependencies, {
+                authorId: params.id,
+                viewerId: viewer?.id,
+                cursor: query.cursor,
+            })
     );
 
     app.get(
@@ -60,6 +67,10 @@ export function registerPostListRoutes(app: App, dependencies: Dependencies): vo
             },
         },
         ({ params, query, viewer }) =>
-            listItemPosts(dependencies, params.id, { viewerId: viewer?.id, cursor: query.cursor })
+            listItemPosts(dependencies, {
+                itemId: params.id,
+                viewerId: viewer?.id,
+                cursor: query.cursor,
+            })
     );
 }

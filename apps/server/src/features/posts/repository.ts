@@ -1,11 +1,13 @@
 import type { Post, PostTag } from '@boxling/contract';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../database/conditions';
-import { posts, users } from '../../database/schema';
+import { definePreparedQuery, type PlaceholderValues } from '../../database/prepared-query';
+import { type PostRow, posts, users } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { isNotBlocked } from '../blocks/repository';
-import { AUTHOR_COLUMNS, serializeAuthor } from './authors';
+import type { MediaStorage } from '../media/storage';
+import { AUTHOR_COLUMNS, type AuthorRow, serializeAuthor } from './authors';
 import type { Sequenced } from './paging';
 
 type PhotoRow = { mediaId: string; width: number; height: number };
@@ -31,50 +33,82 @@ const TAGS_OF_POST = sql<TagRow[]>`(
     where post_tags.post_sequence = posts.sequence
 )`;
 
-/** Reads the posts that match `condition`, newest first, in one query. */
-export async function selectPosts(
-    { database, mediaStorage }: StorageDependencies,
-    condition: SQL | undefined
-): Promise<Sequenced<Post>[]> {
-    const rows = await database
-        .select({ post: posts, author: AUTHOR_COLUMNS, photos: PHOTOS_OF_POST, tags: TAGS_OF_POST })
-        .from(posts)
-        .leftJoin(users, eq(users.id, posts.authorId))
-        .where(condition)
-        .orderBy(desc(posts.sequence));
-    return rows.map(({ post, author, photos, tags }) => ({
-        sequence: post.sequence,
-        entry: {
-            id: post.id,
-            ...serializeAuthor(post.isDeleted ? null : author, mediaStorage),
-            text: post.text,
-            photoUrls: photos.map(({ mediaId }) => mediaStorage.getUrl(mediaId)),
-            photoSizes: photos.map(({ width, height }) => ({ width, height })),
-            itemIds: tags.map(({ itemId }) => itemId),
-            tags: tags.map(({ mediaId, ...tag }) => ({
-                ...tag,
-                imageUrl: mediaId && mediaStorage.getUrl(mediaId),
-            })),
-            commentCount: post.commentCount,
-            createdAt: post.createdAt.toISOString(),
-            deleted: post.isDeleted,
-        },
-    }));
+type PostDetails = Omit<PostRow, 'authorId' | 'idempotencyKey'> & {
+    author: AuthorRow | null;
+    photos: PhotoRow[];
+    tags: TagRow[];
+};
+
+function serializePost(row: PostDetails, mediaStorage: MediaStorage): Post {
+    const { photos, tags } = row;
+    return {
+        id: row.id,
+        text: row.text,
+        photoUrls: photos.map(({ mediaId }) => mediaStorage.getUrl(mediaId)),
+        photoSizes: photos.map(({ width, height }) => ({ width, height })),
+        itemIds: tags.map(({ itemId }) => itemId),
+        tags: tags.map(({ itemId, name, seriesName, mediaId }) => ({
+            itemId,
+            name,
+            seriesName,
+            imageUrl: mediaId && mediaStorage.getUrl(mediaId),
+        })),
+        commentCount: row.commentCount,
+        createdAt: row.createdAt.toISOString(),
+        deleted: row.isDeleted,
+        ...serializeAuthor(row.isDeleted ? null : row.author, mediaStorage),
+    };
 }
+
+/** Defines one query for the posts that match `condition`, newest first. */
+export function definePostQuery(
+    name: string,
+    condition: SQL | undefined
+): (dependencies: StorageDependencies, values: PlaceholderValues) => Promise<Sequenced<Post>[]> {
+    const { id, sequence, text, commentCount, isDeleted, createdAt } = posts;
+    const columns = { id, sequence, text, commentCount, isDeleted, createdAt };
+    const selectRows = definePreparedQuery(name, (executor) =>
+        executor
+            .select({
+                ...columns,
+                author: AUTHOR_COLUMNS,
+                photos: PHOTOS_OF_POST,
+                tags: TAGS_OF_POST,
+            })
+            .from(posts)
+            .leftJoin(users, eq(users.id, posts.authorId))
+            .where(condition)
+            .orderBy(desc(posts.sequence))
+    );
+    return async ({ database, mediaStorage }, values) => {
+        const rows = await selectRows(database, values);
+        return rows.map((row) => ({
+            sequence: row.sequence,
+            entry: serializePost(row, mediaStorage),
+        }));
+    };
+}
+
+const selectPostsByIds = definePostQuery(
+    'posts_by_ids',
+    isAnyOf(posts.id, sql.placeholder('postIds'))
+);
 
 /** Returns the posts of `postIds`, newest first, regardless of blocks. */
 export async function findPosts(
     dependencies: StorageDependencies,
     postIds: string[]
 ): Promise<Post[]> {
-    const rows = await selectPosts(dependencies, isAnyOf(posts.id, postIds));
-    return rows.map(({ entry }) => entry);
+    return (await selectPostsByIds(dependencies, { postIds })).map(({ entry }) => entry);
 }
 
-/** Matches the post `postId` unless a block hides it from `viewerId`. */
-export function isVisiblePost(postId: string, viewerId: string | undefined): SQL | undefined {
-    return and(eq(posts.id, postId), isNotBlocked(viewerId, posts.authorId));
-}
+/** Matches the post of the placeholder `postId`, unless a block hides it from the viewer. */
+export const IS_VISIBLE_POST = and(
+    eq(posts.id, sql.placeholder('postId')),
+    isNotBlocked(posts.authorId)
+);
+
+const selectVisiblePost = definePostQuery('visible_post', IS_VISIBLE_POST);
 
 export function createPostNotFoundError(postId: string): ApiError {
     return new ApiError('not_found', `no post has id ${postId}`);
@@ -85,7 +119,7 @@ export async function getPost(
     postId: string,
     viewerId: string | undefined
 ): Promise<Post> {
-    const [row] = await selectPosts(dependencies, isVisiblePost(postId, viewerId));
+    const [row] = await selectVisiblePost(dependencies, { postId, viewerId });
     if (!row) throw createPostNotFoundError(postId);
     return row.entry;
 }

@@ -1,71 +1,70 @@
-import { type Page, type Profile, uuidSchema } from '@boxling/contract';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { Page, Profile } from '@boxling/contract';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { blocks, follows, users } from '../../database/schema';
 import type { StorageDependencies } from '../../dependencies';
-import { ApiError } from '../../http/errors';
+import { formatTimeCursor, parseTimeCursor } from '../../http/time-cursor';
 import { isNotBlocked } from '../blocks/repository';
-import { getProfileColumns, PROFILE_PAGE_SIZE, serializeProfile } from './repository';
+import { PROFILE_COLUMNS, PROFILE_PAGE_SIZE, serializeProfile } from './repository';
 
-/** `ownerColumn` holds the user whose list it is, and `memberColumn` the listed user. */
-type Relation = {
-    table: typeof follows | typeof blocks;
-    ownerColumn: PgColumn;
-    memberColumn: PgColumn;
-};
-
-const RELATIONS = {
-    followers: {
-        table: follows,
-        ownerColumn: follows.followeeId,
-        memberColumn: follows.followerId,
-    },
-    following: {
-        table: follows,
-        ownerColumn: follows.followerId,
-        memberColumn: follows.followeeId,
-    },
-    blocked: { table: blocks, ownerColumn: blocks.blockerId, memberColumn: blocks.blockedId },
-} satisfies Record<string, Relation>;
+const FIRST_PAGE_POSITION = { time: 'infinity', id: null };
 
 type ListOptions = { ownerId: string; viewerId: string | undefined; cursor: string | undefined };
 
-/** A cursor is `<createdAt in epoch milliseconds>_<user id>`. */
-const cursorSchema = z.tuple([z.string().regex(/^\d{1,13}$/), uuidSchema]);
-
-function isAfterCursor({ table, memberColumn }: Relation, cursor: string): SQL {
-    const result = cursorSchema.safeParse(cursor.split('_'));
-    if (!result.success) throw new ApiError('invalid_cursor', 'cursor is not from this list');
-    const [milliseconds, memberId] = result.data;
-    const createdAt = new Date(Number(milliseconds));
-    return sql`(${table.createdAt}, ${memberColumn}) < (${createdAt}, ${memberId})`;
+/** `ownerColumn` holds the user whose list it is, and `memberColumn` the listed user. */
+function defineProfileList(
+    name: string,
+    table: typeof follows | typeof blocks,
+    { ownerColumn, memberColumn }: { ownerColumn: PgColumn; memberColumn: PgColumn }
+): (dependencies: StorageDependencies, options: ListOptions) => Promise<Page<Profile>> {
+    const position = sql`(${sql.placeholder('time')}, ${sql.placeholder('id')})`;
+    const selectRows = definePreparedQuery(name, (executor) =>
+        executor
+            .select({ ...PROFILE_COLUMNS, relatedAt: table.createdAt })
+            .from(table)
+            .innerJoin(users, eq(users.id, memberColumn))
+            .where(
+                and(
+                    eq(ownerColumn, sql.placeholder('ownerId')),
+                    sql`(${table.createdAt}, ${memberColumn}) < ${position}`,
+                    table === blocks ? undefined : isNotBlocked(memberColumn)
+                )
+            )
+            .orderBy(desc(table.createdAt), desc(memberColumn))
+            .limit(PROFILE_PAGE_SIZE)
+    );
+    return async ({ database, mediaStorage }, { cursor, ...ids }) => {
+        const start = parseTimeCursor(cursor) ?? FIRST_PAGE_POSITION;
+        const rows = await selectRows(database, { ...ids, ...start });
+        const last = rows[PROFILE_PAGE_SIZE - 1];
+        return {
+            data: rows.map((row) => serializeProfile(row, mediaStorage)),
+            nextCursor: last ? formatTimeCursor({ time: last.relatedAt, id: last.id }) : null,
+        };
+    };
 }
 
+const PROFILE_LISTS = {
+    followers: defineProfileList('followers', follows, {
+        ownerColumn: follows.followeeId,
+        memberColumn: follows.followerId,
+    }),
+    following: defineProfileList('followees', follows, {
+        ownerColumn: follows.followerId,
+        memberColumn: follows.followeeId,
+    }),
+    blocked: defineProfileList('blocked_users', blocks, {
+        ownerColumn: blocks.blockerId,
+        memberColumn: blocks.blockedId,
+    }),
+};
+
 /** Lists the followers, followed users or blocked users of `ownerId`, latest first. */
-export async function listRelatedProfiles(
-    { database, mediaStorage }: StorageDependencies,
-    relationName: keyof typeof RELATIONS,
-    { ownerId, viewerId, cursor }: ListOptions
+export function listRelatedProfiles(
+    dependencies: StorageDependencies,
+    listName: keyof typeof PROFILE_LISTS,
+    options: ListOptions
 ): Promise<Page<Profile>> {
-    const relation: Relation = RELATIONS[relationName];
-    const { table, ownerColumn, memberColumn } = relation;
-    const rows = await database
-        .select({ ...getProfileColumns(viewerId), createdAt: table.createdAt })
-        .from(table)
-        .innerJoin(users, eq(users.id, memberColumn))
-        .where(
-            and(
-                eq(ownerColumn, ownerId),
-                relationName === 'blocked' ? undefined : isNotBlocked(viewerId, memberColumn),
-                cursor ? isAfterCursor(relation, cursor) : undefined
-            )
-        )
-        .orderBy(desc(table.createdAt), desc(memberColumn))
-        .limit(PROFILE_PAGE_SIZE);
-    const lastRow = rows[PROFILE_PAGE_SIZE - 1];
-    return {
-        data: rows.map((row) => serializeProfile(row, mediaStorage)),
-        nextCursor: lastRow ? `${lastRow.createdAt.getTime()}_${lastRow.user.id}` : null,
-    };
+    return PROFILE_LISTS[listName](dependencies, options);
 }

@@ -1,7 +1,8 @@
 import type { Comment, PushMessage } from '@boxling/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Database } from '../../database/client';
+import { definePreparedQuery } from '../../database/prepared-query';
 import { users } from '../../database/schema';
 import { listHiddenUserIds } from '../blocks/repository';
 import { getRoomName, getSessionRoomName, type SocketServer } from './rooms';
@@ -20,6 +21,13 @@ export type Publisher = {
     /** Resolves once every earlier call has been handed to Socket.IO. */
     flushEvents(): Promise<void>;
 };
+
+const selectFollowCounts = definePreparedQuery('follow_counts', (executor) =>
+    executor
+        .select({ followerCount: users.followerCount, followingCount: users.followingCount })
+        .from(users)
+        .where(eq(users.id, sql.placeholder('userId')))
+);
 
 export function createPublisher(
     io: SocketServer,
@@ -45,10 +53,7 @@ export function createPublisher(
 
     /** Reads the counts at the time of sending, so that the last event holds the final ones. */
     async function emitFollowCounts(userId: string): Promise<void> {
-        const [counts] = await database
-            .select({ followerCount: users.followerCount, followingCount: users.followingCount })
-            .from(users)
-            .where(eq(users.id, userId));
+        const [counts] = await selectFollowCounts(database, { userId });
         if (!counts) return;
         io.to([getRoomName('user', userId), getRoomName('profile', userId)])
             .except(await listBlockedRooms(userId))
