@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createNameKey } from '@boxling/contract';
+import { createItemNameKey } from '@boxling/contract';
 import sharp from 'sharp';
 import { getOnlyRow } from '../src/database/client';
 import {
@@ -86,7 +86,7 @@ export async function createSeries(
             Array.from({ length: itemCount + secretCount }, (_, position) => ({
                 seriesId: seriesRow.id,
                 name: `Figure ${position + 1}`,
-                nameKey: createNameKey(`Figure ${position + 1}`),
+                nameKey: createItemNameKey(`Figure ${position + 1}`),
                 isSecret: position >= itemCount,
                 position,
             }))

@@ -65,7 +65,12 @@ export const catalogueChangePageSchema = createPageSchema(catalogueChangeSchema)
 });
 export type CatalogueChangePage = z.infer<typeof catalogueChangePageSchema>;
 
-/** Names that differ only in case, spacing or character width have the same key. */
+/** Item names that differ only in spacing or character width have the same key. */
+export function createItemNameKey(name: string): string {
+    return name.normalize('NFKC').replace(/\s+/g, ' ').trim();
+}
+
+/** The key of a brand or series name, which also ignores case. */
 export function createNameKey(name: string): string {
-    return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+    return createItemNameKey(name).toLowerCase();
 }

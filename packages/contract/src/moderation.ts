@@ -53,7 +53,7 @@ export const itemOrderSchema = z.object({ itemIds: z.array(catalogueIdSchema) })
 /** Body of `POST /items/:id/merge`. The target replaces the item of the path. */
 export const itemMergeSchema = z.object({ targetItemId: catalogueIdSchema });
 
-/** Response of deleting a brand, series or item. Tracked or tagged items are archived instead. */
+/** Response of deleting a brand, series or item: the items that stay in collections or posts. */
 export const deletionResultSchema = z.object({ archivedItemCount: z.int() });
 export type DeletionResult = z.infer<typeof deletionResultSchema>;
 

@@ -1,4 +1,4 @@
-import { createNameKey } from '@boxling/contract';
+import { createItemNameKey, createNameKey } from '@boxling/contract';
 import { groupBy } from '../../group-by';
 import type { CatalogueRow } from './parse-rows';
 
@@ -22,7 +22,8 @@ function groupByName(
     rows: CatalogueRow[],
     field: 'brandName' | 'seriesName' | 'itemName'
 ): RowGroup[] {
-    return [...groupBy(rows, (row) => createNameKey(row[field])).values()];
+    const createKey = field === 'itemName' ? createItemNameKey : createNameKey;
+    return [...groupBy(rows, (row) => createKey(row[field])).values()];
 }
 
 function findFirstValue<Field extends keyof CatalogueRow>(

@@ -1,4 +1,4 @@
-import { createNameKey } from '@boxling/contract';
+import { createItemNameKey } from '@boxling/contract';
 import { eq } from 'drizzle-orm';
 import { items } from '../../database/schema';
 import { groupBy } from '../../group-by';
@@ -44,10 +44,10 @@ async function writeItems(
 ): Promise<void> {
     const { edit } = context;
     const storedItems = await findStoredItems(edit.transaction, eq(items.seriesId, seriesId));
-    const storedByName = groupBy(storedItems, ({ nameKey }) => nameKey);
+    const storedByName = groupBy(storedItems, ({ name }) => createItemNameKey(name));
     const matches = importedItems.map((item) => ({
         item,
-        stored: storedByName.get(createNameKey(item.name))?.[0],
+        stored: storedByName.get(createItemNameKey(item.name))?.[0],
     }));
     const heldPositions = matches
         .flatMap(({ stored }) => stored?.position ?? [])

@@ -54,6 +54,7 @@ async function updateCounts({ transaction, changedIds }: CatalogueEdit): Promise
 
 async function recordChanges({ transaction, changedIds }: CatalogueEdit): Promise<void> {
     for (const entity of catalogueEntity.enumValues) {
+        if (changedIds[entity].size === 0) continue;
         await transaction.execute(sql`
             insert into catalogue_changes (entity, entity_id)
             select ${entity}, unnest(${sql.param([...changedIds[entity]])}::text[])

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createNameKey } from '@boxling/contract';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { createItemNameKey } from '@boxling/contract';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../../database/batches';
 import type { Executor } from '../../database/client';
 import { type ItemRow, itemImages, items } from '../../database/schema';
 import type { CatalogueEdit } from './edit-catalogue';
-import { itemMediaIds } from './repository';
+import { ITEM_MEDIA_IDS } from './entry-queries';
 
 export type StoredItem = ItemRow & { mediaIds: string[] };
 export type ItemValues = Omit<StoredItem, 'id' | 'nameKey' | 'isArchived'>;
@@ -16,7 +16,7 @@ export function findStoredItems(
     condition: SQL | undefined
 ): Promise<StoredItem[]> {
     return executor
-        .select({ ...getTableColumns(items), mediaIds: itemMediaIds })
+        .select({ ...getTableColumns(items), mediaIds: ITEM_MEDIA_IDS })
         .from(items)
         .where(condition)
         .orderBy(items.isArchived);
@@ -40,7 +40,7 @@ export async function insertItems(edit: CatalogueEdit, newItems: ItemValues[]): 
     for (const batch of splitIntoBatches(newItems)) {
         const rows = await edit.transaction
             .insert(items)
-            .values(batch.map((values) => ({ ...values, nameKey: createNameKey(values.name) })))
+            .values(batch.map((values) => ({ ...values, nameKey: createItemNameKey(values.name) })))
             .returning({ id: items.id, seriesId: items.seriesId });
         await insertImages(
             edit.transaction,
@@ -59,7 +59,7 @@ export async function updateItem(
     const updated = {
         ...values,
         id: stored.id,
-        nameKey: createNameKey(values.name),
+        nameKey: createItemNameKey(values.name),
         isArchived: false,
     };
     if (isDeepStrictEqual(updated, stored)) return;
@@ -74,7 +74,17 @@ export async function updateItem(
     edit.markItem(updated);
 }
 
-/** Keeps collectors from tracking or tagging the matching items until the transaction ends. */
-export function lockItems(transaction: Executor, condition: SQL | undefined): Promise<ItemRow[]> {
-    return transaction.select().from(items).where(condition).orderBy(items.id).for('update');
+/** Gives each item of the series `seriesId` its index in `itemIds` as its position. */
+export async function updatePositions(
+    edit: CatalogueEdit,
+    seriesId: string,
+    itemIds: string[]
+): Promise<void> {
+    const { rows } = await edit.transaction.execute<{ id: string }>(sql`
+        update items set position = ordered.number - 1
+        from unnest(${sql.param(itemIds)}::text[]) with ordinality as ordered (id, number)
+        where items.id = ordered.id and items.position <> ordered.number - 1
+        returning items.id
+    `);
+    for (const { id } of rows) edit.markItem({ id, seriesId });
 }

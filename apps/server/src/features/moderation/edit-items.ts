@@ -1,4 +1,4 @@
-import { createNameKey, type ItemFields, type ItemInput } from '@boxling/contract';
+import { createItemNameKey, type ItemFields, type ItemInput } from '@boxling/contract';
 import { and, eq, not } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/client';
 import { itemMerges, items } from '../../database/schema';
@@ -7,12 +7,14 @@ import { editCatalogue } from '../catalogue/edit-catalogue';
 import {
     findStoredItems,
     getNextPosition,
+    type ItemValues,
     insertItems,
-    lockItems,
     type StoredItem,
     updateItem,
+    updatePositions,
 } from '../catalogue/item-writes';
 import { requireFound } from '../catalogue/repository';
+import { parseMediaId } from '../media/service';
 import { transferOwnership } from '../ownership/service';
 import { moveTags } from '../posts/tags';
 import { getActiveSeries } from './edit-parents';
@@ -35,16 +37,19 @@ export function appendItems(
     seriesId: string,
     newItems: ItemFields[]
 ): Promise<void> {
-    if (new Set(newItems.map(({ name }) => createNameKey(name))).size < newItems.length) {
+    if (new Set(newItems.map(({ name }) => createItemNameKey(name))).size < newItems.length) {
         throw new ApiError('name_taken', 'two of the items have the same name');
     }
     return editCatalogue(database, async (edit) => {
         const seriesItems = await getSeriesItems(edit.transaction, seriesId);
         const nextPosition = getNextPosition(seriesItems);
+        const allImageUrls = newItems.flatMap(({ imageUrls }) => imageUrls);
+        await resolveImages(edit.transaction, moderatorId, allImageUrls, []);
+        const itemsToInsert: ItemValues[] = [];
         for (const [index, { imageUrls, ...fields }] of newItems.entries()) {
-            const mediaIds = await resolveImages(edit.transaction, moderatorId, imageUrls, []);
+            const mediaIds = imageUrls.map(parseMediaId);
             const values = { ...fields, seriesId, mediaIds, position: nextPosition + index };
-            const nameKey = createNameKey(fields.name);
+            const nameKey = createItemNameKey(fields.name);
             const archived = seriesItems.find(
                 (item) => item.isArchived && item.nameKey === nameKey
             );
@@ -52,9 +57,10 @@ export function appendItems(
                 if (mediaIds.length === 0) values.mediaIds = archived.mediaIds;
                 await updateItem(edit, archived, values);
             } else {
-                await insertItems(edit, [values]);
+                itemsToInsert.push(values);
             }
         }
+        await insertItems(edit, itemsToInsert);
     });
 }
 
@@ -84,14 +90,14 @@ export function reorderItems(
     return editCatalogue(database, async (edit) => {
         const seriesItems = await getSeriesItems(edit.transaction, seriesId);
         const activeItems = seriesItems.filter(({ isArchived }) => !isArchived);
-        const positions = new Map(itemIds.map((id, position) => [id, position]));
-        for (const item of activeItems) {
-            const position = positions.get(item.id);
-            if (position === undefined || itemIds.length !== activeItems.length) {
-                throw new ApiError('conflict', 'itemIds must list each item of the series once');
-            }
-            await updateItem(edit, item, { ...item, position });
+        const listedIds = new Set(itemIds);
+        if (
+            itemIds.length !== activeItems.length ||
+            activeItems.some(({ id }) => !listedIds.has(id))
+        ) {
+            throw new ApiError('conflict', 'itemIds must list each item of the series once');
         }
+        await updatePositions(edit, seriesId, itemIds);
     });
 }
 
@@ -103,7 +109,8 @@ export function mergeItem(database: Database, sourceId: string, targetId: string
         const { transaction } = edit;
         const source = await getActiveItem(transaction, sourceId);
         const target = await getActiveItem(transaction, targetId);
-        await lockItems(transaction, eq(items.id, sourceId));
+        // This lock keeps collectors from tracking or tagging the item until the commit.
+        await transaction.select().from(items).where(eq(items.id, sourceId)).for('update');
 
         await transferOwnership(transaction, sourceId, targetId);
         await moveTags(transaction, sourceId, targetId);

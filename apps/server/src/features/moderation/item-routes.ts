@@ -102,7 +102,7 @@ export function registerItemEditRoutes(app: App, dependencies: Dependencies): vo
         {
             config,
             schema: {
-                summary: 'Delete an item, or archive it if someone tracks or has tagged it',
+                summary: 'Archive an item; it stays in collections and posts',
                 params,
                 response: { 200: deletionResultSchema },
             },

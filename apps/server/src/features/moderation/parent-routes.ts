@@ -57,7 +57,7 @@ export function registerBrandEditRoutes(app: App, dependencies: Dependencies): v
         {
             config,
             schema: {
-                summary: 'Delete or archive a brand with its series',
+                summary: 'Archive a brand with its series',
                 params,
                 response: { 200: deletionResultSchema },
             },
@@ -106,7 +106,7 @@ export function registerSeriesEditRoutes(app: App, dependencies: Dependencies): 
         {
             config,
             schema: {
-                summary: 'Delete or archive a series with its items',
+                summary: 'Archive a series with its items',
                 params,
                 response: { 200: deletionResultSchema },
             },

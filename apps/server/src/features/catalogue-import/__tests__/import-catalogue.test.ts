@@ -5,7 +5,11 @@ import { beforeEach, expect, test } from 'vitest';
 import { createJpeg } from '../../../../test/factories';
 import { createTestServer } from '../../../../test/test-server';
 import { brands, media } from '../../../database/schema';
-import { findBrands, findItems, findSeries } from '../../catalogue/repository';
+import {
+    defineBrandQuery,
+    defineItemQuery,
+    defineSeriesQuery,
+} from '../../catalogue/entry-queries';
 import { importCatalogue } from '../import-catalogue';
 
 const HEADER = 'brand,series,item,release_year,is_secret,rarity,images,brand_logo,series_cover';
@@ -14,6 +18,10 @@ const ROWS = [
     'Glubbo,Deep Sea,Octo Cap,2026,,1/12',
     'Glubbo,Deep Sea,Abyss Glow,2026,yes,1/144',
 ];
+
+const findBrands = defineBrandQuery('all_brands', undefined);
+const findSeries = defineSeriesQuery('all_series', undefined);
+const findItems = defineItemQuery('all_items', undefined);
 
 const server = await createTestServer();
 const directory = server.mediaDirectory;
@@ -112,12 +120,21 @@ test('a file with only a new item appends it', async () => {
 });
 
 test('repeated rows are one item, and the report lists their lines', async () => {
-    const report = await importRows([...ROWS, 'Glubbo,Deep Sea,octo cap']);
+    const report = await importRows([...ROWS, 'Glubbo,Deep Sea,Octo  Cap']);
 
     expect(report).toMatchObject({
         itemCount: 3,
         repeatedItems: [{ name: 'Octo Cap', lineNumbers: [3, 5] }],
     });
+});
+
+test('item names that differ in case are different items, also in a second import', async () => {
+    const rows = ['Glubbo,Deep Sea,Octo Cap', 'Glubbo,Deep Sea,OCTO CAP'];
+    await importRows(rows);
+
+    await importRows(rows);
+
+    expect(await listItemNames()).toEqual(['Octo Cap', 'OCTO CAP']);
 });
 
 test('the report lists the columns that were not understood', async () => {

@@ -63,7 +63,7 @@ test('a taken name adds none of the new items', async () => {
     const { id } = await createSeries(server, { itemCount: 1 });
 
     const { code } = await sendRequest('POST', `/series/${id}/items`, {
-        items: [{ name: 'Zebra' }, { name: 'figure 1' }],
+        items: [{ name: 'Zebra' }, { name: 'Figure  1' }],
     });
 
     expect(code).toBe('name_taken');
