@@ -2,7 +2,7 @@ import type { ImageContentFit } from 'expo-image';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, RADIUS } from '@/theme';
 import { Badge } from './badge';
 import { ImageViewer } from './image-viewer';
 import { RemoteImage } from './remote-image';
@@ -82,7 +82,7 @@ export function ImagePager({
                 />
             )}
             {hasPages && indicator === 'dots' && (
-                <View style={styles.dots}>
+                <View style={[styles.dots, contentFit !== 'contain' && styles.dotsBacking]}>
                     {urls.map((url, index) => (
                         <View
                             key={url}
@@ -113,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
         gap: 6,
         pointerEvents: 'none',
     },
+    dotsBacking: { padding: 5, borderRadius: RADIUS.pill, backgroundColor: colors.card },
     dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.foreground },
     inactiveDot: { opacity: 0.25 },
 }));
