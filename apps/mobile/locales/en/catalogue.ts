@@ -5,6 +5,7 @@ export const catalogue = {
     completeWithSecret: 'Complete with secret',
     celebration: 'Series complete!',
     almostThere: 'Almost there',
+    showMore: 'Show {{count}} more',
     makePoster: 'Make poster',
     retrySync: 'Not synced: {{name}}. Retry',
     seriesCount: '{{count}} series',

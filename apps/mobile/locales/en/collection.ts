@@ -4,7 +4,6 @@ export const collection = {
     select: 'Select',
     remove: 'Remove',
     spares: 'Spares',
-    showMore: 'Show {{count}} more',
     markItemOwned: 'Mark owned: {{name}}',
     archivedSeries: 'No longer in the catalogue',
     copyCount_one: '{{count}} copy',

@@ -8,6 +8,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
     completeWithSecret: 'シークレット込みでコンプ',
     celebration: 'コンプリート！',
     almostThere: 'コンプまであと少し',
+    showMore: 'ほか{{count}}件を表示',
     makePoster: 'ポスター作成',
     retrySync: '未同期：{{name}}。再試行',
     seriesCount: '{{count}}シリーズ',

@@ -7,7 +7,6 @@ export const collection: Translation<typeof en.collection> = {
     select: '選択',
     remove: '外す',
     spares: 'ダブり',
-    showMore: 'ほか{{count}}種を表示',
     markItemOwned: '所持にする：{{name}}',
     archivedSeries: 'カタログへの掲載は終了しました',
     copyCount_other: '{{count}}個',

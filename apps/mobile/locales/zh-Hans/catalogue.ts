@@ -8,6 +8,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
     completeWithSecret: '已集齐（含隐藏款）',
     celebration: '系列集齐啦！',
     almostThere: '即将集齐',
+    showMore: '显示其余 {{count}} 个',
     makePoster: '制作海报',
     retrySync: '未同步：{{name}}。重试',
     seriesCount: '{{count}} 个系列',

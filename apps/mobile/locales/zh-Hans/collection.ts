@@ -7,7 +7,6 @@ export const collection: Translation<typeof en.collection> = {
     select: '选择',
     remove: '移除',
     spares: '重复款',
-    showMore: '显示其余 {{count}} 款',
     markItemOwned: '标为已拥有：{{name}}',
     archivedSeries: '已从图鉴下架',
     copyCount_other: '{{count}} 个',

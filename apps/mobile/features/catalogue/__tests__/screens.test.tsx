@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { signOut } from '@/features/auth';
 import { getOwnership, refreshOwnership, startOwnershipSync } from '@/features/ownership';
 import { setIsOnline } from '@/lib/connectivity';
-import { fakeApi, renderScreen } from '@/test';
+import { fakeApi, pressButton, renderScreen } from '@/test';
 import { createChanges, createLineUp, createSeriesFixture } from '@/test/catalogue-fixtures';
 import { ItemScreen } from '../screens/item-screen';
 import { SearchScreen } from '../screens/search-screen';
@@ -12,6 +12,10 @@ import { refreshCatalogue } from '../store';
 
 const LAST_PAGE = { nextCursor: null, syncCursor: '1', serverTime: new Date().toISOString() };
 const FIXTURE = createSeriesFixture(1, createLineUp(2));
+const CHANGES = createChanges([
+    FIXTURE,
+    ...[2, 3, 4, 5].map((number) => createSeriesFixture(number, [])),
+]);
 
 let stopOwnershipSync = () => {};
 
@@ -27,9 +31,7 @@ async function enterText(label: string, text: string) {
 }
 
 beforeEach(async () => {
-    fakeApi
-        .onGet('/catalogue/changes')
-        .reply(200, { ...LAST_PAGE, data: createChanges([FIXTURE]) });
+    fakeApi.onGet('/catalogue/changes').reply(200, { ...LAST_PAGE, data: CHANGES });
     fakeApi.onGet('/series/se_1/items').reply(200, { ...LAST_PAGE, data: FIXTURE.items });
     fakeApi.onGet('/me/ownership').reply(200, { ...LAST_PAGE, data: [] });
     stopOwnershipSync = startOwnershipSync();
@@ -74,6 +76,16 @@ test('a new query scrolls the results to the top', async () => {
     await enterText('Brands, series and figures', 'figure');
 
     expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
+});
+
+test('a search shows three series until their section is expanded', async () => {
+    await renderScreen(SearchScreen);
+    await enterText('Brands, series and figures', 'deep');
+    expect(screen.getAllByText(/0 \/ \d/)).toHaveLength(3);
+
+    await pressButton('Show 2 more');
+
+    expect(screen.getAllByText(/0 \/ \d/)).toHaveLength(5);
 });
 
 test('a series shows every item again when the session ends under a filter', async () => {

@@ -12,6 +12,8 @@ type ProgressSummaryProps = {
     /** Secondary text after the name, such as the year or the brand. */
     detail?: string;
     isLarge?: boolean;
+    /** `stacked` moves the count beside the bar; by default only a long name does. */
+    layout?: 'singleLine' | 'stacked';
     style?: StyleProp<ViewStyle>;
 };
 
@@ -20,10 +22,12 @@ export function ProgressSummary({
     series,
     detail,
     isLarge = false,
+    layout,
     style,
 }: ProgressSummaryProps): ReactElement {
     const progress = useSeriesProgress(series.id);
     const isLongName = useIsLongName(series.name);
+    const isStacked = layout ? layout === 'stacked' : isLongName;
     const count = (
         <View style={styles.count}>
             {progress.isComplete && !isLarge && <Icon name="trophy" size={14} color="gold" />}
@@ -38,11 +42,11 @@ export function ProgressSummary({
         </View>
     );
     return (
-        <View style={[styles.summary, style]}>
+        <View style={[isStacked ? styles.stacked : styles.summary, style]}>
             <View style={styles.row}>
                 <Text
                     variant={isLarge ? 'headline' : 'bodyStrong'}
-                    numberOfLines={4}
+                    numberOfLines={layout === 'singleLine' ? 1 : 4}
                     style={styles.flexible}
                 >
                     {series.name}
@@ -50,19 +54,26 @@ export function ProgressSummary({
                         <Text variant="footnote" color="mutedForeground">{`  ${detail}`}</Text>
                     )}
                 </Text>
-                {!isLongName && count}
+                {!isStacked && count}
             </View>
             <View style={styles.row}>
                 <ProgressBar progress={progress} style={styles.flexible} />
-                {isLongName && count}
+                {isStacked && count}
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    summary: { gap: 8, justifyContent: 'space-between' },
+    summary: { gap: 8 },
+    stacked: { gap: 3 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-    count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    count: {
+        minWidth: 44,
+        justifyContent: 'flex-end',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+    },
     flexible: { flex: 1 },
 });

@@ -12,7 +12,12 @@ export function SeriesRow({ series, detail, onPress }: SeriesRowProps): ReactEle
     return (
         <Touchable onPress={onPress} style={styles.row}>
             <SeriesCover series={series} style={styles.cover} />
-            <ProgressSummary series={series} detail={detail} style={styles.summary} />
+            <ProgressSummary
+                series={series}
+                detail={detail}
+                layout="stacked"
+                style={styles.summary}
+            />
             <Icon name="chevron-forward" size={18} color="mutedForeground" />
         </Touchable>
     );

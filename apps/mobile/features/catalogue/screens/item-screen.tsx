@@ -13,7 +13,7 @@ import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useRequireSignIn } from '@/features/auth';
 import { RADIUS, SCREEN_MARGIN } from '@/theme';
-import { ItemHero } from '../components/item/item-hero';
+import { hasOpaqueImage, ItemHero } from '../components/item/item-hero';
 import { ItemPanel } from '../components/item/item-panel';
 import { LoadFailure } from '../components/load-failure';
 import { useItemDetails } from '../data';
@@ -55,7 +55,11 @@ export function ItemScreen({ itemId, footer }: ItemScreenProps): ReactElement {
                 <ItemPanel {...details} />
                 {footer}
             </FormScrollView>
-            <CollapsingHeader scrollOffset={scrollOffset} coverHeight={heroHeight} hasScrim={false}>
+            <CollapsingHeader
+                scrollOffset={scrollOffset}
+                coverHeight={heroHeight}
+                hasScrim={hasOpaqueImage(details.item)}
+            >
                 <Text variant="headline" isCentered isCompact numberOfLines={1}>
                     {details.item.name}
                 </Text>

@@ -87,7 +87,7 @@ export const SeriesCardFooter = memo(function SeriesCardFooter({
     onExpand,
     onOpenOdds,
 }: SeriesCardFooterProps): ReactElement {
-    const { t } = useTranslation('collection');
+    const { t } = useTranslation('catalogue');
     const styles = useStyles();
     return (
         <View style={[styles.card, styles.bottom]}>

@@ -1,4 +1,4 @@
-import type { Item, Series } from '@boxling/contract';
+import type { Item } from '@boxling/contract';
 import type { TrackedSeries } from '@/features/catalogue';
 import { memoizeByIdentity } from '@/lib/memoize';
 

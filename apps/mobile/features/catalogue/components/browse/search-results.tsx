@@ -1,41 +1,39 @@
-import type { Brand, Item, Series } from '@boxling/contract';
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
 import { SectionTitle } from '@/components/section-title';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
-import { useIsLargeText } from '@/components/use-is-large-text';
 import { useScrollReset } from '@/lib/use-scroll-reset';
 import { SCREEN_MARGIN } from '@/theme';
-import { getBrand, useCatalogueSearch, useCatalogueStatus } from '../../data';
-import { ItemRow } from '../item-row';
-import { OwnershipToggle } from '../ownership-toggle';
-import { SeriesRow } from '../series-row';
-import { BrandRow } from './brand-row';
+import { useCatalogueSearch, useCatalogueStatus } from '../../data';
+import { type Result, ResultRow } from './result-row';
 import { RowsSkeleton } from './rows-skeleton';
 
-type Result =
-    | { type: 'brand'; entity: Brand }
-    | { type: 'series'; entity: Series }
-    | { type: 'item'; entity: Item };
+/** The series shown until their section is expanded, so that matching items stay in view. */
+const COLLAPSED_SERIES_COUNT = 3;
 
 export function SearchResults({ query }: { query: string }): ReactElement {
     const { t } = useTranslation('catalogue');
     const { brands, series, items, itemMatchCount } = useCatalogueSearch(query);
     const listRef = useScrollReset<Result>(query);
     const paddingBottom = useBottomInset() + SCREEN_MARGIN;
+    const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
+    const shownSeriesCount = expandedQuery === query ? series.length : COLLAPSED_SERIES_COUNT;
+    const hiddenSeriesCount = series.length - shownSeriesCount;
     const results = useMemo(
         () => [
             ...brands.map((entity): Result => ({ type: 'brand', entity })),
-            ...series.map((entity): Result => ({ type: 'series', entity })),
+            ...series
+                .slice(0, shownSeriesCount)
+                .map((entity): Result => ({ type: 'series', entity })),
             ...items.map((entity): Result => ({ type: 'item', entity })),
         ],
-        [brands, series, items]
+        [brands, series, shownSeriesCount, items]
     );
 
     return (
@@ -63,48 +61,25 @@ export function SearchResults({ query }: { query: string }): ReactElement {
             }
             renderItem={({ item: result, index }) => {
                 const isFirst = results[index - 1]?.type !== result.type;
+                const isLast = results[index + 1]?.type !== result.type;
                 return (
                     <View style={styles.inset}>
                         {isFirst && <SectionTitle>{t(`sections.${result.type}`)}</SectionTitle>}
-                        <ListGroupCell
-                            isFirst={isFirst}
-                            isLast={results[index + 1]?.type !== result.type}
-                        >
+                        <ListGroupCell isFirst={isFirst} isLast={isLast}>
                             <ResultRow {...result} />
                         </ListGroupCell>
+                        {isLast && result.type === 'series' && hiddenSeriesCount > 0 && (
+                            <Button
+                                variant="link"
+                                size="small"
+                                label={t('showMore', { count: hiddenSeriesCount })}
+                                onPress={() => setExpandedQuery(query)}
+                            />
+                        )}
                     </View>
                 );
             }}
         />
-    );
-}
-
-function ResultRow({ type, entity }: Result): ReactElement {
-    const navigation = useNavigation();
-    const isLargeText = useIsLargeText();
-    if (type === 'brand') return <BrandRow brand={entity} />;
-    if (type === 'series') {
-        return (
-            <SeriesRow
-                series={entity}
-                detail={getBrand(entity.brandId)?.name}
-                onPress={() => navigation.navigate('Series', { seriesId: entity.id })}
-            />
-        );
-    }
-    return (
-        <View style={styles.itemResult}>
-            <ItemRow
-                item={entity}
-                trailing={null}
-                onPress={() => navigation.navigate('Item', { itemId: entity.id })}
-                style={styles.itemRow}
-            />
-            <View style={!isLargeText && styles.toggleRow}>
-                <OwnershipToggle item={entity} status="owned" />
-                <OwnershipToggle item={entity} status="wanted" />
-            </View>
-        </View>
     );
 }
 
@@ -125,7 +100,4 @@ function NoResults({ query }: { query: string }): ReactElement {
 const styles = StyleSheet.create({
     inset: { marginHorizontal: SCREEN_MARGIN },
     footer: { padding: SCREEN_MARGIN },
-    itemResult: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
-    toggleRow: { flexDirection: 'row' },
-    itemRow: { flex: 1, paddingRight: 4 },
 });

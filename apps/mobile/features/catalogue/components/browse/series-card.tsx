@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { CompletionBadge } from '../completion-badge';
 import { ProgressSummary } from '../progress-summary';
@@ -13,6 +14,7 @@ type SeriesCardProps = { series: Series; isLarge?: boolean; style?: StyleProp<Vi
 export function SeriesCard({ series, isLarge = false, style }: SeriesCardProps): ReactElement {
     const navigation = useNavigation();
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     return (
         <Touchable
             onPress={() => navigation.navigate('Series', { seriesId: series.id })}
@@ -27,6 +29,7 @@ export function SeriesCard({ series, isLarge = false, style }: SeriesCardProps):
                 series={series}
                 detail={isLarge ? series.releaseYear?.toString() : undefined}
                 isLarge={isLarge}
+                layout={isLarge || isLargeText ? undefined : 'singleLine'}
                 style={styles.summary}
             />
             <CompletionBadge seriesId={series.id} style={styles.badge} />
@@ -38,6 +41,6 @@ const useStyles = createThemedStyles((colors) => ({
     card: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.card },
     cover: { width: '100%', aspectRatio: 1.7 },
     largeCover: { width: '100%', aspectRatio: 1.9 },
-    summary: { flexGrow: 1, padding: 14, paddingTop: 10 },
+    summary: { flexGrow: 1, justifyContent: 'space-between', padding: 14, paddingTop: 10 },
     badge: { position: 'absolute', top: 10, left: 10 },
 }));

@@ -6,13 +6,20 @@ import { ImagePager } from '@/components/image-pager';
 import { ImagePlaceholder } from '../image-placeholder';
 import { useSeriesTint } from '../use-series-tint';
 
+export function hasOpaqueImage(item: Item): boolean {
+    return item.imageUrls.length > 0 && !item.hasTransparentImage;
+}
+
+/** A cut-out stands on the series colour below the status bar; an opaque photo fills the frame. */
 export function ItemHero({ item, height }: { item: Item; height: number }): ReactElement {
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const backgroundColor = useSeriesTint(item.seriesId);
+    const isOpaque = hasOpaqueImage(item);
+    const paddingTop = isOpaque ? 0 : insets.top;
     const placeholder = <ImagePlaceholder backgroundColor={backgroundColor} />;
     return (
-        <View style={[styles.hero, { height, backgroundColor, paddingTop: insets.top }]}>
+        <View style={[styles.hero, { height, backgroundColor, paddingTop }]}>
             {item.imageUrls.length === 0 ? (
                 placeholder
             ) : (
@@ -20,11 +27,11 @@ export function ItemHero({ item, height }: { item: Item; height: number }): Reac
                     urls={item.imageUrls}
                     label={item.name}
                     width={width}
-                    height={height - insets.top}
+                    height={height - paddingTop}
                     indicator="dots"
-                    contentFit="contain"
+                    contentFit={isOpaque ? 'cover' : 'contain'}
                     fallback={placeholder}
-                    pageStyle={styles.page}
+                    pageStyle={!isOpaque && styles.page}
                 />
             )}
         </View>

@@ -67,7 +67,7 @@ export const ItemTile = memo(function ItemTile({
                     )}
                 </View>
                 <View style={styles.caption}>
-                    <Text variant="footnoteStrong" isCentered numberOfLines={2} style={styles.name}>
+                    <Text variant="footnoteStrong" isCentered numberOfLines={3} style={styles.name}>
                         {item.name}
                     </Text>
                 </View>

@@ -18,7 +18,7 @@ type SeriesTopBarProps = {
 export function SeriesTopBar({ series, ...props }: SeriesTopBarProps): ReactElement {
     const progress = useSeriesProgress(series.id);
     return (
-        <CollapsingHeader {...props}>
+        <CollapsingHeader hasScrim={series.coverUrl !== null} {...props}>
             <View style={styles.row}>
                 <Text variant="bodyStrong" isCompact numberOfLines={1} style={styles.name}>
                     {series.name}
