@@ -63,7 +63,7 @@ export const identify: Translation<typeof en.identify> = {
         others: 'ほかの候補',
         reject: 'どれでもない',
         owned: '{{quantity}}体所持',
-        wanted: 'ほしい',
+        wanted: '欲しい',
         notOwned: '未所持',
         uncertainTitle: '確かな候補はありません',
         uncertainMessage: '近いものを表示しています。カタログに未登録かもしれません。',

@@ -8,13 +8,13 @@ export const spreadsheet: Translation<typeof en.spreadsheet> = {
         brand: 'ブランド',
         status: 'ステータス',
         owned: '所持',
-        wanted: 'ほしい',
+        wanted: '欲しい',
         quantity: '個数',
         note: 'メモ',
         itemId: 'Boxling ID',
     },
-    statuses: { owned: '所持', wanted: 'ほしい', none: '未所持' },
-    export: { empty: '書き出す内容がありません。まず所持・ほしいを登録しましょう。' },
+    statuses: { owned: '所持', wanted: '欲しい', none: '未所持' },
+    export: { empty: '書き出す内容がありません。まず所持・欲しいを登録しましょう。' },
     example: {
         firstSeries: 'ベーカリー',
         secondSeries: '深海',
@@ -81,7 +81,7 @@ export const spreadsheet: Translation<typeof en.spreadsheet> = {
     skipReasons: {
         notFound: 'カタログに見つかりません',
         invalidCell:
-            '「{{cell}}」は読み取れません。所持、ほしい、はい、いいえ、または整数にしてください。',
+            '「{{cell}}」は読み取れません。所持、欲しい、はい、いいえ、または整数にしてください。',
         quantityTooLarge: '個数は{{maxQuantity}}までです。',
         noteTooLong: 'メモを{{maxLength}}文字以内にしてください。',
         statusConflict: '個数があるのに所持になっていません。どちらかを直してください。',

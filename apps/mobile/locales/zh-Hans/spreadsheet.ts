@@ -46,7 +46,7 @@ export const spreadsheet: Translation<typeof en.spreadsheet> = {
         unnamed: '第 {{number}} 列',
         ignored: '忽略',
         question: '“{{header}}”是什么内容？',
-        defaultStatus: '全部标记为',
+        defaultStatus: '全部标为',
         figureRequired: '请选择款式名称所在的列。',
         submit: '预览',
     },
@@ -78,7 +78,7 @@ export const spreadsheet: Translation<typeof en.spreadsheet> = {
         invalidCell: '“{{cell}}”不是状态或数量。请填写已拥有、想要、是、否或整数。',
         quantityTooLarge: '数量最多为 {{maxQuantity}}。',
         noteTooLong: '请把备注缩短到 {{maxLength}} 个字以内。',
-        statusConflict: '填了数量，却没有标记为已拥有。请修改其中一项。',
+        statusConflict: '填了数量，却没有标为已拥有。请修改其中一项。',
     },
     choice: {
         title: '是哪一款？',
