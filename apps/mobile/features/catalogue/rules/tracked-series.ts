@@ -112,7 +112,7 @@ function groupChangedItems(
 
 /**
  * Creates a selector of the tracked series in natural order. After an edit it recomputes only the
- * affected series; the others keep their identity, so their rows are reused.
+ * affected series; the others keep their identity.
  */
 export function createTrackedSeriesSelector(): TrackedSeriesSelector {
     let previous = { catalogue: EMPTY_CATALOGUE, records: NO_RECORDS };

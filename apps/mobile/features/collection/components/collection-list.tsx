@@ -9,9 +9,9 @@ import type { Selection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
 import { useGridLayout } from '../hooks/use-grid-layout';
 import {
+    buildCollectionRows,
     type CollectionRow,
     type CollectionView,
-    createRowBuilder,
     getRowItems,
     getRowKey,
 } from '../rules/rows';
@@ -40,11 +40,10 @@ export function CollectionList({
     const listRef = useRef<FlashListRef<CollectionRow>>(null);
     useScrollToTop(listRef);
 
-    const buildRows = useMemo(
-        () => createRowBuilder({ view, columnCount, expandedSeriesIds }),
-        [view, columnCount, expandedSeriesIds]
+    const rows = useMemo(
+        () => buildCollectionRows(trackedSeries, { view, columnCount, expandedSeriesIds }),
+        [trackedSeries, view, columnCount, expandedSeriesIds]
     );
-    const rows = useMemo(() => buildRows(trackedSeries), [buildRows, trackedSeries]);
     const expandSeries = useCallback(
         (seriesId: string) => setExpandedSeriesIds((seriesIds) => new Set(seriesIds).add(seriesId)),
         []

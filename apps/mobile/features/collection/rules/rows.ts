@@ -65,35 +65,24 @@ export function listViewItemIds(
     return trackedSeries.flatMap((tracked) => getViewItems(tracked, view).map(({ id }) => id));
 }
 
-function buildCardRows(
-    tracked: TrackedSeries,
+export function buildCollectionRows(
+    trackedSeries: readonly TrackedSeries[],
     { view, columnCount, expandedSeriesIds }: RowOptions
 ): CollectionRow[] {
-    const itemCount = countViewItems(tracked, view);
-    if (itemCount === 0) return [];
-    const isExpanded = expandedSeriesIds.has(tracked.series.id);
-    const shownCount = isExpanded ? itemCount : Math.min(itemCount, COLLAPSED_ITEM_COUNT);
+    const rows: CollectionRow[] = [];
+    for (const tracked of trackedSeries) {
+        const itemCount = countViewItems(tracked, view);
+        if (itemCount === 0) continue;
+        const isExpanded = expandedSeriesIds.has(tracked.series.id);
+        const shownCount = isExpanded ? itemCount : Math.min(itemCount, COLLAPSED_ITEM_COUNT);
 
-    const rows: CollectionRow[] = [{ tracked, type: 'header' }];
-    for (let startIndex = 0; startIndex < shownCount; startIndex += columnCount) {
-        rows.push({ tracked, type: 'items', startIndex, endIndex: startIndex + columnCount });
+        rows.push({ tracked, type: 'header' });
+        for (let startIndex = 0; startIndex < shownCount; startIndex += columnCount) {
+            rows.push({ tracked, type: 'items', startIndex, endIndex: startIndex + columnCount });
+        }
+        // The odds of a partly downloaded series would be wrong.
+        const hasOdds = view === 'missing' && itemCount === tracked.progress.missingCount;
+        rows.push({ tracked, type: 'footer', hiddenCount: itemCount - shownCount, hasOdds });
     }
-    // The odds of a partly downloaded series would be wrong.
-    const hasOdds = view === 'missing' && itemCount === tracked.progress.missingCount;
-    rows.push({ tracked, type: 'footer', hiddenCount: itemCount - shownCount, hasOdds });
     return rows;
-}
-
-/** Creates a function that builds the list's rows and reuses those of each unchanged series. */
-export function createRowBuilder(
-    options: RowOptions
-): (trackedSeries: readonly TrackedSeries[]) => CollectionRow[] {
-    const getCardRows = memoizeByIdentity((tracked: TrackedSeries) =>
-        buildCardRows(tracked, options)
-    );
-    return (trackedSeries) => {
-        const rows: CollectionRow[] = [];
-        for (const tracked of trackedSeries) rows.push(...getCardRows(tracked));
-        return rows;
-    };
 }
