@@ -65,6 +65,7 @@ export function Button({
                 style={[
                     styles.pill,
                     pillSize,
+                    size === 'small' && styles.smallPill,
                     background ? { backgroundColor: colors[background] } : styles.link,
                 ]}
             >
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
         // A label that wraps makes a rounded rectangle, which keeps its corners off the text.
         borderRadius: METRICS.regular.minHeight / 2,
     },
+    smallPill: { marginVertical: (MIN_TOUCH_SIZE - METRICS.small.minHeight) / 2 },
     link: { paddingHorizontal: 4 },
     label: { flexShrink: 1 },
 });

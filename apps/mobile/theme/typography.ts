@@ -24,4 +24,4 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Caps of the system text scale. `compact` is for text in bars and on top of thumbnails. */
-export const MAX_FONT_SCALE = { content: 2, title: 1.6, compact: 1.3 } as const;
+export const MAX_FONT_SCALE = { content: 2, title: 1.8, compact: 1.3 } as const;

@@ -36,7 +36,7 @@ export function SeriesSummary({ series, coverHeight, children }: SeriesSummaryPr
             </View>
             <View style={styles.panel}>
                 {isLongName && (
-                    <Text role="heading" variant="title">
+                    <Text role="heading" variant="title" isCompact>
                         {series.name}
                     </Text>
                 )}
