@@ -12,6 +12,8 @@ import {
     openSeries,
     PHONES,
     restartApp,
+    routeApi,
+    setOffline,
     test,
 } from '../support';
 import {
@@ -92,6 +94,22 @@ test('a saved poster whose items are not cached', async ({ page }) => {
     await Promise.all(stalledRoutes.map((route) => route.abort()));
     await getButton(page, 'Retry').waitFor();
     await captureScreen(page, 'poster/builder-error');
+});
+
+test('signed out', async ({ page }) => {
+    await openApp(page);
+    await openSeries(page, 'Pomlet', 'Little Bakery');
+    await getButton(page, 'Poster of whole series').click();
+    await captureScreen(page, 'poster/signed-out');
+});
+
+test('a trade poster before the collection is downloaded', async ({ page }) => {
+    await routeApi(page, '/me/ownership*', (route) => route.abort());
+    await openApp(page, await createAccount());
+    await setOffline(page, true);
+    await openCollectionMenuItem(page, 'Trade poster');
+    await page.getByText('has to download once').waitFor();
+    await captureScreen(page, 'poster/trade-offline');
 });
 
 test('nothing to trade and no posters', async ({ page }) => {

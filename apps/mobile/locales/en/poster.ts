@@ -52,6 +52,8 @@ export const poster = {
         size: 'Size',
         showHandle: 'Show my handle',
         showProgress: 'Show my progress',
+        downloadRequired:
+            'Your collection has to download once before you can make a trade poster.',
         copyAsText: 'Copy as text',
         copied: 'Trade list copied',
         generate: 'Generate',

@@ -5,7 +5,7 @@ export const poster: Translation<typeof en.poster> = {
     pieceCount_other: '{{count}} 款',
     secret: '隐藏款',
     layouts: { single: '单款', grid: '网格', shelf: '展示架' },
-    sizes: { post: '帖子 4:5', story: '快拍 9:16', square: '方形 1:1' },
+    sizes: { post: '动态 4:5', story: '快拍 9:16', square: '方形 1:1' },
     backgrounds: {
         pink: '粉色',
         cream: '奶油色',
@@ -48,6 +48,7 @@ export const poster: Translation<typeof en.poster> = {
         size: '尺寸',
         showHandle: '显示我的用户名',
         showProgress: '显示收集进度',
+        downloadRequired: '需要先下载一次你的收藏，才能制作交换海报。',
         copyAsText: '复制文字',
         copied: '已复制交换清单',
         generate: '生成',

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
-import { signOut } from '@/features/auth';
-import { createFakeServices, fakeApi, renderScreen } from '@/test';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { makeMutable } from 'react-native-reanimated';
+import { signOut, useSessionStore } from '@/features/auth';
+import { startOwnershipSync } from '@/features/ownership';
+import { setIsOnline } from '@/lib/connectivity';
+import { createFakeServices, fakeApi, pressButton, renderScreen } from '@/test';
 import { PosterCanvas } from '../components/canvas/poster-canvas';
 import { createDraft } from '../rules/draft';
 import { IMAGE_TIMEOUT_MS } from '../rules/image-queue';
@@ -11,6 +15,12 @@ import { SavedPosterScreen } from '../screens/saved-poster-screen';
 import { savePoster, startPosterCleanup, usePosterStore } from '../store';
 import { createPieces, t } from './fixtures';
 
+// The real component is a Reanimated scroll view; the library's mock is a plain one.
+jest.mock('react-native-keyboard-controller', () => ({
+    ...require('react-native-keyboard-controller/jest'),
+    KeyboardAwareScrollView: require('react-native-reanimated').default.ScrollView,
+}));
+
 const DRAW_TIME_MS = 100;
 
 beforeEach(() => {
@@ -19,10 +29,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-async function pressButton(name: string) {
-    await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function advanceTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -66,6 +72,21 @@ describe('the builder', () => {
         fireEvent.press(screen.getByRole('button', { name: 'Remove Moon Jelly' }));
         await pressButton('Done');
         expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
+    });
+
+    test.each([
+        ['stays in place with the keyboard open', 1, 150],
+        ['scrolls away with the keyboard closed', 0, 0],
+    ])('has a preview that %s', async (_, keyboardProgress, translateY) => {
+        jest.mocked(useReanimatedKeyboardAnimation).mockReturnValue({
+            progress: makeMutable(keyboardProgress),
+            height: makeMutable(0),
+        });
+        await renderBuilder(1);
+        const preview = screen.getByTestId('poster-preview-area');
+        fireEvent.scroll(preview, { nativeEvent: { contentOffset: { y: 150 } } });
+        await advanceTime(DRAW_TIME_MS);
+        expect(preview).toHaveAnimatedStyle({ transform: [{ translateY }] });
     });
 
     test('lays the export out 2160 pixels wide', async () => {
@@ -112,6 +133,13 @@ describe('the builder', () => {
         expect(screen.getByRole('radio', { name: 'Mint' })).toBeChecked();
     });
 
+    test('keeps the typed title when the session expires', async () => {
+        await renderBuilder(1);
+        fireEvent.changeText(screen.getByLabelText('Title'), 'Finally');
+        act(() => useSessionStore.setState({ user: null, token: null }));
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('Finally');
+    });
+
     test('saves nothing when the export is cancelled', async () => {
         await renderBuilder(1);
         await pressButton('Generate');
@@ -120,6 +148,15 @@ describe('the builder', () => {
         await advanceTime(DRAW_TIME_MS);
         expect(usePosterStore.getState().posters).toEqual([]);
     });
+});
+
+test('a trade poster asks for a connection when the collection has never been downloaded', async () => {
+    const stopSync = startOwnershipSync();
+    await renderScreen(PosterBuilderScreen, { params: { source: { kind: 'trade' } } });
+    act(() => setIsOnline(false));
+
+    expect(await screen.findByText(/has to download once/)).toBeOnTheScreen();
+    act(stopSync);
 });
 
 describe('a saved poster', () => {
@@ -165,6 +202,13 @@ describe('a saved poster', () => {
         await act(() => savePoster(services.files, 'poster-1', draft, 'file:///cache/capture.png'));
         expect(usePosterStore.getState().posters).toHaveLength(1);
         expect(await findFile()).toBeNull();
+    });
+
+    test('does not close the screen above it when it is erased', async () => {
+        const { navigation } = await renderSavedPoster();
+        await pressButton('Post to feed');
+        await act(async () => usePosterStore.setState({ posters: [] }));
+        expect(navigation.getCurrentRoute()?.name).toBe('ComposePost');
     });
 
     test('is erased on sign-out', async () => {

@@ -3,22 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '@/components/bottom-bar';
 import { Button } from '@/components/button';
-import { FormScrollView } from '@/components/form-scroll-view';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { showErrorToast, showToast } from '@/components/toast';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useServices } from '@/services/context';
-import { SCREEN_MARGIN } from '@/theme';
 import type { PosterDraftState } from '../hooks/use-poster-draft';
 import { canGeneratePoster } from '../rules/draft';
 import { formatTradeList } from '../rules/labels';
+import { BuilderScrollView } from './builder-scroll-view';
 import { NoPieces } from './no-pieces';
 import { PieceLimitNotice } from './piece-limit-notice';
 import { PosterOptions } from './poster-options';
 import { PosterPreview } from './poster-preview';
-
-/** Leaves room for the title's error, and as much of the preview in view as possible. */
-const KEYBOARD_CLEARANCE = 48;
 
 type BuilderFormProps = {
     state: PosterDraftState;
@@ -29,6 +27,7 @@ type BuilderFormProps = {
 export function BuilderForm({ state, onEditPieces, onGenerate }: BuilderFormProps): ReactElement {
     const { t } = useTranslation('poster');
     const { clipboard } = useServices();
+    const isLargeText = useIsLargeText();
     const { draft, pieces } = state;
     const hasPieces = pieces.length > 0;
 
@@ -49,7 +48,11 @@ export function BuilderForm({ state, onEditPieces, onGenerate }: BuilderFormProp
                         variant="link"
                         size="small"
                         icon="create-outline"
-                        label={t('pieceCount', { count: pieces.length })}
+                        label={
+                            isLargeText
+                                ? String(pieces.length)
+                                : t('pieceCount', { count: pieces.length })
+                        }
                         aria-label={t('builder.editPieces', { count: pieces.length })}
                         onPress={onEditPieces}
                         style={styles.pieceCount}
@@ -57,21 +60,23 @@ export function BuilderForm({ state, onEditPieces, onGenerate }: BuilderFormProp
                 )}
             </Header>
             {hasPieces ? (
-                <FormScrollView
-                    bottomOffset={KEYBOARD_CLEARANCE}
-                    contentContainerStyle={styles.content}
+                <BuilderScrollView
+                    preview={
+                        <PosterPreview
+                            title={state.displayedTitle}
+                            content={state.content}
+                            size={draft.size}
+                        />
+                    }
                 >
-                    <PieceLimitNotice
-                        pieceCount={pieces.length}
-                        action={{ label: t('limit.removePieces'), onPress: onEditPieces }}
-                    />
-                    <PosterPreview
-                        title={state.displayedTitle}
-                        content={state.content}
-                        size={draft.size}
-                    />
+                    <CompactTextContext value>
+                        <PieceLimitNotice
+                            pieceCount={pieces.length}
+                            action={{ label: t('limit.removePieces'), onPress: onEditPieces }}
+                        />
+                    </CompactTextContext>
                     <PosterOptions state={state} />
-                </FormScrollView>
+                </BuilderScrollView>
             ) : (
                 <NoPieces state={state} />
             )}
@@ -97,6 +102,5 @@ export function BuilderForm({ state, onEditPieces, onGenerate }: BuilderFormProp
 
 const styles = StyleSheet.create({
     pieceCount: { flexShrink: 1 },
-    content: { gap: 14, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
     action: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { BottomBar } from '@/components/bottom-bar';
 import { Button } from '@/components/button';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { SectionTitle } from '@/components/section-title';
@@ -100,18 +101,20 @@ export function PieceEditor({ state, onClose }: PieceEditorProps): ReactElement 
                 <NoPieces state={state} />
             ) : (
                 <>
-                    <View style={styles.guidance}>
-                        <PieceLimitNotice
-                            pieceCount={pieces.length}
-                            action={{
-                                label: t('limit.keepFirst', { max: MAX_PIECE_COUNT }),
-                                onPress: () => setPieces(pieces.slice(0, MAX_PIECE_COUNT)),
-                            }}
-                        />
-                        <Text variant="footnote" color="mutedForeground" isCentered isCompact>
-                            {t('pieces.hint')}
-                        </Text>
-                    </View>
+                    <CompactTextContext value>
+                        <View style={styles.guidance}>
+                            <PieceLimitNotice
+                                pieceCount={pieces.length}
+                                action={{
+                                    label: t('limit.keepFirst', { max: MAX_PIECE_COUNT }),
+                                    onPress: () => setPieces(pieces.slice(0, MAX_PIECE_COUNT)),
+                                }}
+                            />
+                            <Text variant="footnote" color="mutedForeground" isCentered isCompact>
+                                {t('pieces.hint')}
+                            </Text>
+                        </View>
+                    </CompactTextContext>
                     <PieceList state={state} />
                 </>
             )}

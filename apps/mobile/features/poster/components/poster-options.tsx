@@ -1,51 +1,15 @@
-import { LIMITS } from '@boxling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showActionSheet } from '@/components/action-sheet';
-import { CharacterCounter } from '@/components/character-counter';
-import { FieldError } from '@/components/field-error';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SwitchRow } from '@/components/switch-row';
-import { Text } from '@/components/text';
-import { TextInput } from '@/components/text-input';
 import type { PosterDraftState } from '../hooks/use-poster-draft';
-import { isTitleTooLong } from '../rules/draft';
 import { POSTER_LAYOUTS, POSTER_SIZES, resolveLayoutName } from '../rules/poster';
 import { BackgroundPicker } from './background-picker';
-
-function TitleRow({
-    state: { draft, defaultTitle, updateDraft },
-}: {
-    state: PosterDraftState;
-}): ReactElement {
-    const { t } = useTranslation(['poster', 'common']);
-    return (
-        <View style={styles.titleField}>
-            <View style={styles.titleRow}>
-                <Text variant="label" color="mutedForeground">
-                    {t('builder.posterTitle')}
-                </Text>
-                <TextInput
-                    aria-label={t('builder.posterTitle')}
-                    value={draft.title}
-                    placeholder={defaultTitle}
-                    returnKeyType="done"
-                    onChangeText={(title) => updateDraft({ title })}
-                    style={styles.titleInput}
-                />
-                <CharacterCounter text={draft.title} limit={LIMITS.posterTitleLength} />
-            </View>
-            {isTitleTooLong(draft.title) && (
-                <View style={styles.titleError}>
-                    <FieldError message={t('common:tooLong', { max: LIMITS.posterTitleLength })} />
-                </View>
-            )}
-        </View>
-    );
-}
+import { TitleRow } from './title-row';
 
 export function PosterOptions({ state }: { state: PosterDraftState }): ReactElement {
     const { t } = useTranslation('poster');
@@ -104,8 +68,4 @@ export function PosterOptions({ state }: { state: PosterDraftState }): ReactElem
 
 const styles = StyleSheet.create({
     options: { gap: 8 },
-    titleField: { paddingHorizontal: 14 },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    titleInput: { flex: 1, minHeight: 50, fontSize: 17 },
-    titleError: { paddingBottom: 10 },
 });

@@ -66,6 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
     frame: {
         overflow: 'hidden',
         borderRadius: 6,
-        boxShadow: `0 0 0 1px ${colors.separator}, 0 6px 20px rgba(0, 0, 0, 0.14)`,
+        boxShadow: `0 0 0 1px ${colors.separator}, 0 1px 6px rgba(0, 0, 0, 0.16)`,
     },
 }));

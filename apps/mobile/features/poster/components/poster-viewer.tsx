@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
@@ -70,11 +71,13 @@ export function PosterViewer({ poster, headerAction, notice }: PosterViewerProps
                             style={styles.footer}
                             contentContainerStyle={[styles.footerContent, { paddingBottom }]}
                         >
-                            <Text variant="footnote" color="mutedForeground" isCentered>
-                                {`${t('pieceCount', { count: poster.itemIds.length })} · ${width} × ${height}`}
-                            </Text>
-                            {notice}
-                            <ShareActions poster={poster} uri={uri} />
+                            <CompactTextContext value>
+                                <Text variant="footnote" color="mutedForeground" isCentered>
+                                    {`${t('pieceCount', { count: poster.itemIds.length })} · ${width} × ${height}`}
+                                </Text>
+                                {notice}
+                                <ShareActions poster={poster} uri={uri} />
+                            </CompactTextContext>
                         </ScrollView>
                     </>
                 )}

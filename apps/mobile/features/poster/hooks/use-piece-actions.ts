@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type SheetAction, showActionSheet } from '@/components/action-sheet';
-import { getItemIds, groupPieces, moveItemId, type PosterPiece } from '../rules/pieces';
+import { moveEntry } from '@/lib/move-entry';
+import { getItemIds, groupPieces, type PosterPiece } from '../rules/pieces';
 import type { PosterDraftState } from './use-poster-draft';
 
 type PieceActions = {
@@ -26,7 +27,7 @@ export function usePieceActions({ draft, pieces, updateDraft }: PosterDraftState
     function movePiece(itemId: string, target: PosterPiece | undefined): void {
         if (!target) return;
         const itemIds = getItemIds(pieces);
-        updateDraft({ itemIds: moveItemId(itemIds, itemId, itemIds.indexOf(target.item.id)) });
+        updateDraft({ itemIds: moveEntry(itemIds, itemId, itemIds.indexOf(target.item.id)) });
     }
 
     function showPieceMenu(piece: PosterPiece): void {

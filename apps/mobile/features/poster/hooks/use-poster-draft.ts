@@ -67,7 +67,8 @@ export function usePosterDraft({ kind, details, savedPoster }: PosterInput): Pos
         () => selectPieces({ kind, itemIds }, initialPieces),
         [kind, itemIds, initialPieces]
     );
-    const userHandle = useCurrentUser()?.handle ?? null;
+    // Read once, so that the poster keeps the handle when the session expires.
+    const [userHandle] = useState(useCurrentUser()?.handle ?? null);
     const seriesProgress = useSeriesProgress(details[0]?.series.id ?? '');
     const handle = draft.showHandle ? userHandle : null;
     const progress = draft.showProgress ? seriesProgress : null;

@@ -35,11 +35,6 @@ export function getItemIds(pieces: PosterPiece[]): string[] {
     return pieces.map((piece) => piece.item.id);
 }
 
-export function moveItemId(itemIds: string[], itemId: string, targetIndex: number): string[] {
-    const otherIds = itemIds.filter((id) => id !== itemId);
-    return [...otherIds.slice(0, targetIndex), itemId, ...otherIds.slice(targetIndex)];
-}
-
 /** Returns the first piece if all of `pieces` belong to its series. */
 export function findPieceOfCommonSeries(pieces: PosterPiece[]): PosterPiece | undefined {
     const [first] = pieces;

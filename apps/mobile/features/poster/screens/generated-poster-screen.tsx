@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { PosterViewer } from '../components/poster-viewer';
+import { useViewedPoster } from '../hooks/use-viewed-poster';
 import type { ImageProblems } from '../rules/image-queue';
-import { useSavedPoster } from '../store';
 
 type GeneratedPosterScreenProps = StaticScreenProps<{
     posterId: string;
@@ -30,7 +30,7 @@ export function GeneratedPosterScreen({ route }: GeneratedPosterScreenProps): Re
     const { posterId, imageProblems } = route.params;
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const poster = useSavedPoster(posterId);
+    const poster = useViewedPoster(posterId);
     if (!poster) return null;
     return (
         <PosterViewer

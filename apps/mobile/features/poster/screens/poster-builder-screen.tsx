@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DownloadFailure } from '@/components/download-failure';
 import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
@@ -8,12 +9,12 @@ import { SignInPrompt, useCurrentUser } from '@/features/auth';
 import {
     type ItemDetails,
     type Resource,
-    useCatalogueStatus,
+    refreshCollection,
+    useCollectionStatus,
     useItemDetails,
     useSeriesItems,
     useTrackedSeries,
 } from '@/features/catalogue';
-import { useOwnershipStatus } from '@/features/ownership';
 import { BuilderSkeleton } from '../components/builder-skeleton';
 import { PosterBuilder } from '../components/poster-builder';
 import type { PosterInput } from '../hooks/use-poster-draft';
@@ -69,18 +70,28 @@ function SeriesSource({ seriesId }: { seriesId: string }): ReactElement {
 }
 
 function TradeSource(): ReactElement {
+    const { t } = useTranslation('poster');
     const items = useTrackedSeries().flatMap(({ wantedItems, spareItems }) => [
         ...wantedItems,
         ...spareItems,
     ]);
-    const isDownloading = [useOwnershipStatus(), useCatalogueStatus()].includes('loading');
-    if (items.length === 0 && isDownloading)
-        return (
-            <BuilderFrame>
+    const status = useCollectionStatus();
+    if (status === 'ready') {
+        return <ItemsSource kind="trade" itemIds={items.map((item) => item.id)} />;
+    }
+    return (
+        <BuilderFrame>
+            {status === 'loading' ? (
                 <BuilderSkeleton />
-            </BuilderFrame>
-        );
-    return <ItemsSource kind="trade" itemIds={items.map((item) => item.id)} />;
+            ) : (
+                <DownloadFailure
+                    status={status}
+                    message={t('builder.downloadRequired')}
+                    onRetry={refreshCollection}
+                />
+            )}
+        </BuilderFrame>
+    );
 }
 
 function SavedSource({ posterId }: { posterId: string }): ReactElement {
@@ -100,8 +111,10 @@ export function PosterBuilderScreen({
 }: StaticScreenProps<{ source: PosterSource }>): ReactElement {
     const { t } = useTranslation('poster');
     const { source } = route.params;
-    const user = useCurrentUser();
-    if (!user) {
+    const isSignedIn = useCurrentUser() !== null;
+    // A poster needs no server, so the builder and its draft outlast an expired session.
+    const [wasSignedIn] = useState(isSignedIn);
+    if (!isSignedIn && !wasSignedIn) {
         return (
             <BuilderFrame>
                 <SignInPrompt
