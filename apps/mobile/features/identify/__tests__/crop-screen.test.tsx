@@ -1,6 +1,14 @@
 import { LIMITS } from '@boxling/contract';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createFakeServices, FAKE_PHOTO, fakeApi, renderScreen, replyWithError } from '@/test';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/lib/query-client';
+import {
+    createFakeServices,
+    FAKE_PHOTO,
+    fakeApi,
+    pressButton,
+    renderScreen,
+    replyWithError,
+} from '@/test';
 import { CropScreen } from '../screens/crop-screen';
 
 const OPTIONS = {
@@ -8,11 +16,17 @@ const OPTIONS = {
     routeNames: ['IdentifyMatches'],
 };
 
-async function openCropScreen() {
+async function renderCropScreen() {
     const result = await renderScreen(CropScreen, OPTIONS);
     fireEvent(screen.getByTestId('crop-canvas'), 'layout', {
         nativeEvent: { layout: { width: 390, height: 600 } },
     });
+    return result;
+}
+
+async function openCropScreen() {
+    const result = await renderCropScreen();
+    fireEvent(screen.getByTestId('crop-photo'), 'load', { nativeEvent: {} });
     await screen.findByLabelText('Frame');
     return result;
 }
@@ -23,9 +37,12 @@ function adjustFrame(actionName: string) {
     });
 }
 
-function pressButton(name: string) {
-    return userEvent.press(screen.getByRole('button', { name }));
-}
+test('the frame is not computed before the photo is on screen', async () => {
+    await renderCropScreen();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.queryByLabelText('Frame')).toBeNull();
+});
 
 test('a frame adjusted with a screen reader is the part that is cropped', async () => {
     fakeApi.onPost('/identify').reply(200, { candidates: [] });

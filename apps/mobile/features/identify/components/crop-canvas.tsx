@@ -12,10 +12,16 @@ type CropCanvasProps = {
     rect: CropRect | undefined;
     isDisabled: boolean;
     onChange: (rect: CropRect) => void;
+    onLoadEnd: () => void;
 };
 
 /** Fits the photo into the available space and lays the frame over it. */
-export function CropCanvas({ photo, rect, ...overlayProps }: CropCanvasProps): ReactElement {
+export function CropCanvas({
+    photo,
+    rect,
+    onLoadEnd,
+    ...overlayProps
+}: CropCanvasProps): ReactElement {
     const [availableSize, setAvailableSize] = useState<Size>();
     const photoSize = availableSize && fitSize(photo, availableSize);
 
@@ -33,6 +39,9 @@ export function CropCanvas({ photo, rect, ...overlayProps }: CropCanvasProps): R
                     testID="crop-photo"
                     source={{ uri: photo.uri }}
                     cachePolicy="none"
+                    // Otherwise iOS decodes every pixel first: 190 MB for a 48-megapixel photo.
+                    enforceEarlyResizing
+                    onLoadEnd={onLoadEnd}
                     style={photoSize}
                 />
             )}

@@ -7,8 +7,7 @@ import { Screen } from '@/components/screen';
 import { showErrorToast } from '@/components/toast';
 import { useRequireSignIn } from '@/features/auth';
 import type { LocalImage } from '@/services/types';
-import type { MatchResult } from '../hooks/use-find-matches';
-import { useFindMatches } from '../hooks/use-find-matches';
+import { type MatchResult, useFindMatches } from '../hooks/use-find-matches';
 import { useSuggestedRect } from '../hooks/use-suggested-rect';
 import type { CropRect } from '../rules/crop-rect';
 import { CropCanvas } from './crop-canvas';
@@ -30,10 +29,11 @@ export function CropEditor({
 }: CropEditorProps): ReactElement {
     const { t } = useTranslation('identify');
     const requireSignIn = useRequireSignIn();
-    const suggestion = useSuggestedRect(photo);
+    const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
+    const suggestion = useSuggestedRect(photo, isPhotoLoaded);
     const matching = useFindMatches(photo);
     const [adjustedRect, setAdjustedRect] = useState<CropRect>();
-    const rect = adjustedRect ?? suggestion.data;
+    const rect = adjustedRect ?? suggestion.rect;
 
     function getStage(): CropStage {
         if (!rect) return 'locating';
@@ -74,6 +74,7 @@ export function CropEditor({
                 rect={rect}
                 isDisabled={matching.isPending}
                 onChange={setAdjustedRect}
+                onLoadEnd={() => setIsPhotoLoaded(true)}
             />
             <CropFooter
                 stage={getStage()}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
+import { CompactTextContext } from '@/components/compact-text-context';
 import type { StateAction } from '@/components/empty-state';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { SCREEN_MARGIN } from '@/theme';
@@ -14,23 +15,24 @@ export function CropFooter({ stage, retakeAction, onSubmit }: CropFooterProps): 
     const { t } = useTranslation('identify');
     const paddingBottom = Math.max(useBottomInset(), 12);
     return (
-        <View style={[styles.footer, { paddingBottom }]}>
-            <View style={styles.hint}>
-                <CropHint stage={stage} />
+        <CompactTextContext value>
+            <View style={[styles.footer, { paddingBottom }]}>
+                <View style={styles.hint}>
+                    <CropHint stage={stage} />
+                </View>
+                <PrivacyNote />
+                <View style={styles.actions}>
+                    <Button variant="secondary" disabled={stage === 'matching'} {...retakeAction} />
+                    <Button
+                        label={t('crop.submit')}
+                        icon="scan-outline"
+                        isLoading={stage === 'locating' || stage === 'matching'}
+                        onPress={onSubmit}
+                        style={styles.submit}
+                    />
+                </View>
             </View>
-            <PrivacyNote />
-            <View style={styles.actions}>
-                <Button variant="secondary" disabled={stage === 'matching'} {...retakeAction} />
-                <Button
-                    label={t('crop.submit')}
-                    icon="scan-outline"
-                    disabled={stage === 'locating'}
-                    isLoading={stage === 'matching'}
-                    onPress={onSubmit}
-                    style={styles.submit}
-                />
-            </View>
-        </View>
+        </CompactTextContext>
     );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { IconTile, ListRow } from '@/components/list-row';
@@ -43,21 +44,23 @@ export function StartPanel({
                 </ListGroup>
                 <PrivacyNote />
             </ScrollView>
-            <View style={styles.actions}>
-                <Button
-                    variant="secondary"
-                    icon="images-outline"
-                    label={t('gallery.open')}
-                    onPress={() => onPickPhoto('gallery')}
-                    style={styles.action}
-                />
-                <Button
-                    icon="camera-outline"
-                    label={t('camera.open')}
-                    onPress={() => onPickPhoto('camera')}
-                    style={styles.action}
-                />
-            </View>
+            <CompactTextContext value>
+                <View style={styles.actions}>
+                    <Button
+                        variant="secondary"
+                        icon="images-outline"
+                        label={t('gallery.open')}
+                        onPress={() => onPickPhoto('gallery')}
+                        style={styles.action}
+                    />
+                    <Button
+                        icon="camera-outline"
+                        label={t('camera.open')}
+                        onPress={() => onPickPhoto('camera')}
+                        style={styles.action}
+                    />
+                </View>
+            </CompactTextContext>
         </>
     );
 }
