@@ -73,6 +73,19 @@ test('the preview sorts rows by outcome, and an uncertain row waits for a choice
     await expect(page.getByRole('button', { name: 'Import 2 figures' })).toBeVisible();
 });
 
+test('a chosen figure is kept after a return to the columns', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await previewSpreadsheet(page, 'Set;Name\ndeep sea;moon jely');
+    await page.getByRole('button', { name: 'moon jely' }).click();
+    await page.getByRole('radio', { name: 'Moon Jelly' }).click();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Preview' }).click();
+
+    await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
+});
+
 test('an import applies on confirmation, and Undo restores the collection', async ({ page }) => {
     const account = await createAccount();
     const { items } = await findSeries('Deep Sea');

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createItem, createRecords } from '@/test/catalogue-fixtures';
+import { createRecords } from '@/test/catalogue-fixtures';
 import { getPlannedValues, ITEM_IDS, planImport } from './fixtures';
 
 const THREE_FOXES = createRecords([{ itemId: ITEM_IDS.fox, quantity: 3, note: 'Boxed' }]);
@@ -102,9 +102,14 @@ describe('an ambiguous row', () => {
     });
 
     test('applies to the picked item', () => {
-        const choices = new Map([[2, createItem({ id: ITEM_IDS.secondRabbit })]]);
+        const choices = new Map([[2, ITEM_IDS.secondRabbit]]);
         const plan = planImport('Name\nRabbit', new Map(), choices);
         expect(Object.keys(getPlannedValues(plan))).toEqual([ITEM_IDS.secondRabbit]);
+    });
+
+    test('ignores a picked item that is no longer a candidate', () => {
+        const plan = planImport('Name\nRabbit', new Map(), new Map([[2, ITEM_IDS.butterToast]]));
+        expect(getPlannedValues(plan)).toEqual({});
     });
 });
 

@@ -1,31 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '@/components/empty-state';
+import { DownloadFailure } from '@/components/download-failure';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
-import { showErrorToast } from '@/components/toast';
-import { refreshCatalogue, useCatalogueStatus } from '@/features/catalogue';
-import { refreshOwnership, useOwnershipStatus } from '@/features/ownership';
+import { refreshCollection, useCatalogueStatus } from '@/features/catalogue';
+import { useOwnershipStatus } from '@/features/ownership';
 import { RADIUS, SCREEN_MARGIN } from '@/theme';
-
-function retryDownloads(): void {
-    Promise.all([refreshCatalogue(), refreshOwnership()]).catch(showErrorToast);
-}
 
 /** Renders `children` once the whole catalogue and the account's collection are on the phone. */
 export function DownloadGate({ children }: { children: ReactElement }): ReactElement {
-    const { t } = useTranslation(['spreadsheet', 'common']);
+    const { t } = useTranslation('spreadsheet');
     const statuses = [useCatalogueStatus(), useOwnershipStatus()];
     if (statuses.every((status) => status === 'ready')) return children;
 
     const isOffline = statuses.includes('offline');
     if (isOffline || statuses.includes('error')) {
         return (
-            <EmptyState
-                icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-                title={t(isOffline ? 'common:offline.title' : 'common:failure.title')}
+            <DownloadFailure
+                status={isOffline ? 'offline' : 'error'}
                 message={t('preview.downloadRequired')}
-                action={{ label: t('common:retry'), onPress: retryDownloads }}
+                onRetry={refreshCollection}
             />
         );
     }

@@ -21,7 +21,7 @@ export function ExampleTable(): ReactElement {
                 {rows.map(([series, figure, owned], index) => {
                     const textProps = {
                         variant: index === 0 ? 'footnoteStrong' : 'footnote',
-                        isCompact: true,
+                        allowFontScaling: false,
                         numberOfLines: 1,
                     } as const;
                     return (

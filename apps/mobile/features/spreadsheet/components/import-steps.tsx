@@ -37,7 +37,8 @@ export function ImportSteps({ state, onChange }: ImportStepsProps): ReactElement
             return (
                 <DownloadGate>
                     <PreviewStep
-                        spreadsheet={state.file}
+                        file={state.file}
+                        onChange={(file) => onChange({ step: 'preview', file })}
                         onConfirm={(edits) => {
                             const result = editOwnership(edits, { isImport: true });
                             haptics.playSuccess();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { ListGroup } from '@/components/list-group';
 import { IconTile, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
@@ -27,7 +28,14 @@ export function PickStep({
     return (
         <>
             {errorMessage !== null && (
-                <Notice icon="alert-circle" isError message={errorMessage} style={styles.error} />
+                <CompactTextContext value>
+                    <Notice
+                        icon="alert-circle"
+                        isError
+                        message={errorMessage}
+                        style={styles.error}
+                    />
+                </CompactTextContext>
             )}
             <ScrollView contentContainerStyle={styles.content}>
                 <ExampleTable />

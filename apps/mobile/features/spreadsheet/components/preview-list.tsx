@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
 import { SCREEN_MARGIN } from '@/theme';
-import type { Choices, ImportPlan } from '../rules/import-plan';
+import { type Choices, findChosenItem, type ImportPlan } from '../rules/import-plan';
 import type { ImportRow } from '../rules/match-rows';
 import { AmbiguousRow, ChangeRow, UnmatchedRow } from './preview-rows';
 import type { PreviewTab } from './preview-tabs';
@@ -29,7 +29,7 @@ export function PreviewList({ plan, tab, choices, onOpenRow }: PreviewListProps)
         return (
             <AmbiguousRow
                 row={entry}
-                chosenItem={choices.get(entry.lineNumber)}
+                chosenItem={findChosenItem(entry, choices)}
                 onPress={() => onOpenRow(entry)}
             />
         );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { ItemRow } from '@/features/catalogue';
 import type { OwnershipValue } from '@/features/ownership';
 import type { PlannedChange, SkippedRow } from '../rules/import-plan';
@@ -27,6 +28,7 @@ export function describeRow(t: Translate, { reference }: ImportRow): string {
 
 export function ChangeRow({ item, before, after }: PlannedChange): ReactElement {
     const { t } = useTranslation('spreadsheet');
+    const isLargeText = useIsLargeText();
     const beforeLabel = describeValue(t, before);
     const afterLabel = describeValue(t, after);
     const details = [
@@ -36,6 +38,7 @@ export function ChangeRow({ item, before, after }: PlannedChange): ReactElement 
         before.note !== after.note &&
             t(after.note === '' ? 'preview.noteRemoved' : 'preview.noteChanged'),
     ].filter(Boolean);
+    if (isLargeText) return <ItemRow item={item} value={[afterLabel, ...details].join('\n')} />;
     return (
         <ItemRow
             item={item}

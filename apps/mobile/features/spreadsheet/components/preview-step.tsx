@@ -1,30 +1,41 @@
+import type { Item } from '@boxling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnershipEdit } from '@/features/ownership';
 import { useImportPlan } from '../hooks/use-import-plan';
-import type { Spreadsheet } from '../rules/columns';
+import type { SpreadsheetFile } from '../hooks/use-pick-spreadsheet';
+import { findChosenItem } from '../rules/import-plan';
 import type { ImportRow } from '../rules/match-rows';
 import { ChoiceSheet } from './choice-sheet';
 import { PreviewList } from './preview-list';
 import { PREVIEW_TABS, PreviewTabs } from './preview-tabs';
 import { StepAction } from './step-action';
 
-type PreviewStepProps = { spreadsheet: Spreadsheet; onConfirm: (edits: OwnershipEdit[]) => void };
+type PreviewStepProps = {
+    file: SpreadsheetFile;
+    onChange: (file: SpreadsheetFile) => void;
+    onConfirm: (edits: OwnershipEdit[]) => void;
+};
 
-export function PreviewStep({ spreadsheet, onConfirm }: PreviewStepProps): ReactElement {
+export function PreviewStep({ file, onChange, onConfirm }: PreviewStepProps): ReactElement {
     const { t } = useTranslation('spreadsheet');
-    const { plan, choices, chooseItem } = useImportPlan(spreadsheet);
+    const { choices } = file;
+    const plan = useImportPlan(file, choices);
     const [tab, setTab] = useState(PREVIEW_TABS.find((name) => plan[name].length > 0) ?? 'added');
     // The row stays set while the sheet animates out.
     const [sheet, setSheet] = useState<{ row: ImportRow; isOpen: boolean }>();
     const changes = [...plan.added, ...plan.changed];
-    const undecidedCount = plan.ambiguous.filter((row) => !choices.has(row.lineNumber)).length;
+    const undecidedCount = plan.ambiguous.filter((row) => !findChosenItem(row, choices)).length;
     const counts = {
         added: plan.added.length,
         changed: plan.changed.length,
         ambiguous: undecidedCount,
         skipped: plan.skipped.length,
     };
+
+    function chooseItem({ lineNumber }: ImportRow, item: Item | null): void {
+        onChange({ ...file, choices: new Map(choices).set(lineNumber, item?.id ?? null) });
+    }
 
     function getHint(): string {
         if (undecidedCount > 0) return t('preview.undecided', { count: undecidedCount });
@@ -57,8 +68,8 @@ export function PreviewStep({ spreadsheet, onConfirm }: PreviewStepProps): React
                 <ChoiceSheet
                     key={sheet.row.lineNumber}
                     {...sheet}
-                    chosenItem={choices.get(sheet.row.lineNumber)}
-                    onChoose={(item) => chooseItem(sheet.row.lineNumber, item)}
+                    chosenItem={findChosenItem(sheet.row, choices)}
+                    onChoose={(item) => chooseItem(sheet.row, item)}
                     onClose={() => setSheet({ ...sheet, isOpen: false })}
                 />
             )}

@@ -9,8 +9,9 @@ import {
     readSpreadsheet,
     type Spreadsheet,
 } from '../rules/columns';
+import type { Choices } from '../rules/import-plan';
 
-export type SpreadsheetFile = Spreadsheet & { name: string };
+export type SpreadsheetFile = Spreadsheet & { name: string; choices: Choices };
 
 type SpreadsheetPicker = {
     pickSpreadsheet: () => void;
@@ -28,7 +29,7 @@ async function pickSpreadsheetFile(files: Files): Promise<SpreadsheetFile | null
     }
     const spreadsheet = readSpreadsheet(await files.readBytes(uri));
     if (spreadsheet.rows.length === 0) throw new CsvError('empty', `${name} has no data rows`);
-    return { ...spreadsheet, name };
+    return { ...spreadsheet, name, choices: new Map() };
 }
 
 export function usePickSpreadsheet(onPicked: (file: SpreadsheetFile) => void): SpreadsheetPicker {

@@ -19,10 +19,16 @@ export type ImportPlan = {
     skipped: SkippedRow[];
 };
 
-/** The item that the user picked for an ambiguous row, by line number. */
-export type Choices = ReadonlyMap<number, Item>;
+/** The id of the item picked for an ambiguous row, by line number. Null leaves the row out. */
+export type Choices = ReadonlyMap<number, string | null>;
 
 type GetOwnership = (itemId: string) => OwnershipValue;
+
+/** A choice lapses if a change of columns leaves its item out of the row's candidates. */
+export function findChosenItem(row: ImportRow, choices: Choices): Item | undefined {
+    const itemId = choices.get(row.lineNumber);
+    return listCandidates(row.match).find((item) => item.id === itemId);
+}
 
 function planChange(item: Item, values: RowValues, getOwnership: GetOwnership): PlannedChange {
     const before = getOwnership(item.id);
@@ -74,7 +80,7 @@ export function buildImportPlan(
 
     for (const row of rows) {
         if (!isRelevant(row, getOwnership)) continue;
-        const item = row.match.kind === 'matched' ? row.match.item : choices.get(row.lineNumber);
+        const item = row.match.kind === 'matched' ? row.match.item : findChosenItem(row, choices);
         const earlierValues = item && valuesByItem.get(item);
         const values = earlierValues ? mergeRowValues(earlierValues, row.values) : row.values;
         const reason = findSkipReason(row, getOwnership) ?? findExceededLimit(values);
