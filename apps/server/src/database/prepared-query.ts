@@ -5,6 +5,9 @@ export type PlaceholderValues = Record<string, unknown>;
 
 type PreparedQuery<Result> = { execute(values: PlaceholderValues): Promise<Result> };
 
+/** The name of a query that PostgreSQL must plan anew for the values of each execution. */
+export const UNNAMED_STATEMENT = '';
+
 /**
  * Defines a frequent query, which Drizzle then builds once and PostgreSQL parses once for each
  * connection. Both take longer than running it. `name` must be unique.

@@ -83,7 +83,7 @@ export async function updatePositions(
     const { rows } = await edit.transaction.execute<{ id: string }>(sql`
         update items set position = ordered.number - 1
         from unnest(${sql.param(itemIds)}::text[]) with ordinality as ordered (id, number)
-        where items.id = ordered.id and items.position <> ordered.number - 1
+        where series_id = ${seriesId} and items.id = ordered.id and position <> ordered.number - 1
         returning items.id
     `);
     for (const { id } of rows) edit.markItem({ id, seriesId });

@@ -1,14 +1,15 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { isAnyOf } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/prepared-query';
+import { definePreparedQuery, UNNAMED_STATEMENT } from '../../database/prepared-query';
 import { type OwnershipRow, ownership, users } from '../../database/schema';
 
 export type OwnershipRecord = Omit<OwnershipRow, 'version'>;
 
 const IS_OF_USER = eq(ownership.userId, sql.placeholder('userId'));
 
-const selectRecords = definePreparedQuery('ownership_by_items', (executor) =>
+/** A cached plan would compare each record of the collection with each of `itemIds`. */
+const selectRecords = definePreparedQuery(UNNAMED_STATEMENT, (executor) =>
     executor
         .select()
         .from(ownership)

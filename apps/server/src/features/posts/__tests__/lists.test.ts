@@ -19,6 +19,7 @@ beforeEach(async () => {
     reader = await createUser(server);
     author = await createUser(server);
     await server.request('PUT', `/follows/${author.id}`, { as: reader });
+    await server.app.realtime.flushEvents();
 });
 
 /** Inserts tagged posts with one `createdAt`; returns their ids, newest first. */
