@@ -79,7 +79,7 @@ test('new items are saved after signing in again from an expired session', async
 });
 
 test('a repeated name is shown before anything is uploaded', async () => {
-    await renderNewItems(['Octo', 'octo']);
+    await renderNewItems(['Octo', 'Octo']);
 
     await pressButton('Save');
 

@@ -19,7 +19,11 @@ test.each(['26', 'soon', '2026.5'])('rejects the year "%s"', (text) => {
 });
 
 test('finds names that repeat an earlier or an existing name', () => {
-    expect(findRepeatedNames(['Octo', 'Crab', 'octo ', 'ＭＯＯＮ'], ['Moon'])).toEqual([2, 3]);
+    expect(findRepeatedNames(['Octo', 'Crab', 'Octo ', 'Ｍｏｏｎ'], ['Moon'])).toEqual([2, 3]);
+});
+
+test('names that differ in case are not repeats', () => {
+    expect(findRepeatedNames(['Octo', 'OCTO'], [])).toEqual([]);
 });
 
 test('an item order takes in added items and drops deleted ones', () => {

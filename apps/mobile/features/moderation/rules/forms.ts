@@ -1,6 +1,6 @@
 import {
     catalogueNameSchema,
-    createNameKey,
+    createItemNameKey,
     rarityTextSchema,
     releaseYearSchema,
 } from '@boxling/contract';
@@ -59,8 +59,8 @@ export const newItemsFormSchema = z.object({
 
 /** Returns the indexes of the `names` that repeat an earlier one or one of `existingNames`. */
 export function findRepeatedNames(names: string[], existingNames: string[]): number[] {
-    const existingKeys = new Set(existingNames.map(createNameKey));
-    const keys = names.map(createNameKey);
+    const existingKeys = new Set(existingNames.map(createItemNameKey));
+    const keys = names.map(createItemNameKey);
     return keys.flatMap((key, index) =>
         existingKeys.has(key) || keys.indexOf(key) < index ? index : []
     );

@@ -1,13 +1,14 @@
 import type { Profile } from '@boxling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { ListGroup } from '@/components/list-group';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { MAX_FONT_SCALE, RADIUS, SCREEN_MARGIN } from '@/theme';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { RADIUS, SCREEN_MARGIN } from '@/theme';
 
 const AVATAR_SIZE = 46;
 const SKELETON_NAME_WIDTHS = [110, 140, 90, 130, 100];
@@ -17,7 +18,7 @@ type CollectorRowProps = { profile: Profile; action: ReactNode };
 /** The action is beside the pressable part, not in it, so that a screen reader reaches both. */
 export function CollectorRow({ profile, action }: CollectorRowProps): ReactElement {
     const navigation = useNavigation();
-    const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
+    const isStacked = useIsLargeText();
     return (
         <View style={styles.row}>
             <Touchable

@@ -121,6 +121,7 @@ export function ProfileView({
             <CollapsingHeader
                 scrollOffset={scrollOffset}
                 coverHeight={bannerHeight}
+                hasScrim={false}
                 leading={leadingButton}
                 action={trailingButton}
             >

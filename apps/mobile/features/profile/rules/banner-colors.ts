@@ -6,7 +6,11 @@ const BYTES_PER_PIXEL = 4;
 const HUE_STEP = 20;
 /** Below this mean chroma, out of 255, an image counts as grey. */
 const MIN_MEAN_CHROMA = 1;
-const TONES = { light: { s: 80, l: 82 }, dark: { s: 46, l: 30 } };
+const VIOLET_HUE = 290;
+const TONES = {
+    light: { s: 84, l: 82, startShift: -10 },
+    dark: { s: 48, l: 32, startShift: 20 },
+};
 
 /** Returns the hue, in degrees, that has the most chroma in `bitmap`; null for a grey image. */
 export function findDominantHue({ data, width, height }: Bitmap): number | null {
@@ -24,7 +28,10 @@ export function findDominantHue({ data, width, height }: Bitmap): number | null 
 
 /** Returns the stops of a gradient around `hue`, on which the status bar stays readable. */
 export function computeBannerColors(hue: number, scheme: ColorScheme): [string, string, string] {
-    const createColor = (hueOffset: number): string =>
-        colord({ h: hue + hueOffset, ...TONES[scheme] }).toHex();
-    return [createColor(14), createColor(-4), createColor(-26)];
+    const { s, l, startShift } = TONES[scheme];
+    // Hues shift towards violet, because a dark orange or yellow looks brown.
+    const direction = (VIOLET_HUE - hue + 360) % 360 < 180 ? 1 : -1;
+    const createColor = (shift: number): string =>
+        colord({ h: hue + direction * (startShift + shift), s, l }).toHex();
+    return [createColor(0), createColor(20), createColor(42)];
 }

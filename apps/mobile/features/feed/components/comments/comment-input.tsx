@@ -9,6 +9,7 @@ import { FieldError } from '@/components/field-error';
 import { IconButton } from '@/components/icon-button';
 import { TextInput } from '@/components/text-input';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useCurrentUser, useRequireSignIn } from '@/features/auth';
 import { createThemedStyles, MAX_FONT_SCALE, MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import { useSendComment } from '../../hooks/use-send-comment';
@@ -29,9 +30,10 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
     const { mutate, isPending } = useSendComment(postId);
     const [text, setText] = useState('');
     const { data: body } = commentWriteSchema.safeParse({ text });
+    const isLargeText = useIsLargeText();
     const { fontScale } = useWindowDimensions();
     const singleLineHeight =
-        LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE.content) + 2 * VERTICAL_PADDING;
+        LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE.title) + 2 * VERTICAL_PADDING;
     useDiscardGuard(text.trim() !== '');
 
     function sendComment(): void {
@@ -49,7 +51,7 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
 
     return (
         <BottomBar style={styles.bar}>
-            {user && (
+            {user && !isLargeText && (
                 <View style={styles.avatar}>
                     <Avatar user={user} size={32} />
                 </View>
@@ -58,6 +60,7 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
                 <LengthStatus text={text} />
                 <TextInput
                     multiline
+                    maxFontSizeMultiplier={MAX_FONT_SCALE.title}
                     aria-label={t('comment.add')}
                     placeholder={t('comment.add')}
                     value={text}

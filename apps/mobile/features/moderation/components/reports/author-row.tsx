@@ -1,9 +1,10 @@
 import type { Author } from '@boxling/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { AuthorLink, AuthorName } from '@/features/feed';
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE } from '@/theme';
 import { SuspensionButton } from './suspension-button';
 
 type AuthorRowProps = {
@@ -15,7 +16,7 @@ type AuthorRowProps = {
 };
 
 export function AuthorRow({ author, isSuspended, children }: AuthorRowProps): ReactElement {
-    const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
+    const isStacked = useIsLargeText();
     return (
         <View style={[styles.row, styles.wrapping]}>
             <AuthorLink
