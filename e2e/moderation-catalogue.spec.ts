@@ -13,6 +13,7 @@ import {
     openItem,
     openTab,
     setOffline,
+    startDrag,
     test,
 } from './support';
 import { choosePhoto, findMatch, INDEXING_TIMEOUT_MS } from './support/identify-pages';
@@ -159,12 +160,8 @@ test("a deleted series stays in its owner's collection", async ({ page, secondPa
 test('items are reordered by dragging', async ({ page }) => {
     const { listItems } = await openNewSeries(page);
     await getButton(page, 'Reorder').click();
-    const tile = page.getByRole('button', { name: 'Cherry' });
-    await tile.hover();
-    const start = await tile.boundingBox();
 
-    await page.mouse.down();
-    await expect.poll(async () => (await tile.boundingBox()).width).toBeGreaterThan(start.width);
+    const start = await startDrag(getButton(page, /Cherry/));
     await page.mouse.move(start.width / 2, start.y + start.height / 2, { steps: 20 });
     await expect
         .poll(async () => (await getButton(page, '1. Apple').boundingBox()).x)

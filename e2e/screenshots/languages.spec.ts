@@ -1,14 +1,10 @@
-import { createRequire } from 'node:module';
 import { TEST_LOGINS } from '../../dev/server/test-logins';
-import { captureScreen, openApp, openTab, signInAs, test } from '../support';
-
-// Playwright compiles the phone app's files to CommonJS.
-const require = createRequire(import.meta.url);
+import { captureScreen, loadMessages, openApp, openTab, signInAs, test } from '../support';
 
 const LANGUAGES_BY_LOCALE = { 'en-GB': 'en', 'zh-CN': 'zh-Hans', 'ja-JP': 'ja' };
 
 for (const [locale, language] of Object.entries(LANGUAGES_BY_LOCALE)) {
-    const messages = require(`../../apps/mobile/locales/${language}/index.ts`);
+    const messages = loadMessages(language);
     const { tabs, back } = messages.common;
 
     test.describe(locale, () => {

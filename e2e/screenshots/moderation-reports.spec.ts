@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import {
     answerSheet,
     getButton,
     getSamplePhotoPath,
+    loadMessages,
     openApp,
     openTab,
     routeApi,
@@ -13,9 +13,6 @@ import {
 } from '../support';
 import { createModerator, openConsole, openEntry } from '../support/moderation-pages';
 import { captureAfterTap, captureConsole } from '../support/moderation-states';
-
-// Playwright compiles the phone app's files to CommonJS.
-const require = createRequire(import.meta.url);
 
 async function createReportGroups({ api, user }) {
     const photoUrls = await Promise.all(
@@ -96,7 +93,7 @@ test('states of the report queue', async ({ page }) => {
 });
 
 for (const [locale, language] of Object.entries({ 'zh-CN': 'zh-Hans', 'ja-JP': 'ja' })) {
-    const messages = require(`../../apps/mobile/locales/${language}/index.ts`);
+    const messages = loadMessages(language);
     const { common, moderation, settings } = messages;
 
     test.describe(locale, () => {

@@ -18,3 +18,4 @@ export * from './screenshots';
 export * from './settings-pages';
 export * from './sign-in-page';
 export * from './text-scale';
+export * from './translations';
