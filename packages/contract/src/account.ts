@@ -46,4 +46,3 @@ export type Session = z.infer<typeof sessionSchema>;
 
 /** Body of `POST /me/handle`. */
 export const handleRequestSchema = z.object({ handle: handleSchema });
-export type HandleRequest = z.infer<typeof handleRequestSchema>;

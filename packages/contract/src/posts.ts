@@ -95,7 +95,6 @@ export type ReportWrite = z.infer<typeof reportWriteSchema>;
 
 /** The app sends one of these codes as the `reason` of a report, or else the reporter's words. */
 export const REPORT_REASON_CODES = ['spam', 'scam', 'harassment', 'explicit', 'stolen'] as const;
-export type ReportReasonCode = (typeof REPORT_REASON_CODES)[number];
 
 export const reportSchema = reportTargetSchema.extend({
     id: uuidSchema,

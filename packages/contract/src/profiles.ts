@@ -21,7 +21,6 @@ export const profileTextSchema = z.object({
     displayName: createRequiredTextSchema(LIMITS.displayNameLength),
     bio: createTextSchema(LIMITS.bioLength).trim(),
 });
-export type ProfileText = z.infer<typeof profileTextSchema>;
 
 /** Body of `PATCH /me`. An absent field keeps its value; a null `avatarUrl` removes the avatar. */
 export const profileUpdateSchema = profileTextSchema

@@ -123,4 +123,3 @@ export const reports = pgTable(
         index('reports_reporter_index').on(table.reporterId),
     ]
 );
-export type ReportRow = typeof reports.$inferSelect;
