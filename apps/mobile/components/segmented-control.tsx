@@ -1,65 +1,21 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { TabList, type TabsProps } from './tab-list';
 
-export type TabOption<Value> = { value: Value; label: string; isDisabled?: boolean };
-
-export type TabsProps<Value> = {
-    options: readonly TabOption<Value>[];
-    value: Value;
-    onChange: (value: Value) => void;
-    style?: StyleProp<ViewStyle>;
-};
-
-export function SegmentedControl<Value extends string>({
-    options,
-    value,
-    onChange,
-    style,
-}: TabsProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>(props: TabsProps<Value>): ReactElement {
     const styles = useStyles();
-    return (
-        <View role="tablist" style={[styles.track, style]}>
-            {options.map((option) => {
-                const isSelected = option.value === value;
-                return (
-                    <Touchable
-                        key={option.value}
-                        role="tab"
-                        aria-selected={isSelected}
-                        disabled={option.isDisabled}
-                        onPress={() => onChange(option.value)}
-                        style={styles.touchArea}
-                    >
-                        <View style={[styles.segment, isSelected && styles.selected]}>
-                            <Text
-                                variant="bodyStrong"
-                                color={isSelected ? 'foreground' : 'mutedForeground'}
-                                isCentered
-                                isCompact
-                                style={styles.label}
-                            >
-                                {option.label}
-                            </Text>
-                        </View>
-                    </Touchable>
-                );
-            })}
-        </View>
-    );
+    return <TabList styles={styles} {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    track: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: colors.separator },
+    list: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: colors.separator },
     touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
-    segment: {
+    tab: {
         flexGrow: 1,
         justifyContent: 'center',
         paddingHorizontal: 2,
         borderRadius: RADIUS.field - 3,
     },
-    selected: { backgroundColor: colors.selectedSegment },
+    selectedTab: { backgroundColor: colors.selectedSegment },
     label: { fontSize: 14, lineHeight: 18 },
 }));
