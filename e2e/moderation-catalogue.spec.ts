@@ -142,6 +142,21 @@ test('a merge moves a collector to the right figure', async ({ page, secondPage 
     await expect(secondPage.getByRole('button', { name: 'Aple' })).toBeHidden();
 });
 
+test('a merged figure counts once on the profile of its owner', async ({ page }) => {
+    const [moderator, collector] = [await createModerator(), await createAccount()];
+    const { items } = await createSeries(moderator, ['Aple', 'Apple']);
+    await markItems(collector, items, 'owned');
+    await openApp(page, collector);
+    await openTab(page, 'Profile');
+    await page.getByText('2 owned').waitFor();
+
+    await setOffline(page, true);
+    await moderator.api.post(`/items/${items[0].id}/merge`, { targetItemId: items[1].id });
+    await setOffline(page, false);
+
+    await expect(page.getByText('1 owned')).toBeVisible();
+});
+
 test("a deleted series stays in its owner's collection", async ({ page, secondPage }) => {
     const { items } = await openNewSeries(page);
     const collector = await createAccount();

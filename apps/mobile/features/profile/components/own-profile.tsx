@@ -6,10 +6,10 @@ import { Button } from '@/components/button';
 import { IconTile } from '@/components/list-row';
 import { refreshCurrentUser } from '@/features/auth';
 import {
-    type OwnershipRecords,
-    useOwnershipSelector,
-    useOwnershipStatus,
-} from '@/features/ownership';
+    computeCollectionTotals,
+    useCollectionStatus,
+    useTrackedSeries,
+} from '@/features/catalogue';
 import { useSocketRoom } from '@/lib/use-socket';
 import { SettingsButton } from './header-buttons';
 import { ProfileSummary } from './profile-summary';
@@ -18,16 +18,12 @@ import { ShortcutRow } from './shortcut-row';
 
 type OwnProfileProps = { user: User; leadingButton?: ReactNode };
 
-function countOwnedItems(records: OwnershipRecords): number {
-    return [...records.values()].filter(({ status }) => status === 'owned').length;
-}
-
 /** Shows the stored account and counts the local collection, so it is current offline too. */
 export function OwnProfile({ user, leadingButton }: OwnProfileProps): ReactElement {
     const { t } = useTranslation('profile');
     const navigation = useNavigation();
-    const localOwnedCount = useOwnershipSelector(countOwnedItems);
-    const ownedCount = useOwnershipStatus() === 'ready' ? localOwnedCount : user.ownedCount;
+    const { figureCount } = computeCollectionTotals(useTrackedSeries());
+    const ownedCount = useCollectionStatus() === 'ready' ? figureCount : user.ownedCount;
     useSocketRoom('profile', user.id, refreshCurrentUser);
 
     return (
