@@ -15,6 +15,7 @@ import {
     receiveSharedFile,
     restartApp,
     setOffline,
+    startDrag,
     test,
 } from './support';
 import {
@@ -119,15 +120,7 @@ test('dragging a piece reorders the poster', async ({ page }) => {
     const items = await listSampleItems(2);
     await startWishlistPoster(page, items);
     await getButton(page, 'Edit 2 pieces').click();
-    const tile = getButton(page, 'Move Moon Jelly');
-    await tile.hover();
-    const start = await tile.evaluate((element) => element.getBoundingClientRect().toJSON());
-
-    await page.mouse.down();
-    // A tile grows when it is picked up.
-    await expect
-        .poll(async () => (await tile.boundingBox())?.width)
-        .toBeGreaterThan(start.width + 1);
+    const start = await startDrag(getButton(page, 'Move Moon Jelly'));
     await page.mouse.move(start.x + start.width * 1.7, start.y + start.height / 2, { steps: 12 });
     await expect
         .poll(async () => (await getButton(page, 'Move Lantern Angler').boundingBox())?.x)

@@ -96,10 +96,13 @@ test('a saved poster whose items are not cached', async ({ page }) => {
     await captureScreen(page, 'poster/builder-error');
 });
 
-test('signed out', async ({ page }) => {
-    await openApp(page);
-    await openSeries(page, 'Pomlet', 'Little Bakery');
-    await getButton(page, 'Poster of whole series').click();
+test('My posters after the session expires', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openCollectionMenuItem(page, 'My posters');
+    await setOffline(page, true);
+    await routeApi(page, '/me', (route) => route.fulfill({ status: 401 }));
+    await setOffline(page, false);
+    await page.getByText('Show off your shelf').waitFor();
     await captureScreen(page, 'poster/signed-out');
 });
 

@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import {
     captureVariant,
     chooseFiles,
@@ -8,6 +7,7 @@ import {
     emulateTextScale,
     getButton,
     getSamplePhotoPath,
+    loadMessages,
     markItems,
     openApp,
     openTab,
@@ -17,9 +17,6 @@ import {
 } from '../support';
 import { INDEXING_TIMEOUT_MS, waitUntilIndexed } from '../support/identify-pages';
 import { listSampleItems } from '../support/poster-pages';
-
-// Playwright compiles the phone app's files to CommonJS.
-const require = createRequire(import.meta.url);
 
 const VARIANTS = [
     { suffix: 'large-text', locale: 'en-GB', language: 'en', fontScale: 2, phone: PHONES.small },
@@ -32,9 +29,7 @@ deep sea,perl diver,x
 deep sea,shark snack,on order`;
 
 for (const { suffix, locale, language, fontScale, phone } of VARIANTS) {
-    const { collection, common, identify, poster, settings, spreadsheet } = require(
-        `../../apps/mobile/locales/${language}/index.ts`
-    );
+    const { collection, common, identify, poster, settings, spreadsheet } = loadMessages(language);
 
     const capturePage = (page, name) => captureVariant(page, `${name}-${suffix}`);
 
