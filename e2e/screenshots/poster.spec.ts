@@ -103,6 +103,9 @@ test('My posters after the session expires', async ({ page }) => {
     await routeApi(page, '/me', (route) => route.fulfill({ status: 401 }));
     await setOffline(page, false);
     await page.getByText('Show off your shelf').waitFor();
+    const toast = page.getByText('Your session has ended');
+    await toast.waitFor();
+    await toast.waitFor({ state: 'hidden' });
     await captureScreen(page, 'poster/signed-out');
 });
 
