@@ -1,5 +1,17 @@
 import type { IdentifyStatus } from '@boxling/contract';
-import { and, count, eq, exists, gte, isNull, max, not, type SQL, sql } from 'drizzle-orm';
+import {
+    and,
+    count,
+    eq,
+    exists,
+    gte,
+    isNull,
+    max,
+    not,
+    notInArray,
+    type SQL,
+    sql,
+} from 'drizzle-orm';
 import { type Executor, getOnlyRow } from '../../database/client';
 import {
     catalogueChanges,
@@ -81,12 +93,23 @@ export async function markVersionIndexed(executor: Executor): Promise<void> {
 
 /** Identification is ready once the catalogue has been indexed, and stays so as it grows. */
 export async function getIdentifyStatus(executor: Executor): Promise<IdentifyStatus> {
+    const archivedIds = executor
+        .select({ id: items.id })
+        .from(items)
+        .where(eq(items.isArchived, true));
+    const activeImages = executor
+        .selectDistinct({ mediaId: itemImages.mediaId })
+        .from(itemImages)
+        .where(notInArray(itemImages.itemId, archivedIds))
+        .as('active_images');
     const counts = getOnlyRow(
         await executor
             .select({ indexedImageCount: count(imageEmbeddings.mediaId), totalImageCount: count() })
-            .from(media)
-            .leftJoin(imageEmbeddings, IS_EMBEDDING_OF_MEDIA)
-            .where(isImageOfActiveItem(executor))
+            .from(activeImages)
+            .leftJoin(
+                imageEmbeddings,
+                and(eq(imageEmbeddings.mediaId, activeImages.mediaId), IS_UP_TO_DATE)
+            )
     );
     const isComplete = counts.indexedImageCount === counts.totalImageCount;
     return { isReady: isComplete || (await isVersionIndexed(executor)), ...counts };
