@@ -31,6 +31,8 @@ export type Ownership = z.infer<typeof ownershipSchema>;
 export const ownershipPageSchema = createPageSchema(ownershipSchema).extend({
     /** The cursor to store and send in the next pull; also set on the last page. */
     syncCursor: z.string(),
+    /** True when the request's cursor is from before a database restore and the list starts over. */
+    isReset: z.boolean(),
     serverTime: timestampSchema,
 });
 export type OwnershipPage = z.infer<typeof ownershipPageSchema>;

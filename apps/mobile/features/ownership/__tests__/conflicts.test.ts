@@ -120,3 +120,29 @@ describe('a new device', () => {
         expect(server.records.get('it_1')?.quantity).toBe(1);
     });
 });
+
+describe('after the server is restored from a backup', () => {
+    beforeEach(async () => {
+        otherDevice.editItem('it_1', { quantity: 1 });
+        await advanceTime();
+        const backup = new Map(server.records);
+        otherDevice.editItem('it_1', { quantity: 2 });
+        otherDevice.editItem('it_2', { quantity: 3 });
+        await advanceTime();
+        server.restoreBackup(backup);
+    });
+
+    test('a device sends again what it had synced since the backup', async () => {
+        otherDevice.client.pullIfIdle();
+        await advanceTime();
+        expect(Array.from(server.records.values(), ({ quantity }) => quantity)).toEqual([2, 3]);
+    });
+
+    test('an edit made since the restore wins over the lost one', async () => {
+        const device = await createSyncedDevice(server);
+        device.editItem('it_1', { quantity: 5 });
+        await advanceTime();
+        await otherDevice.synchronize();
+        expect(otherDevice.getRecord('it_1')).toMatchObject({ quantity: 5, syncState: 'synced' });
+    });
+});

@@ -38,6 +38,7 @@ export function createServer() {
     const mergeTargets = new Map<string, string>();
     const deletedItemIds = new Set<string>();
     let version = 0;
+    let epoch = 0;
 
     function writeRecord(requestedId: string, write: OwnershipWrite): OwnershipResult {
         if (deletedItemIds.has(requestedId)) {
@@ -56,16 +57,25 @@ export function createServer() {
     }
 
     function readPage(cursor: string | null) {
+        const [cursorEpoch, cursorVersion] = cursor?.split('.').map(Number) ?? [epoch, 0];
+        const isReset = cursorEpoch !== epoch;
+        const startVersion = isReset ? 0 : cursorVersion;
         const data = Array.from(records.values())
-            .filter((record) => record.version > Number(cursor))
+            .filter((record) => record.version > startVersion)
             .sort((left, right) => left.version - right.version)
             .slice(0, PAGE_SIZE);
-        const syncCursor = String(data.at(-1)?.version ?? Number(cursor));
+        const syncCursor = `${epoch}.${data.at(-1)?.version ?? startVersion}`;
         const nextCursor = data.length === PAGE_SIZE ? syncCursor : null;
-        return { data, syncCursor, nextCursor, serverTime: new Date().toISOString() };
+        return { data, syncCursor, nextCursor, isReset, serverTime: new Date().toISOString() };
     }
 
-    return { records, mergeTargets, deletedItemIds, writeRecord, readPage };
+    function restoreBackup(backup: typeof records) {
+        epoch += 1;
+        records.clear();
+        for (const [itemId, record] of backup) records.set(itemId, record);
+    }
+
+    return { records, mergeTargets, deletedItemIds, writeRecord, readPage, restoreBackup };
 }
 
 type Server = ReturnType<typeof createServer>;

@@ -107,7 +107,7 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
 
     /** A failure is recorded in the store as `hasPullError`. */
     function pullInBackground(): void {
-        schedulePull().catch(() => undefined);
+        schedulePull().then(schedulePush, () => undefined);
     }
 
     function flushQueue(): Promise<void> {

@@ -1,6 +1,6 @@
-import { hasErrorCode } from '@/lib/api-error';
 import { createSyncedRecord, rebaseEdit, resolveConflict } from '../rules/conflicts';
 import type { OwnershipRecord } from '../rules/ownership';
+import { resetAttempts } from '../rules/retry';
 import type { LocalOwnership } from './local-ownership';
 import type { OwnershipState } from './ownership-state';
 import type { OwnershipTransport } from './transport';
@@ -12,6 +12,7 @@ type Download = {
     records: ReadonlyMap<string, OwnershipRecord>;
     cursor: string;
     clockOffsetMs: number;
+    isReset: boolean;
 };
 
 async function downloadRecords(
@@ -21,14 +22,16 @@ async function downloadRecords(
 ): Promise<Download> {
     const records = new Map<string, OwnershipRecord>();
     let cursor = startCursor;
+    let isReset = false;
     for (;;) {
         const requestTime = getTime();
         const page = await transport.fetchPage(cursor);
         const midpointTime = Math.round((requestTime + getTime()) / 2);
         for (const entry of page.data) records.set(entry.itemId, createSyncedRecord(entry));
+        isReset ||= page.isReset;
         if (page.nextCursor === null) {
             const clockOffsetMs = Date.parse(page.serverTime) - midpointTime;
-            return { records, cursor: page.syncCursor, clockOffsetMs };
+            return { records, cursor: page.syncCursor, clockOffsetMs, isReset };
         }
         cursor = page.nextCursor;
     }
@@ -57,21 +60,28 @@ function correctQueue(
     return corrected;
 }
 
+/** Returns the synced records that a server restored from a backup no longer has. */
+function findLostRecords(state: OwnershipState, download: Download): OwnershipRecord[] {
+    if (!download.isReset) return [];
+    return Array.from(state.records.values()).filter(
+        ({ itemId, syncState, updatedAt }) =>
+            syncState === 'synced' && updatedAt > (download.records.get(itemId)?.updatedAt ?? 0)
+    );
+}
+
 /** Downloads the records written since the stored cursor and merges them in one update. */
 export async function pullRecords(
     local: LocalOwnership,
     transport: OwnershipTransport,
     getTime: () => number
 ): Promise<void> {
-    const download = await downloadRecords(transport, local.store.getState().cursor, getTime).catch(
-        (error: unknown) => {
-            if (!hasErrorCode(error, 'invalid_cursor')) throw error;
-            return downloadRecords(transport, null, getTime);
-        }
-    );
+    const download = await downloadRecords(transport, local.store.getState().cursor, getTime);
     const { cursor, clockOffsetMs } = download;
     const state = local.store.getState();
     const updates = correctQueue(state, download, getTime() + clockOffsetMs);
+    for (const record of findLostRecords(state, download)) {
+        updates.set(record.itemId, resetAttempts(record));
+    }
     for (const [itemId, remote] of download.records) {
         const current = updates.get(itemId) ?? state.records.get(itemId);
         const resolved = resolveConflict(current, remote);

@@ -78,6 +78,7 @@ export async function listOwnership(
     return {
         data: rows.map(serializeRecord),
         ...createSyncCursors(start, rows, PAGE_SIZE),
+        isReset: start.isReset,
         serverTime: clock.now().toISOString(),
     };
 }

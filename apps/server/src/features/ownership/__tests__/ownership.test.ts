@@ -134,6 +134,10 @@ test('a pull pages through a large collection', async () => {
     expect([first.data.length, second.data.length, second.nextCursor]).toEqual([1000, 100, null]);
 });
 
+test('a cursor from another database is reported as a reset', async () => {
+    expect((await pullOwnership(server, user, '0123456789abcdef.7')).isReset).toBe(true);
+});
+
 test("another account's cursor returns the caller's own whole collection", async () => {
     const record = await putItem();
     const otherUser = await createUser(server);
