@@ -8,10 +8,13 @@ import {
     markItems,
     openApp,
     openSettings,
+    openTab,
     receiveSharedFile,
+    restartApp,
     setOffline,
     test,
 } from './support';
+import { createModerator, createSeries } from './support/moderation-pages';
 import { chooseSpreadsheet, openImport, previewSpreadsheet } from './support/spreadsheet-pages';
 
 /** Returns the account's owned and wanted items on the server, by item id. */
@@ -50,6 +53,24 @@ test('an export made offline imports into another account unchanged', async ({
     await secondPage.getByRole('button', { name: 'Import 4 figures' }).click();
 
     await expect.poll(() => fetchCollection(target)).toEqual(await fetchCollection(source));
+});
+
+test('an export has one row for two figures that were merged', async ({ page }) => {
+    const [moderator, collector] = await Promise.all([createModerator(), createAccount()]);
+    const { items } = await createSeries(moderator, ['Aple', 'Apple']);
+    await markItems(collector, items, 'owned');
+    await openApp(page, collector);
+    await openTab(page, 'Collection');
+    await page.getByRole('tab', { name: 'Owned 2' }).waitFor();
+    await moderator.api.post(`/items/${items[0].id}/merge`, { targetItemId: items[1].id });
+    await restartApp(page);
+    await openSettings(page);
+
+    const file = await receiveSharedFile(
+        page.getByRole('button', { name: 'Export my collection' })
+    );
+
+    expect(file.bytes.toString().match(/it_\d+/g)).toEqual([items[1].id]);
 });
 
 test('the preview sorts rows by outcome, and an uncertain row waits for a choice', async ({

@@ -2,16 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '@/components/toast';
-import { getCatalogue, refreshCatalogue } from '@/features/catalogue';
+import { getCatalogue, refreshCatalogue, useCatalogueStatus } from '@/features/catalogue';
 import { getOwnershipRecords, refreshOwnership, useOwnershipStatus } from '@/features/ownership';
 import { getIsOnline } from '@/lib/connectivity';
 import { useServices } from '@/services/context';
 import { formatCollectionCsv, isExportable } from '../rules/export-csv';
 
+function isInCatalogue({ itemId }: { itemId: string }): boolean {
+    return getCatalogue().items.has(itemId);
+}
+
 export function useExportCollection(): { exportCollection: () => void; isExporting: boolean } {
     const { t } = useTranslation('spreadsheet');
     const { files, shareSheet } = useServices();
     const ownershipStatus = useOwnershipStatus();
+    const catalogueStatus = useCatalogueStatus();
 
     async function shareCollection(): Promise<void> {
         // Before its first download, the collection on this phone is incomplete.
@@ -21,9 +26,11 @@ export function useExportCollection(): { exportCollection: () => void; isExporti
             showToast(t('export.empty'));
             return;
         }
-        const hasAllNames = records.every(({ itemId }) => getCatalogue().items.has(itemId));
-        if (!hasAllNames && getIsOnline()) await refreshCatalogue();
-        const csv = formatCollectionCsv(records, getCatalogue(), {
+        if (!records.every(isInCatalogue) && getIsOnline()) await refreshCatalogue();
+        // An item that the whole catalogue lacks was merged, and its record moved to the target.
+        const currentRecords =
+            catalogueStatus === 'ready' ? records.filter(isInCatalogue) : records;
+        const csv = formatCollectionCsv(currentRecords, getCatalogue(), {
             columns: t('columns', { returnObjects: true }),
             statuses: t('statuses', { returnObjects: true }),
         });
