@@ -9,6 +9,7 @@ import {
     openApp,
     openSeries,
     openTab,
+    queryDatabase,
     requestSignInCode,
     restartApp,
     setOffline,
@@ -97,4 +98,26 @@ test('the session survives a restart without a connection', async ({ page }) => 
     await openTab(page, 'Collection');
 
     await expect(page.getByRole('button', { name: 'Browse catalogue' })).toBeVisible();
+});
+
+test('a mark queued when the session expires is sent after the next sign-in', async ({ page }) => {
+    const account = await createAccount();
+    const { email, user } = account;
+    await openApp(page, account);
+    await openSeries(page, 'Pomlet', 'Fruit Market');
+    await page.getByRole('tab', { name: 'Missing' }).waitFor();
+    await getToggle(page, 'Owned', 'Honey Peach').waitFor();
+    await setOffline(page, true);
+    await getToggle(page, 'Owned', 'Honey Peach').click();
+    await queryDatabase('delete from sessions where user_id = $1', [user.id]);
+    await setOffline(page, false);
+    await page.getByText('Your session has ended').waitFor();
+
+    await openTab(page, 'Collection');
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await signInWithEmail(page, email);
+
+    await expect
+        .poll(() => queryDatabase('select status from ownership where user_id = $1', [user.id]))
+        .toEqual([{ status: 'owned' }]);
 });

@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import { buildApp } from '../../apps/server/src/app';
 import {
     createSettings,
@@ -6,19 +5,13 @@ import {
     parseEnvironment,
 } from '../../apps/server/src/config';
 import { exitWithError, openStorage, startServer } from '../../apps/server/src/process';
+import { allowPreviewOrigin } from './cors';
 import { ensureDatabaseExists } from './create-database';
 import { createDevMailer, registerSignInCodeRoute } from './dev-mailer';
 import { seedDatabase } from './seed';
 import { TEST_LOGINS } from './test-logins';
 
 const DEV_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/boxling_dev';
-
-/** The browser preview is served from another origin. */
-const CORS_OPTIONS = {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Date', 'Retry-After'],
-    maxAge: 3600,
-};
 
 function printTestLogins(): void {
     console.log('Test logins (sign-in codes are printed here, unless SMTP_URL is set):');
@@ -42,7 +35,7 @@ async function main(): Promise<void> {
     await seedDatabase(dependencies);
 
     const app = await buildApp(dependencies);
-    await app.register(cors, CORS_OPTIONS);
+    await allowPreviewOrigin(app);
     registerSignInCodeRoute(app, dependencies.mailer);
     await startServer(app, dependencies, environment);
     printTestLogins();
