@@ -1,1 +1,0 @@
-CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);

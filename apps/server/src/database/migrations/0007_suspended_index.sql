@@ -1,1 +1,0 @@
-CREATE INDEX "users_suspended_index" ON "users" USING btree ("handle") WHERE "users"."is_posting_suspended";
