@@ -17,7 +17,7 @@ const FIGURE_BOXES = Object.entries({
     'window-toadstool': { x: 0.1, y: 0.3, w: 0.48, h: 0.52 },
 });
 
-/** Known limit: the box in window-toadstool also takes in the plant that touches the figure. */
+/** Known limit: the box in window-toadstool also takes in the packaging and the plants. */
 const FREESTANDING_FIGURE_BOXES = FIGURE_BOXES.filter(([name]) => name !== 'window-toadstool');
 
 async function readSamplePhoto(name: string, exposure: number) {
