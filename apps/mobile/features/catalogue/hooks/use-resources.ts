@@ -56,9 +56,9 @@ function useList<Data>(list: CatalogueList, data: Data): Resource<Data> {
         queryKey: ['catalogue', getListKey(list)],
         queryFn: () => revalidateList(list),
     });
-    const refresh = (): Promise<void> => reportRefetchError(refetch());
-    if (isCached) return { data, status: 'ready', error: null, refresh };
-    return { data, status: getUncachedStatus(error), error, refresh };
+    const refreshResource = (): Promise<void> => reportRefetchError(refetch());
+    if (isCached) return { data, status: 'ready', error: null, refresh: refreshResource };
+    return { data, status: getUncachedStatus(error), error, refresh: refreshResource };
 }
 
 export function useBrands(): Resource<readonly Brand[]> {
@@ -92,9 +92,16 @@ export function useItemDetails(itemIds: readonly string[]): Resource<ItemDetails
         queryFn: () => catalogueClient.loadItemDetails(itemIds),
         enabled: !isCached,
     });
-    const refresh = (): Promise<void> => reportRefetchError(refetch());
-    if (isCached) return { data: cachedDetails, status: 'ready', error: null, refresh };
-    if (data?.length === 0) return { data, status: 'notFound', error: NO_ITEM_ERROR, refresh };
-    if (data) return { data, status: 'ready', error: null, refresh };
-    return { data: cachedDetails, status: getUncachedStatus(error), error, refresh };
+    const refreshResource = (): Promise<void> => reportRefetchError(refetch());
+    if (isCached)
+        return { data: cachedDetails, status: 'ready', error: null, refresh: refreshResource };
+    if (data?.length === 0)
+        return { data, status: 'notFound', error: NO_ITEM_ERROR, refresh: refreshResource };
+    if (data) return { data, status: 'ready', error: null, refresh: refreshResource };
+    return {
+        data: cachedDetails,
+        status: getUncachedStatus(error),
+        error,
+        refresh: refreshResource,
+    };
 }

@@ -31,23 +31,28 @@ export function useLivePost(postId: string): LivePost {
     });
     const entries = useMemo(() => orderComments(comments.entries), [comments.entries]);
 
-    function reload(): void {
+    function reloadPost(): void {
         refreshPost(postId);
         refreshComments(postId);
     }
 
-    function refresh(): void {
+    function refreshPost(): void {
         refreshPost(postId);
         comments.refresh();
     }
 
-    useSocketRoom('post', postId, reload);
+    useSocketRoom('post', postId, reloadPost);
     useSocketEvent('comment:new', (comment) => {
         if (comment.postId === postId) addCachedComment(comment);
     });
     useSocketEvent('post:change', (change) => {
-        if (change.postId === postId) reload();
+        if (change.postId === postId) reloadPost();
     });
 
-    return { post, error, comments: { ...comments, entries, refresh }, reload };
+    return {
+        post,
+        error,
+        comments: { ...comments, entries, refresh: refreshPost },
+        reload: reloadPost,
+    };
 }

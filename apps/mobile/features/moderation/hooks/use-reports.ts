@@ -34,11 +34,11 @@ export function useReportQueue(): PagedQuery<ReportGroup> {
     // A moderator can also delete the content on the screen that "Open post" leads to.
     useRefetchOnFocus(...REPORTS_KEY);
 
-    function refresh(): void {
+    function refreshReports(): void {
         query.refresh();
         queryClient.invalidateQueries({ queryKey: REPORT_COUNT_KEY });
     }
-    return { ...query, refresh };
+    return { ...query, refresh: refreshReports };
 }
 
 export function useSuspendedUsers(): PagedQuery<User> {

@@ -123,7 +123,7 @@ export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwner
         return appliedEdits;
     }
 
-    function close(): void {
+    function stopWrites(): void {
         isClosed = true;
     }
 
@@ -132,7 +132,7 @@ export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwner
         loaded,
         applyEdits,
         commitUpdates,
-        close,
+        close: stopWrites,
         erase: () => loaded.then(table.erase),
     };
 }

@@ -33,10 +33,10 @@ export function useTradeList(userId: string, isShown: boolean): TradeListQuery {
         [tradeList, details.status, details.data]
     );
 
-    function refresh(): void {
+    function refreshTradeList(): void {
         if (isShown) refetch();
         if (details.error) details.refresh();
     }
 
-    return { sections, error: error ?? details.error, refresh };
+    return { sections, error: error ?? details.error, refresh: refreshTradeList };
 }
