@@ -5,6 +5,8 @@ const MOBILE_DIRECTORY = fileURLToPath(new URL('./apps/mobile', import.meta.url)
 
 export default defineConfig({
     test: {
+        // The default is one worker on two cores, and exhausts PostgreSQL's connections on many.
+        maxWorkers: 3,
         projects: [
             {
                 resolve: { alias: { '@': MOBILE_DIRECTORY } },

@@ -43,6 +43,8 @@ function createProject(platform) {
 
 module.exports = {
     projects: ['ios', 'android'].map(createProject),
+    // The default is one worker on two cores.
+    maxWorkers: 2,
     // The first test of a file also transpiles the modules that React Native loads lazily.
     testTimeout: 120_000,
 };
