@@ -31,28 +31,28 @@ export function useLivePost(postId: string): LivePost {
     });
     const entries = useMemo(() => orderComments(comments.entries), [comments.entries]);
 
-    function reloadPost(): void {
+    function reloadPostAndComments(): void {
         refreshPost(postId);
         refreshComments(postId);
     }
 
-    function refreshPost(): void {
+    function refreshPostAndComments(): void {
         refreshPost(postId);
         comments.refresh();
     }
 
-    useSocketRoom('post', postId, reloadPost);
+    useSocketRoom('post', postId, reloadPostAndComments);
     useSocketEvent('comment:new', (comment) => {
         if (comment.postId === postId) addCachedComment(comment);
     });
     useSocketEvent('post:change', (change) => {
-        if (change.postId === postId) reloadPost();
+        if (change.postId === postId) reloadPostAndComments();
     });
 
     return {
         post,
         error,
-        comments: { ...comments, entries, refresh: refreshPost },
-        reload: reloadPost,
+        comments: { ...comments, entries, refresh: refreshPostAndComments },
+        reload: reloadPostAndComments,
     };
 }
