@@ -19,13 +19,20 @@ function findNearestImages(executor: Executor, signature: string): Promise<NearI
     const distance = sql`bit_count(${imageEmbeddings.signature} # ${signature}::varbit)`
         .mapWith(Number)
         .as('distance');
-    return executor
-        .select({ itemId: itemImages.itemId, mediaId: itemImages.mediaId, distance })
+    // Sorting before the joins lets PostgreSQL join only the rows that reach the limit.
+    const ranked = executor
+        .select({ mediaId: imageEmbeddings.mediaId, distance })
         .from(imageEmbeddings)
-        .innerJoin(itemImages, eq(itemImages.mediaId, imageEmbeddings.mediaId))
+        .where(eq(imageEmbeddings.version, EMBEDDING_VERSION))
+        .orderBy(distance)
+        .as('ranked');
+    return executor
+        .select({ itemId: itemImages.itemId, mediaId: ranked.mediaId, distance: ranked.distance })
+        .from(ranked)
+        .innerJoin(itemImages, eq(itemImages.mediaId, ranked.mediaId))
         .innerJoin(items, eq(items.id, itemImages.itemId))
-        .where(and(eq(imageEmbeddings.version, EMBEDDING_VERSION), not(items.isArchived)))
-        .orderBy(distance, itemImages.itemId)
+        .where(not(items.isArchived))
+        .orderBy(ranked.distance, itemImages.itemId)
         .limit(NEAREST_IMAGE_COUNT);
 }
 
