@@ -1,15 +1,14 @@
 import type { User } from '@boxling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
-import { Icon } from '@/components/icon';
+import { CameraBadge } from '@/components/camera-badge';
 import { offerSystemSettings } from '@/components/offer-system-settings';
 import { showErrorToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import { useServices } from '@/services/context';
-import { createThemedStyles, RADIUS } from '@/theme';
 import type { AvatarChange } from '../hooks/use-update-profile';
 
 const AVATAR_PIXELS = 512;
@@ -23,7 +22,6 @@ type AvatarPickerProps = {
 
 export function AvatarPicker({ user, value, onChange }: AvatarPickerProps): ReactElement {
     const { t } = useTranslation('profile');
-    const styles = useStyles();
     const { photoPicker, imageEditor, systemSettings } = useServices();
     const avatarUrl = value === undefined ? user.avatarUrl : (value?.uri ?? null);
 
@@ -47,9 +45,7 @@ export function AvatarPicker({ user, value, onChange }: AvatarPickerProps): Reac
         <View style={styles.picker}>
             <Touchable aria-label={t('edit.photo')} onPress={pickAvatar}>
                 <Avatar user={{ handle: user.handle, avatarUrl }} size={104} />
-                <View style={styles.cameraBadge}>
-                    <Icon name="camera" size={17} color="inverseForeground" />
-                </View>
+                <CameraBadge offset={3} />
             </Touchable>
             <View style={styles.actions}>
                 <Button
@@ -71,20 +67,7 @@ export function AvatarPicker({ user, value, onChange }: AvatarPickerProps): Reac
     );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
     picker: { alignItems: 'center', gap: 4, marginBottom: -8 },
-    cameraBadge: {
-        position: 'absolute',
-        right: -3,
-        bottom: -3,
-        width: 38,
-        height: 38,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: RADIUS.pill,
-        borderWidth: 3,
-        borderColor: colors.background,
-        backgroundColor: colors.foreground,
-    },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
-}));
+});

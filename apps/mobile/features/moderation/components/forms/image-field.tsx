@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { type SheetAction, showActionSheet } from '@/components/action-sheet';
-import { Icon } from '@/components/icon';
+import { CameraBadge } from '@/components/camera-badge';
 import { RemoteImage } from '@/components/remote-image';
 import { Touchable } from '@/components/touchable';
 import { createThemedStyles, RADIUS } from '@/theme';
@@ -47,9 +46,7 @@ export function ImageField({ kind, value, onChange }: ImageFieldProps): ReactEle
                         contentFit={kind === 'logo' ? 'contain' : 'cover'}
                         style={styles.image}
                     />
-                    <View style={styles.badge}>
-                        <Icon name="camera" size={17} color="inverseForeground" />
-                    </View>
+                    <CameraBadge offset={8} />
                 </>
             ) : (
                 <AddImagePrompt label={label} />
@@ -62,17 +59,4 @@ const useStyles = createThemedStyles((colors) => ({
     logo: { width: 120, height: 120, alignSelf: 'center' },
     cover: { aspectRatio: CROP_SIZES.cover.width / CROP_SIZES.cover.height },
     image: { flex: 1, borderRadius: RADIUS.card, backgroundColor: colors.card },
-    badge: {
-        position: 'absolute',
-        right: -8,
-        bottom: -8,
-        width: 38,
-        height: 38,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: RADIUS.pill,
-        borderWidth: 3,
-        borderColor: colors.background,
-        backgroundColor: colors.foreground,
-    },
 }));
