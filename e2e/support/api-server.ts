@@ -4,16 +4,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
+import { dropDatabase, getDatabaseUrl } from '../../apps/server/test/databases';
 import { spawnDevApi, waitUntilHealthy } from '../../dev/api-process';
-import { withConnection } from './database';
 
 const HOST = '127.0.0.1';
-
-function getDatabaseUrl(databaseName: string): string {
-    const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432');
-    url.pathname = databaseName;
-    return url.href;
-}
 
 /**
  * Starts the dev API with a temporary database and media directory, and sets E2E_API_URL and
@@ -42,9 +36,7 @@ export async function startApiServer(): Promise<() => Promise<void>> {
         server.kill('SIGKILL');
         await exit;
         await rm(mediaDirectory, { recursive: true });
-        await withConnection(getDatabaseUrl('postgres'), (client) =>
-            client.query(`drop database if exists ${databaseName} with (force)`)
-        );
+        await dropDatabase(databaseName);
     }
 
     try {

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { getAddress } from './environment';
 
-export async function withConnection<Result>(
+async function withConnection<Result>(
     databaseUrl: string,
     task: (client: pg.Client) => Promise<Result>
 ): Promise<Result> {
