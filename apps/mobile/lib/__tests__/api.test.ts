@@ -75,7 +75,9 @@ test("a 401 for an earlier session's token is not reported", async () => {
 
 test("Android's network error with the text 'timeout' rejects as timeout", async () => {
     const request = { responseText: 'timeout' };
-    const adapter = (config) =>
+    const rejectRequest = (config) =>
         Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, request));
-    await expect(api.get('/', { adapter })).rejects.toMatchObject({ code: 'timeout' });
+    await expect(api.get('/', { adapter: rejectRequest })).rejects.toMatchObject({
+        code: 'timeout',
+    });
 });
