@@ -1,29 +1,17 @@
 import type { QueryKey } from '@tanstack/react-query';
+import { updateQueries } from './query-cache';
 import { queryClient } from './query-client';
 import type { PagedData } from './use-paged-query';
 
-/** Applies `update` to every loaded page of the lists whose key starts with `keyPrefix`. */
+/** `updateQueries` for every loaded page of the lists whose key starts with `keyPrefix`. */
 export function updatePages<Entry>(
     keyPrefix: QueryKey,
     update: (entries: Entry[], pageIndex: number) => Entry[]
 ): void {
-    for (const { queryKey, state } of queryClient
-        .getQueryCache()
-        .findAll({ queryKey: keyPrefix })) {
-        queryClient.setQueryData<PagedData<Entry>>(
-            queryKey,
-            (list) =>
-                list && {
-                    ...list,
-                    pages: list.pages.map((page, index) => ({
-                        ...page,
-                        data: update(page.data, index),
-                    })),
-                },
-            // A local edit must not make a stale list count as fresh.
-            { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt }
-        );
-    }
+    updateQueries<PagedData<Entry>>(keyPrefix, (list) => ({
+        ...list,
+        pages: list.pages.map((page, index) => ({ ...page, data: update(page.data, index) })),
+    }));
 }
 
 /** Returns the entry with `id` from any loaded list whose key starts with `keyPrefix`. */

@@ -86,10 +86,14 @@ export function setCurrentUser(user: User): void {
 
 /** Reloads the signed-in user's profile. On failure the stored profile stays in use. */
 export async function refreshCurrentUser(): Promise<void> {
-    const { token } = useSessionStore.getState();
+    const { token, user: previousUser } = useSessionStore.getState();
     if (token === null) return;
     const user = await fetchCurrentUser().catch(() => null);
-    if (user && useSessionStore.getState().token === token) storeCurrentUser(user);
+    const session = useSessionStore.getState();
+    if (!user || session.token !== token) return;
+    // The profile changed during the request, so the response may predate that change.
+    if (session.user !== previousUser) return refreshCurrentUser();
+    storeCurrentUser(user);
 }
 
 export function startSessionRefresh(): Unsubscribe {

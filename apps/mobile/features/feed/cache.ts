@@ -1,6 +1,7 @@
 import type { Comment, FeedTab, Post } from '@boxling/contract';
 import type { QueryKey } from '@tanstack/react-query';
 import { updatePages } from '@/lib/paged-cache';
+import { restartQuery } from '@/lib/query-cache';
 import { queryClient } from '@/lib/query-client';
 import { fetchPost } from './api';
 
@@ -35,9 +36,7 @@ export async function refreshPost(postId: string): Promise<void> {
 }
 
 export function refreshComments(postId: string): void {
-    const queryKey = QUERY_KEYS.forComments(postId);
-    // Invalidation alone would reuse a first request that is still in flight.
-    queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+    restartQuery(QUERY_KEYS.forComments(postId));
 }
 
 export function invalidateFeeds(): void {
@@ -64,12 +63,9 @@ export function removeCachedPostsOfAuthor(userId: string): void {
 
 /** The cache can hold a comment twice or on any page; `orderComments` corrects both. */
 export function addCachedComment(comment: Comment): void {
-    const queryKey = QUERY_KEYS.forComments(comment.postId);
-    updatePages<Comment>(queryKey, (comments, pageIndex) =>
+    updatePages<Comment>(QUERY_KEYS.forComments(comment.postId), (comments, pageIndex) =>
         pageIndex === 0 ? [...comments, comment] : comments
     );
-    // A response that is in flight may predate the comment.
-    if (queryClient.isFetching({ queryKey }) > 0) refreshComments(comment.postId);
     refreshPost(comment.postId);
 }
 

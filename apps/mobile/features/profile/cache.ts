@@ -1,6 +1,6 @@
 import type { Profile } from '@boxling/contract';
 import { updatePages } from '@/lib/paged-cache';
-import { queryClient } from '@/lib/query-client';
+import { updateQueries } from '@/lib/query-cache';
 
 /** The first element of each query key of this feature. */
 export const PROFILE_KEY = 'profile';
@@ -12,9 +12,6 @@ export function patchCachedProfile(userId: string, changes: Partial<Profile>): v
     const patchProfile = (profile: Profile): Profile =>
         profile.id === userId ? { ...profile, ...changes } : profile;
 
-    queryClient.setQueryData<Profile>(
-        [PROFILE_KEY, userId],
-        (profile) => profile && patchProfile(profile)
-    );
+    updateQueries([PROFILE_KEY, userId], patchProfile);
     updatePages<Profile>([PROFILE_LIST_KEY], (profiles) => profiles.map(patchProfile));
 }

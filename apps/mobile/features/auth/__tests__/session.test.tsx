@@ -1,7 +1,14 @@
 import { api } from '@/lib/api';
 import { setIsOnline } from '@/lib/connectivity';
 import { createFakeServices, fakeApi, replyWithError, TEST_USER } from '@/test';
-import { beginSession, onSignOut, restoreSession, setCurrentUser, signOut } from '../session';
+import {
+    beginSession,
+    onSignOut,
+    refreshCurrentUser,
+    restoreSession,
+    setCurrentUser,
+    signOut,
+} from '../session';
 import { useSessionStore } from '../store';
 
 const OTHER_USER = { ...TEST_USER, id: '00000000-0000-4000-8000-000000000002' };
@@ -53,4 +60,17 @@ test("another account's profile does not replace the current user", async () => 
     await startSession();
     setCurrentUser(OTHER_USER);
     expect(useSessionStore.getState().user).toEqual(TEST_USER);
+});
+
+test('a profile response does not overwrite a change made during its request', async () => {
+    await startSession();
+    const changedUser = { ...TEST_USER, followerCount: 2 };
+    fakeApi.onGet('/me').replyOnce(() => {
+        setCurrentUser(changedUser);
+        return [200, TEST_USER];
+    });
+
+    await refreshCurrentUser();
+
+    expect(useSessionStore.getState().user).toEqual(changedUser);
 });

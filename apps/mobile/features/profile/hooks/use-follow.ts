@@ -1,8 +1,9 @@
 import type { Profile } from '@boxling/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { showErrorToast } from '@/components/toast';
 import { refreshCurrentUser, useRequireSignIn, useSessionStore } from '@/features/auth';
 import { invalidateFeeds } from '@/features/feed';
+import { restartQuery } from '@/lib/query-cache';
 import { setFollowing } from '../api';
 import { PROFILE_KEY, patchCachedProfile } from '../cache';
 
@@ -10,16 +11,14 @@ type FollowControl = { isFollowing: boolean; toggleFollow: () => void };
 
 /** `isFollowing` shows a tap at once, and reverts when its request fails. */
 export function useFollow({ id, isFollowedByViewer }: Profile): FollowControl {
-    const queryClient = useQueryClient();
     const requireSignIn = useRequireSignIn();
     const mutation = useMutation({
         // Requests of one scope are sent in order, so the last tap decides.
         scope: { id: `follow ${id}` },
         mutationFn: (shouldFollow: boolean) => setFollowing(id, shouldFollow),
-        onSuccess: async (_result, shouldFollow) => {
-            await queryClient.cancelQueries({ queryKey: [PROFILE_KEY, id] });
+        onSuccess: (_result, shouldFollow) => {
             patchCachedProfile(id, { isFollowedByViewer: shouldFollow });
-            queryClient.invalidateQueries({ queryKey: [PROFILE_KEY, id] });
+            restartQuery([PROFILE_KEY, id]);
             invalidateFeeds();
             refreshCurrentUser();
         },

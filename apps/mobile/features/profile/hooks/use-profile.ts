@@ -1,6 +1,7 @@
 import type { Profile } from '@boxling/contract';
 import { useQuery } from '@tanstack/react-query';
 import { findListedEntry } from '@/lib/paged-cache';
+import { restartQuery } from '@/lib/query-cache';
 import { useSocketRoom } from '@/lib/use-socket';
 import { fetchProfile } from '../api';
 import { PROFILE_KEY, PROFILE_LIST_KEY } from '../cache';
@@ -14,7 +15,7 @@ export function useProfile(userId: string): ProfileQuery {
         queryFn: ({ signal }) => fetchProfile(userId, signal),
         staleTime: 0,
     });
-    useSocketRoom('profile', userId, refetch);
+    useSocketRoom('profile', userId, () => restartQuery([PROFILE_KEY, userId]));
     // As `initialData`, the copy would outlive a sign-out: a cache reset restores that value.
     const profile = data ?? findListedEntry<Profile>([PROFILE_LIST_KEY], userId);
     return { profile, error, refetch };
