@@ -136,6 +136,24 @@ test('two devices with wrong clocks converge on the latest edit of each item', {
     await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 });
 
+test('two devices converge on the latest edit when each clock is set back once', {
+    timeout: 60_000,
+}, async () => {
+    const property = fc.asyncProperty(
+        stepsArbitrary,
+        fc.tuple(fc.nat(30), fc.nat(30)),
+        async (steps, changeIndexes) => {
+            const { latestEdits, serverValues } = await runScenario(
+                steps,
+                (deviceIndex, stepIndex) =>
+                    stepIndex > changeIndexes[deviceIndex] ? -1000 * HOUR_MS : 0
+            );
+            expect(serverValues).toEqual(latestEdits);
+        }
+    );
+    await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+});
+
 test('two devices converge when their clocks are changed between any two steps', {
     timeout: 60_000,
 }, async () => {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CACHE_KEY_PREFIX, eraseKeys, type KeyValueStorage } from '@/lib/stored-table';
 import { rebaseEdit } from '../rules/conflicts';
+import { type ClockReading, createEditTime } from '../rules/edit-time';
 import {
     type AppliedEdit,
     applyOwnershipChange,
@@ -8,6 +9,7 @@ import {
     type OwnershipEdit,
     type OwnershipRecord,
     type OwnershipRecords,
+    type OwnershipValue,
     UNTRACKED,
 } from '../rules/ownership';
 import {
@@ -17,6 +19,7 @@ import {
     type RecordUpdate,
 } from './ownership-state';
 import { createOwnershipTable, decodeRecord } from './ownership-table';
+import { createServerClock, type ServerClock } from './server-clock';
 
 export type LocalOwnershipOptions = {
     userId: string;
@@ -28,6 +31,7 @@ export type LocalOwnershipOptions = {
 /** One account's records, in memory and in device storage. */
 export type LocalOwnership = {
     store: StoreApi<OwnershipState>;
+    clock: ServerClock;
     /** Resolves when device storage has been read; never rejects. */
     loaded: Promise<void>;
     /** Applies and queues `edits` synchronously; returns those that changed a value. */
@@ -49,15 +53,21 @@ function coalesceEdits(records: OwnershipRecords, edits: readonly OwnershipEdit[
     return Array.from(editsByItem.values()).filter((edit) => !isSameValue(edit.before, edit.after));
 }
 
-/** Returns `time`, or the millisecond after the replaced version if that is later. */
-function getEditTime(time: number, replaced: OwnershipRecord | undefined): number {
-    return Math.max(time, (replaced?.updatedAt ?? 0) + 1);
+function createPendingRecord(
+    itemId: string,
+    { status, quantity, note }: OwnershipValue,
+    reading: ClockReading,
+    replaced: OwnershipRecord | undefined
+): OwnershipRecord {
+    const editTime = createEditTime(reading, replaced);
+    return { itemId, status, quantity, note, ...editTime, syncState: 'pending', attempts: 0 };
 }
 
 export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwnership {
     const { userId, storage, getTime } = options;
     const store = createStore<OwnershipState>(() => INITIAL_OWNERSHIP_STATE);
     const table = createOwnershipTable(storage, userId, store.getState);
+    const clock = createServerClock(getTime);
     let isClosed = false;
     let isStorageReadable = true;
 
@@ -66,10 +76,17 @@ export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwner
         const { header, isIntact } = await table.load((rows) => {
             for (const row of rows) records.set(row[0], decodeRecord(row));
         });
+        let latestTime = header?.pulledAt ?? 0;
+        for (const { updatedAt } of records.values()) latestTime = Math.max(latestTime, updatedAt);
+        clock.resetTime(latestTime + 1);
+        // Edits made while loading could use neither the stored record nor the stored offset.
+        const reading = clock.readTime(header?.clockOffsetMs ?? 0);
         for (const [itemId, edit] of store.getState().queue) {
             const stored = records.get(itemId);
-            const updatedAt = getEditTime(edit.updatedAt + (header?.clockOffsetMs ?? 0), stored);
-            records.set(itemId, { ...rebaseEdit(edit, stored), updatedAt });
+            records.set(
+                itemId,
+                createPendingRecord(itemId, rebaseEdit(edit, stored), reading, stored)
+            );
         }
         store.setState({
             ...applyRecordUpdates(store.getState(), Array.from(records)),
@@ -112,13 +129,13 @@ export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwner
 
     function applyEdits(edits: readonly OwnershipEdit[]): AppliedEdit[] {
         const { records, clockOffsetMs } = store.getState();
-        const serverTime = getTime() + clockOffsetMs;
+        const reading = clock.readTime(clockOffsetMs);
         const appliedEdits = coalesceEdits(records, edits);
         commitUpdates(
-            appliedEdits.map(({ itemId, after }): RecordUpdate => {
-                const updatedAt = getEditTime(serverTime, records.get(itemId));
-                return [itemId, { itemId, ...after, updatedAt, syncState: 'pending', attempts: 0 }];
-            })
+            appliedEdits.map(({ itemId, after }) => [
+                itemId,
+                createPendingRecord(itemId, after, reading, records.get(itemId)),
+            ])
         );
         return appliedEdits;
     }
@@ -129,6 +146,7 @@ export function createLocalOwnership(options: LocalOwnershipOptions): LocalOwner
 
     return {
         store,
+        clock,
         loaded,
         applyEdits,
         commitUpdates,

@@ -60,6 +60,13 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
             .slice(0, LIMITS.ownershipBatchSize);
     }
 
+    /** A pull corrects the edits made before the first pull or with a clock that was set back. */
+    function needsPullFirst(batch: readonly OwnershipRecord[]): boolean {
+        return (
+            !store.getState().hasPulled || batch.some(({ deviceTime }) => deviceTime !== undefined)
+        );
+    }
+
     function commitOutcomes(outcomes: readonly PushOutcome[]): void {
         const updates = computePushUpdates(store.getState().records, outcomes);
         backoff.delayRecords(
@@ -84,9 +91,8 @@ export function createOwnershipClient(options: OwnershipClientOptions): Ownershi
             const batch = getNextBatch();
             if (batch.length === 0) return;
             try {
-                // Edits made before the first pull are rebased by it, so it must come first.
-                if (store.getState().hasPulled) commitOutcomes(await sendRecords(transport, batch));
-                else await pullChanges();
+                if (needsPullFirst(batch)) await pullChanges();
+                else commitOutcomes(await sendRecords(transport, batch));
             } catch (error) {
                 if (!canSend() || isSessionError(error)) return;
                 commitOutcomes(batch.map((sent) => ({ sent, httpStatus: getHttpStatus(error) })));

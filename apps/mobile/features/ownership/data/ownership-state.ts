@@ -8,6 +8,8 @@ export type OwnershipState = {
     cursor: string | null;
     /** Server time minus device time. */
     clockOffsetMs: number;
+    /** The server's time at the last pull, in epoch milliseconds. */
+    pulledAt: number;
     /** True once the device has downloaded the account's collection. */
     hasPulled: boolean;
     hasPullError: boolean;
@@ -24,6 +26,7 @@ export const INITIAL_OWNERSHIP_STATE: OwnershipState = {
     queue: new Map(),
     cursor: null,
     clockOffsetMs: 0,
+    pulledAt: 0,
     hasPulled: false,
     hasPullError: false,
     isLoaded: false,

@@ -9,6 +9,7 @@ const FORMAT_VERSION = 1;
 const headerSchema = z.object({
     cursor: z.string().nullable(),
     clockOffsetMs: z.number(),
+    pulledAt: z.number().default(0),
     hasPulled: z.boolean(),
 });
 type OwnershipHeader = z.infer<typeof headerSchema>;
@@ -22,17 +23,20 @@ const rowSchema = z.tuple([
     z.number(),
     z.enum(['pending', 'synced', 'failed']),
     z.number(),
+    z.number().optional(),
 ]);
 type OwnershipRow = z.infer<typeof rowSchema>;
 
 function encodeRecord(record: OwnershipRecord): OwnershipRow {
     const { itemId, status, quantity, note, updatedAt, syncState, attempts } = record;
-    return [itemId, status, quantity, note, updatedAt, syncState, attempts];
+    const row: OwnershipRow = [itemId, status, quantity, note, updatedAt, syncState, attempts];
+    if (record.deviceTime !== undefined) row.push(record.deviceTime);
+    return row;
 }
 
 export function decodeRecord(row: OwnershipRow): OwnershipRecord {
-    const [itemId, status, quantity, note, updatedAt, syncState, attempts] = row;
-    return { itemId, status, quantity, note, updatedAt, syncState, attempts };
+    const [itemId, status, quantity, note, updatedAt, syncState, attempts, deviceTime] = row;
+    return { itemId, status, quantity, note, updatedAt, deviceTime, syncState, attempts };
 }
 
 export function createOwnershipTable(
@@ -47,8 +51,8 @@ export function createOwnershipTable(
         headerSchema,
         rowSchema,
         getHeader() {
-            const { cursor, clockOffsetMs, hasPulled } = getState();
-            return { cursor, clockOffsetMs, hasPulled };
+            const { cursor, clockOffsetMs, pulledAt, hasPulled } = getState();
+            return { cursor, clockOffsetMs, pulledAt, hasPulled };
         },
         getRow(itemId) {
             const record = getState().records.get(itemId);

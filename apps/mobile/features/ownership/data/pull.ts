@@ -1,12 +1,10 @@
 import { createSyncedRecord, rebaseEdit, resolveConflict } from '../rules/conflicts';
+import { type ClockMeasurement, correctEditTime } from '../rules/edit-time';
 import type { OwnershipRecord } from '../rules/ownership';
 import { resetAttempts } from '../rules/retry';
 import type { LocalOwnership } from './local-ownership';
 import type { OwnershipState } from './ownership-state';
 import type { OwnershipTransport } from './transport';
-
-/** A smaller difference between two clock offsets can be network latency. */
-const MIN_CLOCK_CHANGE_MS = 30_000;
 
 type Download = {
     records: ReadonlyMap<string, OwnershipRecord>;
@@ -24,9 +22,9 @@ async function downloadRecords(
     let cursor = startCursor;
     let isReset = false;
     for (;;) {
-        const requestTime = getTime();
+        const requestTime = performance.now();
         const page = await transport.fetchPage(cursor);
-        const midpointTime = Math.round((requestTime + getTime()) / 2);
+        const midpointTime = Math.round(getTime() - (performance.now() - requestTime) / 2);
         for (const entry of page.data) records.set(entry.itemId, createSyncedRecord(entry));
         isReset ||= page.isReset;
         if (page.nextCursor === null) {
@@ -41,20 +39,21 @@ async function downloadRecords(
 function correctQueue(
     state: OwnershipState,
     download: Download,
-    serverTime: number
+    measurement: ClockMeasurement
 ): Map<string, OwnershipRecord> {
-    const clockChangeMs = state.clockOffsetMs - download.clockOffsetMs;
     const corrected = new Map<string, OwnershipRecord>();
     for (const [itemId, record] of state.queue) {
-        if (!state.hasPulled) {
-            const updatedAt = Math.min(record.updatedAt + download.clockOffsetMs, serverTime);
+        if (state.hasPulled) {
+            const updatedAt = correctEditTime(record, measurement);
+            if (updatedAt === record.updatedAt && record.deviceTime === undefined) continue;
+            corrected.set(itemId, { ...record, updatedAt, deviceTime: undefined });
+        } else {
+            const { clockOffsetMs, serverTime } = measurement;
             corrected.set(itemId, {
                 ...rebaseEdit(record, download.records.get(itemId)),
-                updatedAt,
+                updatedAt: Math.min(record.updatedAt + clockOffsetMs, serverTime),
+                deviceTime: undefined,
             });
-        } else if (record.updatedAt > serverTime && clockChangeMs >= MIN_CLOCK_CHANGE_MS) {
-            // The device's clock was set forward before this edit was made.
-            corrected.set(itemId, { ...record, updatedAt: record.updatedAt - clockChangeMs });
         }
     }
     return corrected;
@@ -78,7 +77,16 @@ export async function pullRecords(
     const download = await downloadRecords(transport, local.store.getState().cursor, getTime);
     const { cursor, clockOffsetMs } = download;
     const state = local.store.getState();
-    const updates = correctQueue(state, download, getTime() + clockOffsetMs);
+    const { deviceTime, steadySinceTime } = local.clock.readTime(state.clockOffsetMs);
+    const serverTime = deviceTime + clockOffsetMs;
+    const updates = correctQueue(state, download, {
+        previousServerTime: state.pulledAt,
+        serverTime,
+        previousClockOffsetMs: state.clockOffsetMs,
+        clockOffsetMs,
+        steadySinceTime,
+    });
+    local.clock.resetTime(serverTime);
     for (const record of findLostRecords(state, download)) {
         updates.set(record.itemId, resetAttempts(record));
     }
@@ -87,5 +95,10 @@ export async function pullRecords(
         const resolved = resolveConflict(current, remote);
         if (resolved !== current) updates.set(itemId, resolved);
     }
-    local.commitUpdates(Array.from(updates), { cursor, clockOffsetMs, hasPulled: true });
+    local.commitUpdates(Array.from(updates), {
+        cursor,
+        clockOffsetMs,
+        pulledAt: serverTime,
+        hasPulled: true,
+    });
 }

@@ -10,6 +10,11 @@ export type OwnershipRecord = OwnershipValue & {
     itemId: string;
     /** Epoch milliseconds on the server's clock. */
     updatedAt: number;
+    /**
+     * The device's time of an edit made while its clock was set back. `updatedAt` is then only a
+     * lower bound, until the next pull corrects it.
+     */
+    deviceTime?: number;
     syncState: SyncState;
     /** Failed attempts to send this version. */
     attempts: number;
