@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@boxling/contract';
 
 /** A server error code, or the reason why no response arrived. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled';
+type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled';
 
 export class ApiError extends Error {
     readonly code: ApiErrorCode;

@@ -8,11 +8,13 @@ import { queryClient } from './query-client';
 export function updateQueries<Data>(keyPrefix: QueryKey, update: (data: Data) => Data): void {
     for (const query of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
         function applyUpdate(): void {
-            const { isInvalidated, dataUpdatedAt } = query.state;
+            const { isInvalidated, dataUpdatedAt, error, status } = query.state;
             queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), {
                 // A local edit must not make stale data count as fresh.
                 updatedAt: isInvalidated ? 0 : dataUpdatedAt,
             });
+            // `setQueryData` clears the error, which would remove the Retry button of a failed page.
+            if (error) query.setState({ error, status });
         }
 
         applyUpdate();

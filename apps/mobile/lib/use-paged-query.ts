@@ -1,6 +1,8 @@
 import type { Page } from '@boxling/contract';
 import {
+    CancelledError,
     type InfiniteData,
+    infiniteQueryOptions,
     type QueryKey,
     useInfiniteQuery,
     useMutation,
@@ -42,25 +44,31 @@ export function usePagedQuery<Entry>({
 }: PagedQueryOptions): PagedQuery<Entry> {
     const queryClient = useQueryClient();
 
-    async function fetchPage(cursor: string | null, signal?: AbortSignal): Promise<Page<Entry>> {
-        return (await api.get<Page<Entry>>(url, { params: { ...params, cursor }, signal })).data;
-    }
-
+    const options = infiniteQueryOptions<
+        Page<Entry>,
+        Error,
+        PagedData<Entry>,
+        QueryKey,
+        string | null
+    >({
+        queryKey,
+        queryFn: async ({ pageParam: cursor, signal }) =>
+            (await api.get<Page<Entry>>(url, { params: { ...params, cursor }, signal })).data,
+        initialPageParam: null,
+        getNextPageParam: (page) => page.nextCursor,
+    });
     const { data, status, error, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
-        useInfiniteQuery<Page<Entry>, Error, PagedData<Entry>, QueryKey, string | null>({
-            queryKey,
-            queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-            initialPageParam: null,
-            getNextPageParam: (page) => page.nextCursor,
-        });
+        useInfiniteQuery(options);
 
     const refreshMutation = useMutation({
-        mutationFn: async () => {
-            const page = await fetchPage(null);
-            await queryClient.cancelQueries({ queryKey, exact: true });
-            queryClient.setQueryData(queryKey, { pages: [page], pageParams: [null] });
+        // The query makes the request, so that a cache update or reset applies to it too.
+        mutationFn: () => {
+            queryClient.cancelQueries({ queryKey, exact: true });
+            return queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 });
         },
-        onError: showErrorToast,
+        onError: (refreshError) => {
+            if (!(refreshError instanceof CancelledError)) showErrorToast(refreshError);
+        },
     });
 
     const entries = useMemo(() => data?.pages.flatMap((page) => page.data) ?? [], [data]);
@@ -69,11 +77,11 @@ export function usePagedQuery<Entry>({
 
     async function loadMore(): Promise<void> {
         if (nextPageStatus !== 'available') return;
-        // A call during a refetch of the loaded pages only waits for that refetch.
         const result = await fetchNextPage({ cancelRefetch: false });
-        if (result.data?.pages.length === data?.pages.length && !result.isFetchNextPageError) {
-            fetchNextPage({ cancelRefetch: false });
-        }
+        // A refetch of the loaded pages replaces the request, and `onEndReached` does not repeat it.
+        const isReplaced =
+            result.data?.pages.length === data?.pages.length && !result.isFetchNextPageError;
+        if (isReplaced && result.hasNextPage) await loadMore();
     }
 
     return {

@@ -10,7 +10,7 @@ import { fetchCurrentUser, revokeToken } from './api';
 import { type SessionState, useSessionStore } from './store';
 import { deleteStoredAccount, readStoredAccount, writeStoredAccount } from './stored-account';
 
-export type SignOutEvent = {
+type SignOutEvent = {
     userId: string;
     /** `replaced`: the session had expired, and another account is now signing in. */
     reason: 'requested' | 'replaced';

@@ -28,11 +28,9 @@ export async function loadPost(postId: string, signal: AbortSignal): Promise<Pos
 export async function refreshPost(postId: string): Promise<void> {
     const queryKey = QUERY_KEYS.forPost(postId);
     await queryClient.cancelQueries({ queryKey });
-    await queryClient.prefetchQuery({
-        queryKey,
-        queryFn: ({ signal }) => loadPost(postId, signal),
-        staleTime: 0,
-    });
+    await queryClient
+        .query({ queryKey, queryFn: ({ signal }) => loadPost(postId, signal), staleTime: 0 })
+        .catch(() => undefined);
 }
 
 export function refreshComments(postId: string): void {

@@ -13,7 +13,7 @@ function startRequest() {
     const response = new Promise((resolve) => {
         resolveResponse = resolve;
     });
-    const request = queryClient.prefetchQuery({
+    const request = queryClient.query({
         queryKey: QUERY_KEY,
         queryFn: () => response,
         staleTime: 0,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, renderScreen, replyWithError } from '@/test';
+import { fakeApi, holdResponse, renderScreen, replyWithError } from '@/test';
 import { SignInScreen } from '../screens/sign-in-screen';
 
 async function submitEmail() {
@@ -20,18 +20,12 @@ test.each([
 });
 
 test('the return key requests no second code while a request is in flight', async () => {
-    let sendResponse = (_response: [number]) => {};
-    fakeApi.onPost('/auth/code').reply(
-        () =>
-            new Promise((resolve) => {
-                sendResponse = resolve;
-            })
-    );
+    const sendResponse = holdResponse(fakeApi.onPost('/auth/code'));
     await submitEmail();
     await waitFor(() => expect(fakeApi.history.post).toHaveLength(1));
 
     fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing');
-    sendResponse([204]);
+    await sendResponse(204);
 
     await screen.findByText('Check your inbox');
     expect(fakeApi.history.post).toHaveLength(1);

@@ -16,7 +16,7 @@ export const useDraftStore = create<Draft>()(
     })
 );
 
-export type Publication =
+type Publication =
     | { status: 'idle' }
     /** `progress` is the uploaded fraction of the photos, from 0 to 1. */
     | { status: 'running'; progress: number }

@@ -16,7 +16,7 @@ export type Draft = {
     tags: PostTag[];
 };
 
-export type DraftError = 'noPhoto' | 'textTooLong';
+type DraftError = 'noPhoto' | 'textTooLong';
 
 /** Tags alone do not count: the screen that opens the composer often supplies them. */
 export function hasDraftContent({ text, photos }: Draft): boolean {
