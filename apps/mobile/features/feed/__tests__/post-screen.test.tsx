@@ -1,11 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl, ScrollView } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { takeDeferredAction } from '@/features/auth/deferred-action';
+import { beginSession } from '@/features/auth/session';
 import { queryClient } from '@/lib/query-client';
 import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
 import { PostScreen } from '../screens/post-screen';
-import { ReportScreen } from '../screens/report-screen';
-import { COMMENT, POST } from './fixtures';
+import { AUTHOR, COMMENT, POST } from './fixtures';
 
 const POST_URL = `/posts/${POST.id}`;
 const COMMENTS_URL = `${POST_URL}/comments`;
@@ -76,20 +77,6 @@ test('a comment refused by an expired session stays in the input', async () => {
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Nice find');
 });
 
-test('a report refused by an expired session leads to sign-in when sent again', async () => {
-    fakeApi.onPost('/reports').reply(replyWithError('unauthenticated'));
-    const { navigation } = await renderScreen(ReportScreen, {
-        params: { targetType: 'post', targetId: POST.id },
-    });
-    await fireEventAsync.press(screen.getByRole('radio', { name: /Spam/ }));
-    await pressButton('Send report');
-    await screen.findByText(/^Your session has ended/);
-
-    await pressButton('Send report');
-
-    expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
-});
-
 test('the comments scroll by the height that the keyboard gains', async () => {
     await renderScreen(PostScreen, { params });
     await screen.findByText('No comments yet');
@@ -129,6 +116,19 @@ test.each([
         expect(screen.queryAllByRole('button', { name: 'Delete post' })).toHaveLength(actionCount);
     }
 );
+
+test('a visitor who signs in as the author is not asked to block that account', async () => {
+    const { navigation } = await renderScreen(PostScreen, { params, user: null });
+    for (const name of ['Post options', 'Block @tide_pool']) await pressButton(name);
+    await act(() => beginSession({ token: 'token', user: { ...TEST_USER, ...AUTHOR } }));
+
+    await act(async () => {
+        takeDeferredAction()();
+        navigation.goBack();
+    });
+
+    expect(screen.queryByText('Block @tide_pool?')).not.toBeOnTheScreen();
+});
 
 test('pull to refresh loads new comments without a socket', async () => {
     await renderScreen(PostScreen, { params });

@@ -1,7 +1,7 @@
 import type { Author } from '@boxling/contract';
 import { confirmAction } from '@/components/action-sheet';
 import { showErrorToast, showToast } from '@/components/toast';
-import { refreshCurrentUser, useRequireSignIn } from '@/features/auth';
+import { refreshCurrentUser, useRequireSignIn, useSessionStore } from '@/features/auth';
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
 import { blockUser } from '../api';
@@ -10,6 +10,8 @@ import { removeCachedPostsOfAuthor } from '../cache';
 type Collector = Pick<Author, 'id' | 'handle'>;
 
 async function confirmBlock({ id, handle }: Collector, onBlocked?: () => void): Promise<void> {
+    // A visitor can turn out to be this collector.
+    if (useSessionStore.getState().user?.id === id) return;
     const isConfirmed = await confirmAction({
         title: i18n.t('feed:block.title', { handle }),
         message: i18n.t('feed:block.message'),

@@ -23,6 +23,7 @@ import { Text } from '@/components/text';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useRequireSignIn } from '@/features/auth';
+import { useCloseScreen } from '@/lib/use-close-screen';
 import { createReport } from '../api';
 
 const CHOICES = [...REPORT_REASON_CODES, 'other'] as const;
@@ -31,6 +32,7 @@ type Choice = (typeof CHOICES)[number];
 export function ReportScreen({ route }: StaticScreenProps<ReportTarget>): ReactElement {
     const { t } = useTranslation('feed');
     const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const requireSignIn = useRequireSignIn();
     const target = route.params;
     const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
@@ -45,12 +47,12 @@ export function ReportScreen({ route }: StaticScreenProps<ReportTarget>): ReactE
     });
 
     function sendReport(reason: string): void {
-        requireSignIn(() => mutate({ ...target, reason }, { onSuccess: closeScreen }));
+        requireSignIn(() => mutate({ ...target, reason }, { onSuccess: finishReport }));
     }
 
-    function closeScreen(): void {
+    function finishReport(): void {
         releaseGuard();
-        navigation.goBack();
+        closeScreen();
         showToast(t('report.sent'), { icon: 'checkmark-circle' });
     }
 

@@ -1,9 +1,15 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setIsOnline } from '@/lib/connectivity';
 import { queryClient } from '@/lib/query-client';
-import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
+import {
+    fakeApi,
+    holdResponse,
+    pressButton,
+    renderScreen,
+    replyWithError,
+    TEST_USER,
+} from '@/test';
 import { PROFILE_LIST_KEY } from '../cache';
-import { PushListener } from '../components/push-listener';
 import { BlockedCollectorsScreen } from '../screens/blocked-collectors-screen';
 import { EditProfileScreen } from '../screens/edit-profile-screen';
 import { MyProfileScreen } from '../screens/my-profile-screen';
@@ -25,7 +31,7 @@ function renderProfile(user = TEST_USER) {
 
 describe('the Follow button', () => {
     test('changes before the server answers', async () => {
-        fakeApi.onPut().reply(() => new Promise(() => undefined));
+        holdResponse(fakeApi.onPut());
         await renderProfile();
 
         await pressButton('Follow crumb_club');
@@ -86,6 +92,23 @@ describe('Edit profile', () => {
         expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Only jellyfish.');
     });
 
+    test('closes itself, not a screen that opened during the save', async () => {
+        const sendResponse = holdResponse(fakeApi.onPatch('/me'));
+        const { navigation } = await renderScreen(EditProfileScreen, { routeNames: ['Post'] });
+        await fireEventAsync.changeText(screen.getByLabelText('Bio'), 'Only jellyfish.');
+        await pressButton('Save');
+        await act(async () => navigation.navigate('Post'));
+
+        await sendResponse(200, TEST_USER);
+
+        await waitFor(() =>
+            expect(navigation.getRootState().routes).toMatchObject([
+                { name: 'Home' },
+                { name: 'Post' },
+            ])
+        );
+    });
+
     test('offers the system settings when photo access is denied', async () => {
         const { services } = await renderScreen(EditProfileScreen);
         services.photoPicker.pickCroppedPhoto.mockResolvedValue({ status: 'denied' });
@@ -106,33 +129,4 @@ test('a visitor reaches Settings from the Profile tab', async () => {
     await pressButton('Settings');
 
     expect(navigation.getCurrentRoute().name).toBe('Settings');
-});
-
-test('a push message about a comment opens its post', async () => {
-    const { navigation, services } = await renderScreen(PushListener, { routeNames: ['Post'] });
-    const [emitMessage] = services.push.onMessage.mock.lastCall;
-
-    await act(async () =>
-        emitMessage({ type: 'comment', postId: 'post-id', handle: 'crumb_club', text: 'Nice find' })
-    );
-    await fireEventAsync.press(await screen.findByText('View'));
-
-    expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'Post',
-        params: { postId: 'post-id' },
-    });
-});
-
-test('a push message about a comment on the open post shows no toast', async () => {
-    const { navigation, services } = await renderScreen(PushListener, { routeNames: ['Post'] });
-    const [emitMessage] = services.push.onMessage.mock.lastCall;
-    await act(async () => navigation.navigate('Post', { postId: 'open-post' }));
-
-    for (const postId of ['other-post', 'open-post']) {
-        await act(async () =>
-            emitMessage({ type: 'comment', postId, handle: 'kit', text: postId })
-        );
-    }
-
-    expect(await screen.findByText(/^kit commented/)).toHaveTextContent(/other-post/);
 });

@@ -1,6 +1,5 @@
 import { LIMITS, profileTextSchema, type User } from '@boxling/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +12,13 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useRequireSignIn, useSessionStore } from '@/features/auth';
+import { useCloseScreen } from '@/lib/use-close-screen';
 import { type AvatarChange, useUpdateProfile } from '../hooks/use-update-profile';
 import { AvatarPicker } from './avatar-picker';
 
 export function ProfileForm({ user }: { user: User }): ReactElement {
     const { t } = useTranslation(['profile', 'common']);
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const requireSignIn = useRequireSignIn();
     const update = useUpdateProfile();
     const [avatar, setAvatar] = useState<AvatarChange>(undefined);
@@ -31,7 +31,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
 
     function closeForm(): void {
         releaseGuard();
-        navigation.goBack();
+        closeScreen();
     }
 
     const saveProfile = handleSubmit((text) => {
