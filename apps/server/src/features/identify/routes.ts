@@ -4,13 +4,14 @@ import { readUploadedFile } from '../../http/multipart';
 import type { App } from '../../http/types';
 import { decodeImage } from '../media/encode-image';
 import { createMatcher } from './matcher';
-import { getIdentifyStatus } from './repository';
+import { createStatusCache } from './status-cache';
 
 /** A crop of up to four times the app's side is scaled down; decoding a larger one is refused. */
 const CROP_LIMITS = { side: LIMITS.cropSidePixels, sourcePixels: (4 * LIMITS.cropSidePixels) ** 2 };
 
 export function registerIdentifyRoutes(app: App, { database }: Dependencies): void {
     const matcher = createMatcher(database);
+    const getCachedStatus = createStatusCache(database);
     app.addHook('onClose', () => matcher.close());
 
     app.post(
@@ -41,7 +42,7 @@ export function registerIdentifyRoutes(app: App, { database }: Dependencies): vo
             },
         },
         async (request) => {
-            const status = await getIdentifyStatus(database);
+            const status = await getCachedStatus();
             // The app asks when Identify opens, so the network loads while the photo is taken.
             if (status.indexedImageCount > 0) {
                 matcher

@@ -10,6 +10,7 @@ import {
     items,
     media,
 } from '../../../database/schema';
+import { editCatalogue } from '../../catalogue/edit-catalogue';
 import { storeImage } from '../../media/service';
 import { EMBEDDING_VERSION } from '../embedding';
 import { findShortlist } from '../shortlist';
@@ -24,8 +25,11 @@ beforeEach(async () => {
     for (const table of [items, media, indexedVersions]) await server.database.delete(table);
 });
 
-function addItems(itemCount) {
-    return createSeries(server, { itemCount, images: Array(itemCount).fill(image) });
+/** Adds a series, and raises the catalogue version as every edit does. */
+async function addItems(itemCount) {
+    const series = await createSeries(server, { itemCount, images: Array(itemCount).fill(image) });
+    await editCatalogue(server.database, async (edit) => edit.markSeries(series));
+    return series;
 }
 
 async function addIndexedItems(itemCount) {
@@ -83,6 +87,24 @@ describe('readiness', () => {
             indexedImageCount: 1,
             totalImageCount: 3,
         });
+    });
+
+    test('the status of a complete index follows the next catalogue edit', async () => {
+        await addIndexedItems(1);
+        await getStatus();
+
+        await addItems(2);
+
+        expect((await getStatus()).totalImageCount).toBe(3);
+    });
+
+    test('the status follows the indexing between two catalogue edits', async () => {
+        await addItems(2);
+        await getStatus();
+
+        await runIndexing(server, pool);
+
+        expect((await getStatus()).indexedImageCount).toBe(2);
     });
 
     test('an image that fails does not keep the catalogue from being ready', async () => {
