@@ -63,7 +63,7 @@ export async function deleteFollows(
         .where(
             and(isAnyOf(follows.followerId, followerIds), isAnyOf(follows.followeeId, followeeIds))
         )
-        .returning();
+        .returning({ followerId: follows.followerId, followeeId: follows.followeeId });
     if (rows.length === 0) return 0;
     const formerFollowerIds = [...new Set(rows.map(({ followerId }) => followerId))];
     const formerFolloweeIds = [...new Set(rows.map(({ followeeId }) => followeeId))];

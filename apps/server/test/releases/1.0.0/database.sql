@@ -267,7 +267,8 @@ CREATE TABLE public.users (
     is_posting_suspended boolean DEFAULT false NOT NULL,
     created_at timestamp(3) with time zone DEFAULT now() NOT NULL,
     CONSTRAINT users_handle_format CHECK ((handle ~ '^[a-z0-9_]{3,20}$'::text))
-);
+)
+WITH (fillfactor='90');
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 ALTER TABLE ONLY public.catalogue_changes ALTER COLUMN version SET DEFAULT nextval('public.catalogue_changes_version_seq'::regclass);
 ALTER TABLE ONLY public.comments ALTER COLUMN sequence SET DEFAULT nextval('public.comments_sequence_seq'::regclass);
@@ -275,6 +276,7 @@ ALTER TABLE ONLY public.ownership ALTER COLUMN version SET DEFAULT nextval('publ
 ALTER TABLE ONLY public.posts ALTER COLUMN sequence SET DEFAULT nextval('public.posts_sequence_seq'::regclass);
 ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextval('public.socket_io_attachments_id_seq'::regclass);
 INSERT INTO drizzle.__drizzle_migrations VALUES (1, '0e9c68a85984d352d284b7149cd6a81b8090f5ba5609dcff54d8d6e06cc34c70', 1799618021970);
+INSERT INTO drizzle.__drizzle_migrations VALUES (2, '81a34a07e975c143f7f6b0f3d82b70d010f3cfb8982c9f2c46d4d3d279e8c665', 1799628776718);
 INSERT INTO public.blocks VALUES ('a003755a-ec2b-4860-8014-a647104c6cfc', '4b85679a-41a1-4a09-bc2c-6c2a352b10f5', '2027-01-10 21:53:51.327+00');
 INSERT INTO public.brands VALUES ('br_1', 'Glubbo', 'glubbo', 'Glubbo', '906cecaf-4e25-41a1-ada7-c34c889ea783', 2, false);
 INSERT INTO public.catalogue_changes VALUES ('br_1', 'brand', 4);
@@ -363,7 +365,7 @@ INSERT INTO public.users VALUES ('d6a4fafa-e86a-4c4e-ae10-0b822a0151f5', 'morgan
 INSERT INTO public.users VALUES ('e8c713bc-9f73-452e-9d2c-7da0b58f1970', 'bob@example.com', 'bob', 'bob', NULL, '', 'collector', 0, 1, 0, false, false, '2027-01-10 21:53:50.486+00');
 INSERT INTO public.users VALUES ('4b85679a-41a1-4a09-bc2c-6c2a352b10f5', 'carol@example.com', 'carol', 'carol', NULL, '', 'collector', 0, 0, 0, false, true, '2027-01-10 21:53:50.545+00');
 INSERT INTO public.users VALUES ('a003755a-ec2b-4860-8014-a647104c6cfc', 'alice@example.com', 'alice', 'Alice', 'c319c47f-33d1-4df5-8727-a308c03ad7f0', 'Collects jellyfish', 'collector', 1, 0, 3, true, false, '2027-01-10 21:53:50.433+00');
-SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
+SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 SELECT pg_catalog.setval('public.brand_id_sequence', 1, true);
 SELECT pg_catalog.setval('public.catalogue_changes_version_seq', 19, true);
 SELECT pg_catalog.setval('public.comments_sequence_seq', 3, true);
