@@ -50,9 +50,10 @@ export function writeOwnership(
         }
 
         const finalRecords = [...records.values()];
+        const storedRecordSet = new Set(storedRecords);
         await saveRecords(
             transaction,
-            finalRecords.filter((record) => !storedRecords.includes(record))
+            finalRecords.filter((record) => !storedRecordSet.has(record))
         );
         await addToOwnedCount(
             transaction,
