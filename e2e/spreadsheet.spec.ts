@@ -17,6 +17,8 @@ import {
 import { createModerator, createSeries } from './support/moderation-pages';
 import { chooseSpreadsheet, openImport, previewSpreadsheet } from './support/spreadsheet-pages';
 
+const MISSPELT_CSV = 'Set;Name\ndeep sea;moon jely';
+
 /** Returns the account's owned and wanted items on the server, by item id. */
 async function fetchCollection(account: Account) {
     const records = await listAll<Ownership>(account.api, '/me/ownership');
@@ -73,9 +75,7 @@ test('an export has one row for two figures that were merged', async ({ page }) 
     expect(file.bytes.toString().match(/it_\d+/g)).toEqual([items[1].id]);
 });
 
-test('the preview sorts rows by outcome, and an uncertain row waits for a choice', async ({
-    page,
-}) => {
+test('the preview sorts rows by outcome', async ({ page }) => {
     await openApp(page, await createAccount());
     await openSettings(page);
     await previewSpreadsheet(
@@ -86,18 +86,39 @@ test('the preview sorts rows by outcome, and an uncertain row waits for a choice
 
     await page.getByRole('tab', { name: 'Unmatched: 1' }).click();
     await expect(page.getByText('Kraken · deep sea')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
 
     await page.getByRole('tab', { name: 'To choose: 1' }).click();
+    await expect(page.getByText('moon jely · deep sea')).toBeVisible();
+});
+
+test('an uncertain row is imported only once its figure is chosen', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await previewSpreadsheet(page, MISSPELT_CSV);
+    await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+
     await page.getByRole('button', { name: 'moon jely' }).click();
     await page.getByRole('radio', { name: 'Moon Jelly' }).click();
-    await expect(page.getByRole('button', { name: 'Import 2 figures' })).toBeVisible();
+
+    await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
+});
+
+test('a row that is left out no longer waits for a choice', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await previewSpreadsheet(page, MISSPELT_CSV);
+
+    await page.getByRole('button', { name: 'moon jely' }).click();
+    await page.getByRole('button', { name: 'Leave this row out' }).click();
+
+    await expect(page.getByRole('button', { name: 'moon jely' })).toContainText('Left out');
+    await expect(page.getByRole('tab', { name: 'To choose: 0' })).toBeVisible();
 });
 
 test('a chosen figure is kept after a return to the columns', async ({ page }) => {
     await openApp(page, await createAccount());
     await openSettings(page);
-    await previewSpreadsheet(page, 'Set;Name\ndeep sea;moon jely');
+    await previewSpreadsheet(page, MISSPELT_CSV);
     await page.getByRole('button', { name: 'moon jely' }).click();
     await page.getByRole('radio', { name: 'Moon Jelly' }).click();
 
@@ -107,41 +128,67 @@ test('a chosen figure is kept after a return to the columns', async ({ page }) =
     await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
 });
 
-test('an import applies on confirmation, and Undo restores the collection', async ({ page }) => {
-    const account = await createAccount();
-    const { items } = await findSeries('Deep Sea');
-    await markItems(
-        account,
-        items.filter(({ name }) => name === 'Moon Jelly'),
-        'owned',
-        { quantity: 3 }
-    );
-    const initialCollection = await fetchCollection(account);
-    await openApp(page, account);
-    await openSettings(page);
-    await previewSpreadsheet(page, 'Series,Figure,Qty\nDeep Sea,Moon Jelly,0\nDeep Sea,Octo Cap,2');
-    await expect(page.getByRole('tab', { name: 'Changed: 1' })).toBeVisible();
-    expect(await fetchCollection(account)).toEqual(initialCollection);
+test.describe('an import into a collection', () => {
+    let account: Account;
+    const ownedJellies = { status: 'owned', quantity: 3, note: '' };
+    const importedCaps = { status: 'owned', quantity: 2, note: '' };
 
-    await page.getByRole('button', { name: 'Import 2 figures' }).click();
-    await expect
-        .poll(async () => Object.values(await fetchCollection(account)))
-        .toEqual([{ status: 'owned', quantity: 2, note: '' }]);
+    async function fetchValues() {
+        return Object.values(await fetchCollection(account));
+    }
 
-    await page.getByRole('button', { name: 'Undo' }).click();
-    await expect.poll(() => fetchCollection(account)).toEqual(initialCollection);
+    test.beforeEach(async ({ page }) => {
+        account = await createAccount();
+        const { items } = await findSeries('Deep Sea');
+        const jellies = items.filter(({ name }) => name === 'Moon Jelly');
+        await markItems(account, jellies, 'owned', { quantity: 3 });
+        await openApp(page, account);
+        await openSettings(page);
+        await previewSpreadsheet(
+            page,
+            'Series,Figure,Qty\nDeep Sea,Moon Jelly,0\nDeep Sea,Octo Cap,2'
+        );
+        await page.getByRole('tab', { name: 'Changed: 1' }).waitFor();
+    });
+
+    test('applies only on confirmation', async ({ page }) => {
+        expect(await fetchValues()).toEqual([ownedJellies]);
+
+        await page.getByRole('button', { name: 'Import 2 figures' }).click();
+
+        await expect.poll(fetchValues).toEqual([importedCaps]);
+    });
+
+    test('is reverted by Undo', async ({ page }) => {
+        await page.getByRole('button', { name: 'Import 2 figures' }).click();
+        await expect.poll(fetchValues).toEqual([importedCaps]);
+
+        await page.getByRole('button', { name: 'Undo' }).click();
+
+        await expect.poll(fetchValues).toEqual([ownedJellies]);
+    });
 });
 
-test('an unrecognised column can be assigned, and a plain list imported as wanted', async ({
-    page,
-}) => {
+test('an unrecognised column can be assigned', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await openImport(page);
+    await chooseSpreadsheet(page, 'Series,Cutie\nDeep Sea,Moon Jelly');
+
+    await page.getByRole('button', { name: 'Cutie: Ignore' }).click();
+    await page.getByRole('radio', { name: 'Figure' }).click();
+    await page.getByRole('button', { name: 'Preview' }).click();
+
+    await expect(page.getByRole('button', { name: 'Import 1 figure' })).toBeVisible();
+});
+
+test('a list without a status column can be imported as wanted', async ({ page }) => {
     const account = await createAccount();
     await openApp(page, account);
     await openSettings(page);
     await openImport(page);
-    await chooseSpreadsheet(page, 'Series,Cutie\nDeep Sea,Moon Jelly');
-    await page.getByRole('button', { name: 'Cutie: Ignore' }).click();
-    await page.getByRole('radio', { name: 'Figure' }).click();
+    await chooseSpreadsheet(page, 'Series,Figure\nDeep Sea,Moon Jelly');
+
     await page.getByRole('tab', { name: 'Wanted' }).click();
     await page.getByRole('button', { name: 'Preview' }).click();
     await page.getByRole('button', { name: 'Import 1 figure' }).click();

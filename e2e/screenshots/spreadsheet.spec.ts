@@ -55,10 +55,21 @@ test('import steps', async ({ page }) => {
     await page.getByRole('button', { name: 'cake' }).click();
     await captureScreen(page, 'spreadsheet/item-choice');
     await page.getByRole('radio', { name: 'Berry Cream Cake' }).click();
+    await page.getByRole('button', { name: 'perl diver' }).click();
+    await page.getByRole('button', { name: 'Leave this row out' }).click();
     await captureScreen(page, 'spreadsheet/preview-chosen');
 
     await page.getByRole('button', { name: 'Import 9 figures' }).click();
     await captureScreen(page, 'spreadsheet/done');
+});
+
+test('a plain list with merged series cells', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openSettings(page);
+    await openImport(page);
+    await chooseSpreadsheet(page, 'Series,Name\nDeep Sea,Moon Jelly\n,Octo Cap');
+    await page.getByRole('switch').click();
+    await captureScreen(page, 'spreadsheet/columns-plain-list');
 });
 
 test('nothing to import', async ({ page }) => {

@@ -27,6 +27,16 @@ test.each([
     });
 });
 
+test.each([
+    ['Qty Owned', 'quantity'],
+    ['# Owned', 'quantity'],
+    ['Have it?', 'owned'],
+    ['是否拥有', 'owned'],
+    ['# Wanted', 'wanted'],
+])('the header "%s" is recognised as %s', (header, column) => {
+    expect(readText(`Name,${header}\nFox,0`).columnIndexes).toEqual({ figure: 0, [column]: 1 });
+});
+
 test('a file without a header keeps its first row', () => {
     expect(readText('Fox,Owned\nPanda,Wanted')).toMatchObject({
         headers: ['', ''],

@@ -33,6 +33,10 @@ describe('into an empty collection', () => {
         }
     );
 
+    test('a count in the wanted column marks the item as wanted', () => {
+        expect(planFox('Name,Have,Want\nFox,0,2')?.status).toBe('wanted');
+    });
+
     test('a list with no status column is owned', () => {
         expect(planFox('Name\nFox')?.status).toBe('owned');
     });

@@ -38,3 +38,10 @@ test('the preview is disabled until a column holds the names', async () => {
     await pickFile(encodeText('Fox,1\nOwl,2\n'));
     expect(await screen.findByRole('button', { name: 'Preview' })).toBeDisabled();
 });
+
+test('repeating the series is offered for a file with a blank series cell', async () => {
+    await pickFile(encodeText('Series,Name\nAnimal,Fox\n,Owl\n'));
+    expect(
+        await screen.findByRole('switch', { name: 'Repeat the series above' })
+    ).not.toBeChecked();
+});

@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/empty-state';
-import { showToast } from '@/components/toast';
 import { editOwnership } from '@/features/ownership';
 import { useServices } from '@/services/context';
 import type { SpreadsheetFile } from '../hooks/use-pick-spreadsheet';
+import { DoneStep, type ImportResult } from './done-step';
 import { DownloadGate } from './download-gate';
 import { MappingStep } from './mapping-step';
 import { PickStep } from './pick-step';
 import { PreviewStep } from './preview-step';
-
-type ImportResult = ReturnType<typeof editOwnership>;
 
 export type ImportState =
     | { step: 'pick' }
@@ -55,33 +50,4 @@ export function ImportSteps({ state, onChange }: ImportStepsProps): ReactElement
                 />
             );
     }
-}
-
-function DoneStep({
-    result,
-    onUndone,
-}: {
-    result: ImportResult;
-    onUndone: () => void;
-}): ReactElement {
-    const { t } = useTranslation(['spreadsheet', 'common']);
-    const navigation = useNavigation();
-
-    function undoImport(): void {
-        result.undo();
-        showToast(t('done.undone'), { icon: 'arrow-undo' });
-        onUndone();
-    }
-
-    return (
-        <EmptyState
-            title={t('done.heading', { count: result.changedCount })}
-            message={t('done.message')}
-            action={{
-                label: t('done.openCollection'),
-                onPress: () => navigation.navigate('Home', { screen: 'Collection' }, { pop: true }),
-            }}
-            secondaryAction={{ label: t('common:undo'), onPress: undoImport }}
-        />
-    );
 }

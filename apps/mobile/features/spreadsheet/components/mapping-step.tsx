@@ -5,9 +5,15 @@ import { ListGroup } from '@/components/list-group';
 import { IconTile, ListRow } from '@/components/list-row';
 import { SectionTitle } from '@/components/section-title';
 import { SegmentedControl } from '@/components/segmented-control';
+import { SwitchRow } from '@/components/switch-row';
 import { SCREEN_MARGIN } from '@/theme';
 import type { SpreadsheetFile } from '../hooks/use-pick-spreadsheet';
-import { hasFigureColumn, hasOwnershipColumn, listUsedColumnIndexes } from '../rules/columns';
+import {
+    hasBlankSeriesCell,
+    hasFigureColumn,
+    hasOwnershipColumn,
+    listUsedColumnIndexes,
+} from '../rules/columns';
 import { ColumnRow } from './column-row';
 import { StepAction } from './step-action';
 
@@ -50,6 +56,16 @@ export function MappingStep({ file, onChange, onContinue }: MappingStepProps): R
                         />
                     ))}
                 </ListGroup>
+                {hasBlankSeriesCell(file) && (
+                    <ListGroup style={styles.option}>
+                        <SwitchRow
+                            title={t('mapping.repeatSeries')}
+                            subtitle={t('mapping.repeatSeriesHint')}
+                            isOn={file.repeatsSeries}
+                            onChange={(repeatsSeries) => onChange({ ...file, repeatsSeries })}
+                        />
+                    </ListGroup>
+                )}
                 {!hasOwnershipColumn(file.columnIndexes) && (
                     <>
                         <SectionTitle variant="headline">{t('mapping.defaultStatus')}</SectionTitle>
@@ -75,4 +91,7 @@ export function MappingStep({ file, onChange, onContinue }: MappingStepProps): R
     );
 }
 
-const styles = StyleSheet.create({ content: { padding: SCREEN_MARGIN, paddingTop: 4 } });
+const styles = StyleSheet.create({
+    content: { padding: SCREEN_MARGIN, paddingTop: 4 },
+    option: { marginTop: 12 },
+});

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
 import { SCREEN_MARGIN } from '@/theme';
-import { type Choices, findChosenItem, type ImportPlan } from '../rules/import-plan';
+import type { Choices, ImportPlan } from '../rules/import-plan';
 import type { ImportRow } from '../rules/match-rows';
 import { AmbiguousRow, ChangeRow, UnmatchedRow } from './preview-rows';
 import type { PreviewTab } from './preview-tabs';
@@ -26,13 +26,7 @@ export function PreviewList({ plan, tab, choices, onOpenRow }: PreviewListProps)
     function renderEntry(entry: PreviewEntry): ReactElement {
         if ('after' in entry) return <ChangeRow {...entry} />;
         if ('reason' in entry) return <UnmatchedRow {...entry} />;
-        return (
-            <AmbiguousRow
-                row={entry}
-                chosenItem={findChosenItem(entry, choices)}
-                onPress={() => onOpenRow(entry)}
-            />
-        );
+        return <AmbiguousRow row={entry} choices={choices} onPress={() => onOpenRow(entry)} />;
     }
 
     return (

@@ -1,4 +1,4 @@
-import { type Item, LIMITS, truncateCodePoints } from '@boxling/contract';
+import { LIMITS, truncateCodePoints } from '@boxling/contract';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,13 @@ import { Text } from '@/components/text';
 import { useIsLargeText } from '@/components/use-is-large-text';
 import { ItemRow } from '@/features/catalogue';
 import type { OwnershipValue } from '@/features/ownership';
-import type { PlannedChange, SkippedRow } from '../rules/import-plan';
+import {
+    type Choices,
+    findChosenItem,
+    isRowLeftOut,
+    type PlannedChange,
+    type SkippedRow,
+} from '../rules/import-plan';
 import type { ImportRow } from '../rules/match-rows';
 
 const STATUS_COLORS = { owned: 'accent', wanted: 'wishlist', none: 'foreground' } as const;
@@ -63,11 +69,12 @@ export function ChangeRow({ item, before, after }: PlannedChange): ReactElement 
     );
 }
 
-type AmbiguousRowProps = { row: ImportRow; chosenItem: Item | undefined; onPress: () => void };
+type AmbiguousRowProps = { row: ImportRow; choices: Choices; onPress: () => void };
 
-export function AmbiguousRow({ row, chosenItem, onPress }: AmbiguousRowProps): ReactElement {
+export function AmbiguousRow({ row, choices, onPress }: AmbiguousRowProps): ReactElement {
     const { t } = useTranslation('spreadsheet');
     const lineLabel = t('preview.line', { line: row.lineNumber });
+    const chosenItem = findChosenItem(row, choices);
     if (chosenItem) {
         const badge = (
             <Badge tone="inset" icon="checkmark-circle" iconColor="accent" label={lineLabel} />
@@ -80,7 +87,13 @@ export function AmbiguousRow({ row, chosenItem, onPress }: AmbiguousRowProps): R
             titleVariant="bodyStrong"
             subtitle={lineLabel}
             onPress={onPress}
-            trailing={<Badge tone="accent" label={t('preview.choose')} />}
+            trailing={
+                isRowLeftOut(row, choices) ? (
+                    <Badge tone="inset" label={t('preview.leftOut')} />
+                ) : (
+                    <Badge tone="accent" label={t('preview.choose')} />
+                )
+            }
         />
     );
 }

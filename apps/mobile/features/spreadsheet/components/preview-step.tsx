@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnershipEdit } from '@/features/ownership';
 import { useImportPlan } from '../hooks/use-import-plan';
 import type { SpreadsheetFile } from '../hooks/use-pick-spreadsheet';
-import { findChosenItem } from '../rules/import-plan';
+import { findChosenItem, isRowLeftOut, isRowUndecided } from '../rules/import-plan';
 import type { ImportRow } from '../rules/match-rows';
 import { ChoiceSheet } from './choice-sheet';
 import { PreviewList } from './preview-list';
@@ -25,7 +25,7 @@ export function PreviewStep({ file, onChange, onConfirm }: PreviewStepProps): Re
     // The row stays set while the sheet animates out.
     const [sheet, setSheet] = useState<{ row: ImportRow; isOpen: boolean }>();
     const changes = [...plan.added, ...plan.changed];
-    const undecidedCount = plan.ambiguous.filter((row) => !findChosenItem(row, choices)).length;
+    const undecidedCount = plan.ambiguous.filter((row) => isRowUndecided(row, choices)).length;
     const counts = {
         added: plan.added.length,
         changed: plan.changed.length,
@@ -39,7 +39,9 @@ export function PreviewStep({ file, onChange, onConfirm }: PreviewStepProps): Re
 
     function getHint(): string {
         if (undecidedCount > 0) return t('preview.undecided', { count: undecidedCount });
-        const isUpToDate = changes.length === 0 && plan.skipped.length === 0;
+        const hasOmittedRows =
+            plan.skipped.length > 0 || plan.ambiguous.some((row) => isRowLeftOut(row, choices));
+        const isUpToDate = changes.length === 0 && !hasOmittedRows;
         return t(isUpToDate ? 'preview.upToDate' : 'preview.hint');
     }
 

@@ -28,6 +28,8 @@ export type Spreadsheet = {
     rows: CsvRow[];
     /** The status of every row when no column states one. */
     defaultStatus: 'owned' | 'wanted';
+    /** Whether a blank series cell repeats the one above, as merged cells are saved in CSV. */
+    repeatsSeries: boolean;
 };
 
 const HEADER_NAMES: Record<Column, string[]> = {
@@ -48,9 +50,18 @@ const HEADER_NAMES: Record<Column, string[]> = {
     ],
     brand: ['brand', 'brand name', 'maker', 'manufacturer', '品牌', 'ブランド', 'メーカー'],
     status: ['status', 'state', '状态', 'ステータス', '状態'],
-    owned: ['owned', 'own', 'have', 'got', 'collected', '已拥有', '拥有', '已有', '所持'],
-    wanted: ['wanted', 'want', 'wishlist', 'iso', '想要', '心愿', '心愿单', 'ほしい', '欲しい'],
-    quantity: ['quantity', 'qty', 'count', 'copies', '数量', '个数', '個数', '所持数'],
+    owned: [
+        ...['owned', 'own', 'own it', 'have', 'have it', 'got', 'got it', 'collected'],
+        ...['in collection', '已拥有', '拥有', '已有', '是否拥有', '已收集', '所持', '持っている'],
+    ],
+    wanted: [
+        ...['wanted', 'want', 'want it', 'wishlist', 'iso', '# wanted', 'qty wanted'],
+        ...['想要', '是否想要', '心愿', '心愿单', 'ほしい', '欲しい'],
+    ],
+    quantity: [
+        ...['quantity', 'qty', 'quantity owned', 'qty owned', 'number owned', '# owned'],
+        ...['count', 'copies', '数量', '拥有数量', '个数', '個数', '所持数'],
+    ],
     note: ['note', 'notes', 'comment', 'comments', 'remarks', 'memo', '备注', 'メモ', '備考'],
     itemId: ['boxling id'],
 };
@@ -73,6 +84,7 @@ export function readSpreadsheet(bytes: Uint8Array): Spreadsheet {
         columnIndexes: hasHeader ? table.columnIndexes : {},
         rows: hasHeader ? table.rows : allRows,
         defaultStatus: 'owned',
+        repeatsSeries: false,
     };
 }
 
@@ -92,6 +104,23 @@ export function hasFigureColumn({ figure, itemId }: ColumnIndexes): boolean {
 
 export function hasOwnershipColumn({ status, owned, wanted, quantity }: ColumnIndexes): boolean {
     return [status, owned, wanted, quantity].some((index) => index !== undefined);
+}
+
+/** Copies each series name into the blank series cells below it. */
+export function fillSeriesCells({ rows, columnIndexes }: Spreadsheet): CsvRow[] {
+    const seriesIndex = columnIndexes.series;
+    if (seriesIndex === undefined) return rows;
+    let seriesName = '';
+    return rows.map((row) => {
+        seriesName = row.cells[seriesIndex]?.trim() || seriesName;
+        const cells = [...row.cells];
+        cells[seriesIndex] = seriesName;
+        return { ...row, cells };
+    });
+}
+
+export function hasBlankSeriesCell({ rows, columnIndexes: { series } }: Spreadsheet): boolean {
+    return series !== undefined && rows.some(({ cells }) => !cells[series]?.trim());
 }
 
 /** Returns the indexes of the columns that have a header or any text, up to a fixed count. */

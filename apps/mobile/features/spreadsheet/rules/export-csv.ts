@@ -6,9 +6,9 @@ import { compareNames } from '@/lib/natural-order';
 import type { Column } from './columns';
 import { escapeFormula } from './formula-escape';
 
-export type ExportedRecord = OwnershipValue & { itemId: string };
+type ExportedRecord = OwnershipValue & { itemId: string };
 
-export type ExportLabels = {
+type ExportLabels = {
     columns: Record<Column, string>;
     statuses: Record<OwnershipStatus, string>;
 };

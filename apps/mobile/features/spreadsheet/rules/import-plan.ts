@@ -6,7 +6,7 @@ import { applyRowValues, hasContent, mergeRowValues, type RowValues } from './ro
 
 export type PlannedChange = { item: Item; before: OwnershipValue; after: OwnershipValue };
 
-export type SkipReason =
+type SkipReason =
     'notFound' | 'invalidCell' | 'quantityTooLarge' | 'noteTooLong' | 'statusConflict';
 
 export type SkippedRow = { row: ImportRow; reason: SkipReason };
@@ -28,6 +28,14 @@ type GetOwnership = (itemId: string) => OwnershipValue;
 export function findChosenItem(row: ImportRow, choices: Choices): Item | undefined {
     const itemId = choices.get(row.lineNumber);
     return listCandidates(row.match).find((item) => item.id === itemId);
+}
+
+export function isRowLeftOut(row: ImportRow, choices: Choices): boolean {
+    return choices.get(row.lineNumber) === null;
+}
+
+export function isRowUndecided(row: ImportRow, choices: Choices): boolean {
+    return !isRowLeftOut(row, choices) && findChosenItem(row, choices) === undefined;
 }
 
 function planChange(item: Item, values: RowValues, getOwnership: GetOwnership): PlannedChange {

@@ -1,5 +1,5 @@
 import type { Catalogue } from '@/features/catalogue';
-import { type Column, hasOwnershipColumn, type Spreadsheet } from './columns';
+import { type Column, fillSeriesCells, hasOwnershipColumn, type Spreadsheet } from './columns';
 import { unescapeFormula } from './formula-escape';
 import { createItemMatcher, type ItemMatch, type ItemReference } from './item-matcher';
 import { parseOwnershipCells, type RowValues } from './row-values';
@@ -16,10 +16,9 @@ export type ImportRow = {
 const DEFAULT_VALUES = { owned: { isOwned: true }, wanted: { isWanted: true } };
 
 /** Reads each row of `spreadsheet` and looks up its item in `catalogue`. */
-export function matchRows(
-    { rows, columnIndexes, defaultStatus }: Spreadsheet,
-    catalogue: Catalogue
-): ImportRow[] {
+export function matchRows(spreadsheet: Spreadsheet, catalogue: Catalogue): ImportRow[] {
+    const { columnIndexes, defaultStatus } = spreadsheet;
+    const rows = spreadsheet.repeatsSeries ? fillSeriesCells(spreadsheet) : spreadsheet.rows;
     const matchItem = createItemMatcher(catalogue);
     const defaultValues = hasOwnershipColumn(columnIndexes) ? {} : DEFAULT_VALUES[defaultStatus];
 

@@ -5,7 +5,7 @@ import { createNameKey } from './name-keys';
 /** What a row states about an item. An absent field leaves that part of the record unchanged. */
 export type RowValues = { isOwned?: boolean; isWanted?: boolean; quantity?: number; note?: string };
 
-export type OwnershipCells = Record<'quantity' | 'status' | 'wanted' | 'owned', string>;
+type OwnershipCells = Record<'quantity' | 'status' | 'wanted' | 'owned', string>;
 
 const OWNED_WORDS =
     /^(owned|own|have|haveit|got|gotit|collected|incollection|已拥有|拥有|已有|所持|持っている)$/;
@@ -34,6 +34,8 @@ function parseOwnedCell(cell: string): RowValues | undefined {
 
 function parseWantedCell(cell: string): RowValues | undefined {
     if (cell === '') return {};
+    const wantedCount = parseQuantity(cell)?.quantity;
+    if (wantedCount !== undefined) return { isWanted: wantedCount > 0 };
     const isWanted = parseCsvBoolean(cell) ?? parseStatusWord(cell)?.isWanted;
     return isWanted === undefined ? undefined : { isWanted };
 }
