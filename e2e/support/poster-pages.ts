@@ -61,7 +61,7 @@ export async function openCollectionMenuItem(
     await getButton(page, name).click();
 }
 
-export async function openWishlistBuilder(page: Page): Promise<void> {
+async function openWishlistBuilder(page: Page): Promise<void> {
     await openTab(page, 'Collection');
     await page.getByRole('tab', { name: 'Wanted' }).click();
     await getButton(page, 'Select').click();

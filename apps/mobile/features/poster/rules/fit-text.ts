@@ -14,7 +14,7 @@ const CLAUSE_END = /[、。，！？：,:!?]$/;
 const CLAUSE_BREAK_BONUS = 7;
 const TRAILING_SEPARATORS = /[\s\-–—:;,·&/(×、，：・]+$/;
 
-export type FittedTitle = { lines: string[]; fontSize: number };
+type FittedTitle = { lines: string[]; fontSize: number };
 
 function isWordBoundary(previous: string, next: string): boolean {
     if (next === ' ') return true;

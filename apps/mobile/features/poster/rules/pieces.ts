@@ -3,7 +3,7 @@ import type { PosterDraft, PosterKind } from './poster';
 
 export type PosterPiece = ItemDetails & { isOwned: boolean; isWanted: boolean; spareCount: number };
 
-export type PieceSection = { name: 'all' | 'wanted' | 'spare'; pieces: PosterPiece[] };
+type PieceSection = { name: 'all' | 'wanted' | 'spare'; pieces: PosterPiece[] };
 
 /** Groups `pieces` into non-empty sections. A trade poster omits what is not wanted or spare. */
 export function groupPieces(kind: PosterKind, pieces: PosterPiece[]): PieceSection[] {

@@ -1,5 +1,5 @@
 /** `display` is Anton; `text` is Inter, measured at its bold weight. */
-export type Typeface = 'display' | 'text';
+type Typeface = 'display' | 'text';
 
 /** Advance widths in em from the font files, rounded up to 0.05. */
 const GLYPH_WIDTHS: Record<Typeface, [width: number, characters: string][]> = {

@@ -7,8 +7,9 @@ import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { useBottomInset } from '@/components/use-bottom-inset';
-import { SignInPrompt, useCurrentUser } from '@/features/auth';
+import { useCurrentUser } from '@/features/auth';
 import { SCREEN_MARGIN } from '@/theme';
+import { PosterSignInPrompt } from '../components/poster-sign-in-prompt';
 import { PosterTile, TILE_MARGIN } from '../components/poster-tile';
 import { usePosterStore } from '../store';
 
@@ -55,15 +56,7 @@ export function MyPostersScreen(): ReactElement {
     return (
         <Screen>
             <Header title={t('saved.title')} />
-            {user ? (
-                <PosterList />
-            ) : (
-                <SignInPrompt
-                    icon="images-outline"
-                    title={t('signIn.title')}
-                    message={t('signIn.message')}
-                />
-            )}
+            {user ? <PosterList /> : <PosterSignInPrompt />}
         </Screen>
     );
 }

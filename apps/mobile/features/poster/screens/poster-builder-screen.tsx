@@ -5,7 +5,7 @@ import { DownloadFailure } from '@/components/download-failure';
 import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
-import { SignInPrompt, useCurrentUser } from '@/features/auth';
+import { useCurrentUser } from '@/features/auth';
 import {
     type ItemDetails,
     type Resource,
@@ -17,6 +17,7 @@ import {
 } from '@/features/catalogue';
 import { BuilderSkeleton } from '../components/builder-skeleton';
 import { PosterBuilder } from '../components/poster-builder';
+import { PosterSignInPrompt } from '../components/poster-sign-in-prompt';
 import type { PosterInput } from '../hooks/use-poster-draft';
 import type { PosterSource } from '../rules/poster';
 import { useSavedPoster } from '../store';
@@ -109,19 +110,15 @@ function SavedSource({ posterId }: { posterId: string }): ReactElement {
 export function PosterBuilderScreen({
     route,
 }: StaticScreenProps<{ source: PosterSource }>): ReactElement {
-    const { t } = useTranslation('poster');
     const { source } = route.params;
     const isSignedIn = useCurrentUser() !== null;
     // A poster needs no server, so the builder and its draft outlast an expired session.
+    // A trade poster cannot: it lists the collection, which closes with the session.
     const [wasSignedIn] = useState(isSignedIn);
-    if (!isSignedIn && !wasSignedIn) {
+    if (!isSignedIn && (!wasSignedIn || source.kind === 'trade')) {
         return (
             <BuilderFrame>
-                <SignInPrompt
-                    icon="images-outline"
-                    title={t('signIn.title')}
-                    message={t('signIn.message')}
-                />
+                <PosterSignInPrompt />
             </BuilderFrame>
         );
     }
