@@ -27,6 +27,11 @@ export const photoPicker: PhotoPicker = {
         return permission.granted;
     },
 
+    /**
+     * The photo is lost if Android ends the app while the camera is open. `getPendingResultAsync`
+     * cannot return it: Expo saves a pending request only in `onDestroy`, which a killed process
+     * skips, and registers a recreated activity's callbacks under new keys.
+     */
     async takePhoto(): Promise<PhotoPickResult> {
         const permission = await ImagePicker.requestCameraPermissionsAsync();
         if (!permission.granted) return { status: 'denied' };
