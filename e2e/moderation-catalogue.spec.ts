@@ -12,6 +12,7 @@ import {
     openApp,
     openItem,
     openTab,
+    routeApi,
     setOffline,
     startDrag,
     test,
@@ -188,6 +189,33 @@ test('items are reordered by dragging', async ({ page }) => {
     await expect
         .poll(listItems)
         .toMatchObject([{ name: 'Cherry' }, { name: 'Apple' }, { name: 'Berry' }]);
+});
+
+test("a reorder keeps another moderator's move", async ({ page }) => {
+    const { series, items, moderator, listItems } = await openNewSeries(page);
+    const [apple, berry, cherry] = items;
+    await getButton(page, 'Reorder').click();
+    await getButton(page, '3. Cherry').click();
+    await answerSheet(page, 'Move to the start');
+    const orderPath = `/series/${series.id}/item-order`;
+    await routeApi(
+        page,
+        orderPath,
+        async (route) => {
+            await moderator.api.put(orderPath, { itemIds: [berry.id, apple.id, cherry.id] });
+            await route.continue();
+        },
+        { times: 1 }
+    );
+
+    await getButton(page, 'Save').click();
+    await page.getByText('Another moderator changed this series').waitFor();
+    await getButton(page, '3. Apple').waitFor();
+    await getButton(page, 'Save').click();
+
+    await expect
+        .poll(listItems)
+        .toMatchObject([{ name: 'Cherry' }, { name: 'Berry' }, { name: 'Apple' }]);
 });
 
 test('an edit that fails offline is kept and saved after reconnecting', async ({ page }) => {

@@ -12,6 +12,7 @@ export const rarityTextSchema = createRequiredTextSchema(LIMITS.rarityTextLength
 export const releaseYearSchema = z.int().min(LIMITS.minReleaseYear).max(LIMITS.maxReleaseYear);
 
 const imageUrlSchema = z.string().max(500);
+const itemImageUrlsSchema = z.array(imageUrlSchema).max(LIMITS.itemImageCount);
 
 /** Body of `POST /brands` and `PUT /brands/:id`. `sortName` defaults to `name`. */
 export const brandInputSchema = z.object({
@@ -20,6 +21,16 @@ export const brandInputSchema = z.object({
     logoUrl: imageUrlSchema.nullable().default(null),
 });
 export type BrandInput = z.infer<typeof brandInputSchema>;
+
+/** Body of `PATCH /brands/:id`. An absent field keeps its value. */
+export const brandUpdateSchema = z
+    .object({
+        name: catalogueNameSchema,
+        sortName: catalogueNameSchema.nullable(),
+        logoUrl: imageUrlSchema.nullable(),
+    })
+    .partial();
+export type BrandUpdate = z.infer<typeof brandUpdateSchema>;
 
 /** Body of `POST /series` and `PUT /series/:id`. Another `brandId` moves the series. */
 export const seriesInputSchema = z.object({
@@ -30,11 +41,22 @@ export const seriesInputSchema = z.object({
 });
 export type SeriesInput = z.infer<typeof seriesInputSchema>;
 
+/** Body of `PATCH /series/:id`. An absent field keeps its value. */
+export const seriesUpdateSchema = z
+    .object({
+        brandId: catalogueIdSchema,
+        name: catalogueNameSchema,
+        releaseYear: releaseYearSchema.nullable(),
+        coverUrl: imageUrlSchema.nullable(),
+    })
+    .partial();
+export type SeriesUpdate = z.infer<typeof seriesUpdateSchema>;
+
 export const itemFieldsSchema = z.object({
     name: catalogueNameSchema,
     isSecret: z.boolean().default(false),
     rarityText: rarityTextSchema.nullable().default(null),
-    imageUrls: z.array(imageUrlSchema).max(LIMITS.itemImageCount).default([]),
+    imageUrls: itemImageUrlsSchema.default([]),
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
@@ -42,13 +64,32 @@ export type ItemFields = z.infer<typeof itemFieldsSchema>;
 export const itemInputSchema = itemFieldsSchema.extend({ seriesId: catalogueIdSchema });
 export type ItemInput = z.infer<typeof itemInputSchema>;
 
+/** Body of `PATCH /items/:id`. An absent field keeps its value. */
+export const itemUpdateSchema = z
+    .object({
+        seriesId: catalogueIdSchema,
+        name: catalogueNameSchema,
+        isSecret: z.boolean(),
+        rarityText: rarityTextSchema.nullable(),
+        imageUrls: itemImageUrlsSchema,
+        /** The list that `imageUrls` was edited from. Changes stored since then are kept. */
+        previousImageUrls: itemImageUrlsSchema,
+    })
+    .partial();
+export type ItemUpdate = z.infer<typeof itemUpdateSchema>;
+
 /** Body of `POST /series/:id/items`, which appends all of the items or none. */
 export const newItemsSchema = z.object({
     items: z.array(itemFieldsSchema).min(1).max(LIMITS.newItemCount),
 });
 
 /** Body of `PUT /series/:id/item-order`: every item of the series, once. */
-export const itemOrderSchema = z.object({ itemIds: z.array(catalogueIdSchema) });
+export const itemOrderSchema = z.object({
+    itemIds: z.array(catalogueIdSchema),
+    /** The order that `itemIds` was edited from. A different stored order is a conflict. */
+    previousItemIds: z.array(catalogueIdSchema).optional(),
+});
+export type ItemOrder = z.infer<typeof itemOrderSchema>;
 
 /** Body of `POST /items/:id/merge`. The target replaces the item of the path. */
 export const itemMergeSchema = z.object({ targetItemId: catalogueIdSchema });

@@ -2,45 +2,52 @@ import type {
     Brand,
     BrandInput,
     DeletionResult,
+    Item,
     ItemFields,
     ItemInput,
+    ItemOrder,
     ReportCount,
     ReportTarget,
     Series,
     SeriesInput,
 } from '@boxling/contract';
 import { api } from '@/lib/api';
-import type { EntryKind } from './rules/entries';
+import { type EntryKind, getCustomSortName, pickChangedFields } from './rules/entries';
 
 const ENTRY_PATHS = { brand: '/brands', series: '/series', item: '/items' };
 const CONTENT_PATHS = { post: '/posts', comment: '/comments' };
 
-/** Creates a brand when `id` is undefined. */
-export async function saveBrand(id: string | undefined, input: BrandInput): Promise<Brand> {
-    const request = id ? api.put<Brand>(`/brands/${id}`, input) : api.post<Brand>('/brands', input);
-    return (await request).data;
+/** Creates a brand, or sends the fields of `input` that differ from `original`. */
+export async function saveBrand(original: Brand | undefined, input: BrandInput): Promise<Brand> {
+    if (!original) return (await api.post<Brand>('/brands', input)).data;
+    const update = pickChangedFields(input, { ...original, sortName: getCustomSortName(original) });
+    return (await api.patch<Brand>(`/brands/${original.id}`, update)).data;
 }
 
-/** Creates a series when `id` is undefined. */
-export async function saveSeries(id: string | undefined, input: SeriesInput): Promise<Series> {
-    const request = id
-        ? api.put<Series>(`/series/${id}`, input)
-        : api.post<Series>('/series', input);
-    return (await request).data;
+/** Creates a series, or sends the fields of `input` that differ from `original`. */
+export async function saveSeries(
+    original: Series | undefined,
+    input: SeriesInput
+): Promise<Series> {
+    if (!original) return (await api.post<Series>('/series', input)).data;
+    const update = pickChangedFields(input, original);
+    return (await api.patch<Series>(`/series/${original.id}`, update)).data;
 }
 
 export async function appendItems(seriesId: string, items: ItemFields[]): Promise<void> {
     await api.post(`/series/${seriesId}/items`, { items });
 }
 
-/** Creates an item when `id` is undefined. */
-export async function saveItem(id: string | undefined, input: ItemInput): Promise<void> {
-    if (id) await api.put(`/items/${id}`, input);
-    else await appendItems(input.seriesId, [input]);
+/** Creates an item, or sends the fields of `input` that differ from `original`. */
+export async function saveItem(original: Item | undefined, input: ItemInput): Promise<void> {
+    if (!original) return appendItems(input.seriesId, [input]);
+    const update = pickChangedFields(input, original);
+    const previousImageUrls = update.imageUrls && original.imageUrls;
+    await api.patch(`/items/${original.id}`, { ...update, previousImageUrls });
 }
 
-export async function saveItemOrder(seriesId: string, itemIds: string[]): Promise<void> {
-    await api.put(`/series/${seriesId}/item-order`, { itemIds });
+export async function saveItemOrder(seriesId: string, order: ItemOrder): Promise<void> {
+    await api.put(`/series/${seriesId}/item-order`, order);
 }
 
 export async function mergeItem(id: string, targetItemId: string): Promise<void> {

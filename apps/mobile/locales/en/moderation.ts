@@ -106,6 +106,7 @@ export const moderation = {
         main: 'Main',
         makeMain: 'Make it the main picture',
         hint: 'Up to {{max}} pictures. More angles help Identify find it.',
+        conflict: 'Another moderator added pictures. With yours there are more than {{max}}.',
     },
     order: {
         title: 'Reorder',
@@ -114,6 +115,7 @@ export const moderation = {
         earlier: 'Move earlier',
         later: 'Move later',
         last: 'Move to the end',
+        conflict: 'Another moderator changed this series. Check it and save again.',
     },
     merge: {
         action: 'Merge into another figure',

@@ -106,6 +106,7 @@ export const moderation: Translation<typeof en.moderation> = {
         main: 'メイン',
         makeMain: 'メイン画像にする',
         hint: '最大{{max}}枚。角度が多いほど写真で見つけやすくなります。',
+        conflict: '別のモデレーターが画像を追加したため、合計が{{max}}枚を超えています。',
     },
     order: {
         title: '並べ替え',
@@ -114,6 +115,8 @@ export const moderation: Translation<typeof en.moderation> = {
         earlier: '1つ前へ',
         later: '1つ後ろへ',
         last: '最後へ移動',
+        conflict:
+            '別のモデレーターがこのシリーズを変更しました。順番を確認して、もう一度保存してください。',
     },
     merge: {
         action: '別のフィギュアに統合',

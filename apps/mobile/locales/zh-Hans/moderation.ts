@@ -105,6 +105,7 @@ export const moderation: Translation<typeof en.moderation> = {
         main: '主图',
         makeMain: '设为主图',
         hint: '最多 {{max}} 张。角度越多，识别越准。',
+        conflict: '另一位管理员添加了图片，加上你的已超过 {{max}} 张。',
     },
     order: {
         title: '调整顺序',
@@ -113,6 +114,7 @@ export const moderation: Translation<typeof en.moderation> = {
         earlier: '前移一位',
         later: '后移一位',
         last: '移到最后',
+        conflict: '另一位管理员修改了此系列。请检查顺序后再次保存。',
     },
     merge: {
         action: '合并到其他款式',

@@ -15,7 +15,7 @@ const MODERATOR = { ...AUTHOR_OR_MODERATOR, author: 'forbidden' };
 /** The product's rules, independent of what each route declares. The first match applies. */
 const EXPECTED_OUTCOMES = [
     [/^DELETE \/(posts|comments)\//, AUTHOR_OR_MODERATOR],
-    [/^(POST|PUT|DELETE) \/(brands|series|items)/, MODERATOR],
+    [/^(POST|PUT|PATCH|DELETE) \/(brands|series|items)/, MODERATOR],
     [/^GET \/reports| \/reports\/| \/suspensions/, MODERATOR],
     [/^POST \/auth\/(code|verify)$/, EVERYONE],
     [/^GET (?!\/me\b)/, EVERYONE],

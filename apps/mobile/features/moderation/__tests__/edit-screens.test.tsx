@@ -1,16 +1,20 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { takeDeferredAction } from '@/features/auth/deferred-action';
 import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
-import { createItem } from '@/test/catalogue-fixtures';
+import { createBrand, createItem, createSeries } from '@/test/catalogue-fixtures';
 import { AddItemsScreen } from '../screens/add-items-screen';
 import { ConsoleScreen } from '../screens/console-screen';
+import { EditBrandScreen } from '../screens/edit-brand-screen';
 import { EditItemScreen } from '../screens/edit-item-screen';
+import { EditSeriesScreen } from '../screens/edit-series-screen';
 
 const IMAGES = ['photo.HEIC', 'cut-out.png'].map((name) => ({
     uri: `file:///${name}`,
     width: 900,
     height: 900,
 }));
+
+const STORED_URLS = ['https://api.test/front.webp', 'https://api.test/back.webp'];
 
 async function renderNewItems(names) {
     fakeApi.onPost('/media').reply(201, { url: 'https://api.test/image' });
@@ -87,8 +91,44 @@ test('a repeated name is shown before anything is uploaded', async () => {
     expect(fakeApi.history.post).toEqual([]);
 });
 
+test.each([
+    ['a brand', EditBrandScreen, { brand: createBrand({ logoUrl: STORED_URLS[0] }) }],
+    [
+        'a series',
+        EditSeriesScreen,
+        { brandId: 'br_1', series: createSeries({ releaseYear: 2026 }) },
+    ],
+    ['an item', EditItemScreen, { seriesId: 'se_1', item: createItem({ imageUrls: STORED_URLS }) }],
+])('renaming %s sends no other field', async (_kind, Screen, params) => {
+    fakeApi.onPatch().reply(200);
+    await renderScreen(Screen, { params });
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Octo');
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(JSON.parse(fakeApi.history.patch[0].data)).toEqual({ name: 'Octo' });
+});
+
+test('an edited image list is sent with the list that it was edited from', async () => {
+    fakeApi.onPatch().reply(200);
+    await renderScreen(EditItemScreen, {
+        params: { seriesId: 'se_1', item: createItem({ imageUrls: STORED_URLS }) },
+    });
+    await pressButton('Picture 1');
+    await pressButton('Remove picture');
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(JSON.parse(fakeApi.history.patch[0].data)).toEqual({
+        imageUrls: [STORED_URLS[1]],
+        previousImageUrls: STORED_URLS,
+    });
+});
+
 test('a name that the server refuses is shown at its field', async () => {
-    fakeApi.onPut('/items/it_1').reply(replyWithError('name_taken'));
+    fakeApi.onPatch('/items/it_1').reply(replyWithError('name_taken'));
     await renderRenamedItem('Octo');
 
     await pressButton('Save');

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
-import { applyItemOrder } from '../rules/entries';
+import { describe, expect, test } from 'vitest';
 import { findRepeatedNames, seriesFormSchema } from '../rules/forms';
+import { applyDraftOrder } from '../rules/item-order';
 
 function parseYear(releaseYear) {
     return seriesFormSchema.shape.releaseYear.safeParse(releaseYear);
@@ -26,10 +26,21 @@ test('names that differ in case are not repeats', () => {
     expect(findRepeatedNames(['Octo', 'OCTO'], [])).toEqual([]);
 });
 
-test('an item order takes in added items and drops deleted ones', () => {
-    const items = ['a', 'b', 'added'].map((id, position) => ({ id, position }));
+describe('a draft order that moves c after a', () => {
+    const draft = { orderedIds: ['a', 'c', 'b', 'd'], movedIds: ['c'] };
 
-    const orderedItems = applyItemOrder(items, ['b', 'deleted', 'a']);
+    test.each([
+        ['applies to the order that it was made from', 'a b c d', 'a c b d'],
+        ['changes nothing once it is saved', 'a c b d', 'a c b d'],
+        ["keeps another moderator's move", 'd a b c', 'd a c b'],
+        ['takes in an added item', 'a b c d e', 'a c b d e'],
+        ['drops a deleted item', 'a b d', 'a b d'],
+        ['survives the deletion of a', 'b c d', 'c b d'],
+    ])('%s', (_name, savedOrder, expectedOrder) => {
+        const savedItems = savedOrder.split(' ').map((id) => ({ id }));
 
-    expect(orderedItems.map(({ id }) => id)).toEqual(['b', 'a', 'added']);
+        const items = applyDraftOrder(savedItems, draft);
+
+        expect(items.map(({ id }) => id).join(' ')).toBe(expectedOrder);
+    });
 });

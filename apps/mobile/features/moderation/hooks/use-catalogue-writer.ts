@@ -11,6 +11,8 @@ type CatalogueWrite<Result> = {
     sendRequest(): Promise<Result>;
     /** The confirmation to show in a toast. */
     message: string | ((result: Result) => string);
+    /** Shown when another moderator's edit prevents this one. */
+    conflictMessage?: string;
     /** Leaves the screen; the default goes back. */
     onSaved?(result: Result): void;
     onNameTaken?(): void;
@@ -37,6 +39,7 @@ export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter 
     async function sendWrite<Result>({
         sendRequest,
         message,
+        conflictMessage,
         onSaved = () => navigation.goBack(),
         onNameTaken,
     }: CatalogueWrite<Result>): Promise<void> {
@@ -52,6 +55,8 @@ export function useCatalogueWriter(hasUnsavedChanges: boolean): CatalogueWriter 
             if (navigation.isFocused()) onSaved(result);
         } catch (error) {
             if (onNameTaken && hasErrorCode(error, 'name_taken')) onNameTaken();
+            else if (conflictMessage && hasErrorCode(error, 'conflict'))
+                showToast(conflictMessage, { icon: 'alert-circle-outline' });
             else showErrorToast(error);
             // The cause can be another moderator's edit, which a second attempt must see.
             void tryRefreshCatalogue();

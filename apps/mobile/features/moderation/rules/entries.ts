@@ -12,10 +12,18 @@ export function isSeries(entry: Entry): entry is Series {
     return 'brandId' in entry;
 }
 
-/** Returns `items` in the order of `orderedIds`. An item that is not listed there goes last. */
-export function applyItemOrder(items: readonly Item[], orderedIds: readonly string[]): Item[] {
-    const indexesById = new Map(orderedIds.map((id, index) => [id, index]));
-    const getIndex = ({ id, position }: Item): number =>
-        indexesById.get(id) ?? orderedIds.length + position;
-    return [...items].sort((left, right) => getIndex(left) - getIndex(right));
+/** Returns null for a brand that is sorted by its name. */
+export function getCustomSortName({ name, sortName }: Brand): string | null {
+    return sortName === name ? null : sortName;
+}
+
+/** Omits the unchanged fields, which another moderator may have edited since `original` was read. */
+export function pickChangedFields<Fields extends Record<string, unknown>>(
+    fields: Fields,
+    original: NoInfer<Fields>
+): Partial<Fields> {
+    const changedEntries = Object.entries(fields).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name])
+    );
+    return Object.fromEntries(changedEntries) as Partial<Fields>;
 }

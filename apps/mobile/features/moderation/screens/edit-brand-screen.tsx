@@ -14,6 +14,7 @@ import { ImageField } from '../components/forms/image-field';
 import { NameField } from '../components/forms/name-field';
 import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
 import { useImageUpload } from '../hooks/use-image-upload';
+import { getCustomSortName } from '../rules/entries';
 import { brandFormSchema } from '../rules/forms';
 
 /** Creates a brand when the route has none. */
@@ -26,7 +27,7 @@ export function EditBrandScreen({ route }: StaticScreenProps<{ brand?: Brand }>)
         resolver: zodResolver(brandFormSchema),
         defaultValues: {
             name: brand?.name ?? '',
-            sortName: brand && brand.sortName !== brand.name ? brand.sortName : '',
+            sortName: (brand && getCustomSortName(brand)) ?? '',
             logo: brand?.logoUrl ?? null,
         },
     });
@@ -36,7 +37,7 @@ export function EditBrandScreen({ route }: StaticScreenProps<{ brand?: Brand }>)
     const submitForm = handleSubmit(({ logo, ...fields }) =>
         writer.runWrite({
             sendRequest: async () =>
-                saveBrand(brand?.id, { ...fields, logoUrl: logo && (await getImageUrl(logo)) }),
+                saveBrand(brand, { ...fields, logoUrl: logo && (await getImageUrl(logo)) }),
             message: t('form.saved'),
             onSaved: brand
                 ? undefined

@@ -1,4 +1,4 @@
-import type { Item } from '@boxling/contract';
+import { type Item, LIMITS } from '@boxling/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -45,9 +45,10 @@ export function EditItemScreen({
             async sendRequest(): Promise<void> {
                 const imageUrls: string[] = [];
                 for (const image of images) imageUrls.push(await getImageUrl(image));
-                await saveItem(item?.id, { ...fields, imageUrls });
+                await saveItem(item, { ...fields, imageUrls });
             },
             message: t('form.saved'),
+            conflictMessage: t('images.conflict', { max: LIMITS.itemImageCount }),
             onNameTaken: () =>
                 setError(
                     'name',

@@ -40,7 +40,7 @@ export function EditSeriesScreen({
     const submitForm = handleSubmit(({ cover, ...fields }) =>
         writer.runWrite({
             sendRequest: async () =>
-                saveSeries(series?.id, {
+                saveSeries(series, {
                     ...fields,
                     coverUrl: cover && (await getImageUrl(cover)),
                 }),

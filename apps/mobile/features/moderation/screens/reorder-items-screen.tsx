@@ -18,7 +18,7 @@ import { saveItemOrder } from '../api';
 import { ItemTile, TILE_COLUMN_COUNT, TILE_GAP } from '../components/catalogue/item-tile';
 import { FormScreen } from '../components/forms/form-screen';
 import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
-import { applyItemOrder } from '../rules/entries';
+import { applyDraftOrder, type DraftOrder } from '../rules/item-order';
 
 /** The sortable grid is not virtualised, so a long series is shown one page at a time. */
 const PAGE_SIZE = 60;
@@ -54,8 +54,16 @@ function PageChips({ itemCount, pageStart, onChange }: PageChipsProps): ReactEle
     );
 }
 
+function listIds(items: readonly Item[]): string[] {
+    return items.map(({ id }) => id);
+}
+
 /** Moves an item without dragging, also across pages. */
-function showMoveMenu(items: readonly Item[], item: Item, onChange: (items: Item[]) => void): void {
+function showMoveMenu(
+    items: readonly Item[],
+    item: Item,
+    onMove: (item: Item, toIndex: number) => void
+): void {
     const index = items.indexOf(item);
     const moves = [
         { name: 'first', icon: 'play-skip-back-outline', toIndex: 0 },
@@ -70,7 +78,7 @@ function showMoveMenu(items: readonly Item[], item: Item, onChange: (items: Item
             .map(({ name, icon, toIndex }) => ({
                 label: i18n.t(`moderation:order.${name}`),
                 icon,
-                onPress: () => onChange(moveEntry(items, item, toIndex)),
+                onPress: () => onMove(item, toIndex),
             })),
     });
 }
@@ -83,23 +91,25 @@ export function ReorderItemsScreen({
     const { haptics } = useServices();
     const scrollRef = useAnimatedRef<Animated.ScrollView>();
     const paddingBottom = useBottomInset() + SCREEN_MARGIN;
-    // Another moderator can add or delete items meanwhile, and the server needs each current id.
     const savedItems = useSeriesItems(seriesId).data;
-    const [orderedIds, setOrderedIds] = useState<string[]>([]);
-    const items = useMemo(() => applyItemOrder(savedItems, orderedIds), [savedItems, orderedIds]);
+    const [draft, setDraft] = useState<DraftOrder>({ orderedIds: [], movedIds: [] });
+    const items = useMemo(() => applyDraftOrder(savedItems, draft), [savedItems, draft]);
     const [pageStart, setPageStart] = useState(0);
-    const pageEnd = pageStart + PAGE_SIZE;
     const writer = useCatalogueWriter(items.some((item, index) => item !== savedItems[index]));
 
-    function storeOrder(orderedItems: Item[]): void {
-        setOrderedIds(orderedItems.map(({ id }) => id));
+    function moveItem({ id }: Item, toIndex: number): void {
+        setDraft({
+            orderedIds: moveEntry(listIds(items), id, toIndex),
+            movedIds: [...draft.movedIds, id],
+        });
     }
 
     function submitOrder(): void {
-        const itemIds = items.map(({ id }) => id);
+        const order = { itemIds: listIds(items), previousItemIds: listIds(savedItems) };
         writer.runWrite({
-            sendRequest: () => saveItemOrder(seriesId, itemIds),
+            sendRequest: () => saveItemOrder(seriesId, order),
             message: t('form.saved'),
+            conflictMessage: t('order.conflict'),
         });
     }
 
@@ -121,12 +131,12 @@ export function ReorderItemsScreen({
                 )}
                 <Sortable.Grid
                     key={pageStart}
-                    data={items.slice(pageStart, pageEnd)}
+                    data={items.slice(pageStart, pageStart + PAGE_SIZE)}
                     renderItem={({ item, index }) => (
                         <ItemTile
                             item={item}
                             index={pageStart + index}
-                            onPress={() => showMoveMenu(items, item, storeOrder)}
+                            onPress={() => showMoveMenu(items, item, moveItem)}
                             onLongPress={() => haptics.playImpact()}
                             delayLongPress={DRAG_DELAY_MS}
                         />
@@ -136,9 +146,10 @@ export function ReorderItemsScreen({
                     rowGap={TILE_GAP}
                     scrollableRef={scrollRef}
                     dragActivationDelay={DRAG_DELAY_MS}
-                    onDragEnd={({ data }) =>
-                        storeOrder([...items.slice(0, pageStart), ...data, ...items.slice(pageEnd)])
-                    }
+                    onDragEnd={({ data, fromIndex, toIndex }) => {
+                        const item = data[toIndex];
+                        if (item && toIndex !== fromIndex) moveItem(item, pageStart + toIndex);
+                    }}
                 />
             </Animated.ScrollView>
         </FormScreen>

@@ -1,4 +1,10 @@
-import { createItemNameKey, type ItemFields, type ItemInput } from '@boxling/contract';
+import { isDeepStrictEqual } from 'node:util';
+import {
+    createItemNameKey,
+    type ItemFields,
+    type ItemOrder,
+    type ItemUpdate,
+} from '@boxling/contract';
 import { and, eq, not } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/client';
 import { itemMerges, items } from '../../database/schema';
@@ -18,7 +24,7 @@ import { parseMediaId } from '../media/service';
 import { transferOwnership } from '../ownership/service';
 import { moveTags } from '../posts/tags';
 import { getActiveSeries } from './edit-parents';
-import { resolveImages } from './images';
+import { resolveImages, resolveItemImages } from './images';
 
 export async function getActiveItem(executor: Executor, id: string): Promise<StoredItem> {
     const isMatch = and(eq(items.id, id), not(items.isArchived));
@@ -64,39 +70,47 @@ export function appendItems(
     });
 }
 
-export function writeItem(
+export function editItem(
     database: Database,
     moderatorId: string,
     id: string,
-    { imageUrls, ...fields }: ItemInput
+    update: ItemUpdate
 ): Promise<void> {
     return editCatalogue(database, async (edit) => {
         const { transaction } = edit;
         const stored = await getActiveItem(transaction, id);
-        const mediaIds = await resolveImages(transaction, moderatorId, imageUrls, stored.mediaIds);
+        const { seriesId, name, isSecret, rarityText } = { ...stored, ...update };
+        const mediaIds = await resolveItemImages(transaction, moderatorId, update, stored.mediaIds);
         const position =
-            fields.seriesId === stored.seriesId
+            seriesId === stored.seriesId
                 ? stored.position
-                : getNextPosition(await getSeriesItems(transaction, fields.seriesId));
-        await updateItem(edit, stored, { ...fields, mediaIds, position });
+                : getNextPosition(await getSeriesItems(transaction, seriesId));
+        await updateItem(edit, stored, {
+            seriesId,
+            name,
+            isSecret,
+            rarityText,
+            mediaIds,
+            position,
+        });
     });
 }
 
 export function reorderItems(
     database: Database,
     seriesId: string,
-    itemIds: string[]
+    { itemIds, previousItemIds }: ItemOrder
 ): Promise<void> {
     return editCatalogue(database, async (edit) => {
-        const seriesItems = await getSeriesItems(edit.transaction, seriesId);
-        const activeItems = seriesItems.filter(({ isArchived }) => !isArchived);
+        const storedIds = (await getSeriesItems(edit.transaction, seriesId))
+            .filter(({ isArchived }) => !isArchived)
+            .sort((left, right) => left.position - right.position || (left.id < right.id ? -1 : 1))
+            .map(({ id }) => id);
+        if (previousItemIds && !isDeepStrictEqual(previousItemIds, storedIds))
+            throw new ApiError('conflict', 'previousItemIds is not the stored order');
         const listedIds = new Set(itemIds);
-        if (
-            itemIds.length !== activeItems.length ||
-            activeItems.some(({ id }) => !listedIds.has(id))
-        ) {
+        if (itemIds.length !== storedIds.length || storedIds.some((id) => !listedIds.has(id)))
             throw new ApiError('conflict', 'itemIds must list each item of the series once');
-        }
         await updatePositions(edit, seriesId, itemIds);
     });
 }

@@ -1,4 +1,4 @@
-import type { BrandInput, SeriesInput } from '@boxling/contract';
+import type { BrandInput, BrandUpdate, SeriesInput, SeriesUpdate } from '@boxling/contract';
 import { and, eq, not } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { type BrandRow, brands, type SeriesRow, series } from '../../database/schema';
@@ -30,50 +30,86 @@ function keepIfArchived<Row extends { isArchived: boolean }>(
     return row?.isArchived ? row : undefined;
 }
 
-/** Updates the brand `id`. Without `id`, creates one, or restores an archived one of that name. */
-export function writeBrand(
+/** Creates a brand, or restores an archived one of that name; returns its id. */
+export function createBrand(
     { database }: StorageDependencies,
     moderatorId: string,
-    input: BrandInput,
-    id?: string
+    { name, sortName, logoUrl }: BrandInput
 ): Promise<string> {
     return editCatalogue(database, async (edit) => {
         const { transaction } = edit;
-        const { name, sortName, logoUrl } = input;
-        const stored = id
-            ? await getActiveBrand(transaction, id)
-            : keepIfArchived(await findBrandByName(transaction, name));
+        const archived = keepIfArchived(await findBrandByName(transaction, name));
         const logoMediaId = await resolveImage(
             transaction,
             moderatorId,
             logoUrl,
-            stored?.logoMediaId
+            archived?.logoMediaId
         );
-        return saveBrand(edit, stored, { name, sortName: sortName ?? name, logoMediaId });
+        return saveBrand(edit, archived, { name, sortName: sortName ?? name, logoMediaId });
     });
 }
 
-/** Updates the series `id`. Without `id`, creates one, or restores an archived one of that name. */
-export function writeSeries(
+/** A stored `sortName` that equals the name follows a new name. */
+export function updateBrand(
+    { database }: StorageDependencies,
+    moderatorId: string,
+    id: string,
+    update: BrandUpdate
+): Promise<void> {
+    return editCatalogue(database, async (edit) => {
+        const { transaction } = edit;
+        const stored = await getActiveBrand(transaction, id);
+        const customSortName = stored.sortName === stored.name ? null : stored.sortName;
+        const { name = stored.name, sortName = customSortName, logoUrl } = update;
+        const logoMediaId = await resolveImage(
+            transaction,
+            moderatorId,
+            logoUrl,
+            stored.logoMediaId
+        );
+        await saveBrand(edit, stored, { name, sortName: sortName ?? name, logoMediaId });
+    });
+}
+
+/** Creates a series, or restores an archived one of that name; returns its id. */
+export function createSeries(
     { database, mediaStorage }: StorageDependencies,
     moderatorId: string,
-    input: SeriesInput,
-    id?: string
+    { brandId, name, releaseYear, coverUrl }: SeriesInput
 ): Promise<string> {
     return editCatalogue(database, async (edit) => {
         const { transaction } = edit;
-        const { brandId, name, releaseYear, coverUrl } = input;
         await getActiveBrand(transaction, brandId);
-        const stored = id
-            ? await getActiveSeries(transaction, id)
-            : keepIfArchived(await findSeriesByName(transaction, brandId, name));
+        const archived = keepIfArchived(await findSeriesByName(transaction, brandId, name));
         const coverMediaId = await resolveImage(
             transaction,
             moderatorId,
             coverUrl,
-            stored?.coverMediaId
+            archived?.coverMediaId
         );
         const tintColor = await readCoverTint(mediaStorage, coverMediaId);
-        return saveSeries(edit, stored, { brandId, name, releaseYear, coverMediaId, tintColor });
+        return saveSeries(edit, archived, { brandId, name, releaseYear, coverMediaId, tintColor });
+    });
+}
+
+export function updateSeries(
+    { database, mediaStorage }: StorageDependencies,
+    moderatorId: string,
+    id: string,
+    { coverUrl, ...fields }: SeriesUpdate
+): Promise<void> {
+    return editCatalogue(database, async (edit) => {
+        const { transaction } = edit;
+        const stored = await getActiveSeries(transaction, id);
+        const { brandId, name, releaseYear } = { ...stored, ...fields };
+        await getActiveBrand(transaction, brandId);
+        const coverMediaId = await resolveImage(
+            transaction,
+            moderatorId,
+            coverUrl,
+            stored.coverMediaId
+        );
+        const tintColor = await readCoverTint(mediaStorage, coverMediaId);
+        await saveSeries(edit, stored, { brandId, name, releaseYear, coverMediaId, tintColor });
     });
 }

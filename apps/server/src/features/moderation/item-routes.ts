@@ -6,6 +6,7 @@ import {
     itemMergeSchema,
     itemOrderSchema,
     itemSchema,
+    itemUpdateSchema,
     newItemsSchema,
 } from '@boxling/contract';
 import { z } from 'zod';
@@ -14,7 +15,7 @@ import { getSignedInUser } from '../../http/access';
 import type { App } from '../../http/types';
 import { getItem, listSeriesItems } from '../catalogue/repository';
 import { deleteItem } from './delete-entries';
-import { appendItems, mergeItem, reorderItems, writeItem } from './edit-items';
+import { appendItems, editItem, mergeItem, reorderItems } from './edit-items';
 
 const config = { access: 'moderator' } as const;
 const params = z.object({ id: catalogueIdSchema });
@@ -53,7 +54,7 @@ export function registerItemListEditRoutes(app: App, dependencies: Dependencies)
             },
         },
         async ({ params: { id }, body }) => {
-            await reorderItems(database, id, body.itemIds);
+            await reorderItems(database, id, body);
             return listSeriesItems(dependencies, id);
         }
     );
@@ -67,7 +68,7 @@ export function registerItemEditRoutes(app: App, dependencies: Dependencies): vo
         {
             config,
             schema: {
-                summary: 'Edit or move an item',
+                summary: 'Replace every field of an item',
                 params,
                 body: itemInputSchema,
                 response: { 200: itemSchema },
@@ -75,7 +76,25 @@ export function registerItemEditRoutes(app: App, dependencies: Dependencies): vo
         },
         async (request) => {
             const { id } = request.params;
-            await writeItem(database, getSignedInUser(request).id, id, request.body);
+            await editItem(database, getSignedInUser(request).id, id, request.body);
+            return getItem(dependencies, id);
+        }
+    );
+
+    app.patch(
+        '/items/:id',
+        {
+            config,
+            schema: {
+                summary: 'Edit or move an item',
+                params,
+                body: itemUpdateSchema,
+                response: { 200: itemSchema },
+            },
+        },
+        async (request) => {
+            const { id } = request.params;
+            await editItem(database, getSignedInUser(request).id, id, request.body);
             return getItem(dependencies, id);
         }
     );

@@ -1,10 +1,12 @@
 import {
     brandInputSchema,
     brandSchema,
+    brandUpdateSchema,
     catalogueIdSchema,
     deletionResultSchema,
     seriesInputSchema,
     seriesSchema,
+    seriesUpdateSchema,
 } from '@boxling/contract';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
@@ -12,7 +14,7 @@ import { getSignedInUser } from '../../http/access';
 import type { App } from '../../http/types';
 import { getBrand, getSeries } from '../catalogue/repository';
 import { deleteBrand, deleteSeries } from './delete-entries';
-import { writeBrand, writeSeries } from './edit-parents';
+import { createBrand, createSeries, updateBrand, updateSeries } from './edit-parents';
 
 const config = { access: 'moderator' } as const;
 const params = z.object({ id: catalogueIdSchema });
@@ -29,7 +31,7 @@ export function registerBrandEditRoutes(app: App, dependencies: Dependencies): v
             },
         },
         async (request, reply) => {
-            const id = await writeBrand(dependencies, getSignedInUser(request).id, request.body);
+            const id = await createBrand(dependencies, getSignedInUser(request).id, request.body);
             return reply.status(201).send(await getBrand(dependencies, id));
         }
     );
@@ -39,7 +41,7 @@ export function registerBrandEditRoutes(app: App, dependencies: Dependencies): v
         {
             config,
             schema: {
-                summary: 'Edit a brand',
+                summary: 'Replace every field of a brand',
                 params,
                 body: brandInputSchema,
                 response: { 200: brandSchema },
@@ -47,7 +49,25 @@ export function registerBrandEditRoutes(app: App, dependencies: Dependencies): v
         },
         async (request) => {
             const { id } = request.params;
-            await writeBrand(dependencies, getSignedInUser(request).id, request.body, id);
+            await updateBrand(dependencies, getSignedInUser(request).id, id, request.body);
+            return getBrand(dependencies, id);
+        }
+    );
+
+    app.patch(
+        '/brands/:id',
+        {
+            config,
+            schema: {
+                summary: 'Edit a brand',
+                params,
+                body: brandUpdateSchema,
+                response: { 200: brandSchema },
+            },
+        },
+        async (request) => {
+            const { id } = request.params;
+            await updateBrand(dependencies, getSignedInUser(request).id, id, request.body);
             return getBrand(dependencies, id);
         }
     );
@@ -78,7 +98,7 @@ export function registerSeriesEditRoutes(app: App, dependencies: Dependencies): 
             },
         },
         async (request, reply) => {
-            const id = await writeSeries(dependencies, getSignedInUser(request).id, request.body);
+            const id = await createSeries(dependencies, getSignedInUser(request).id, request.body);
             return reply.status(201).send(await getSeries(dependencies, id));
         }
     );
@@ -88,7 +108,7 @@ export function registerSeriesEditRoutes(app: App, dependencies: Dependencies): 
         {
             config,
             schema: {
-                summary: 'Edit or move a series',
+                summary: 'Replace every field of a series',
                 params,
                 body: seriesInputSchema,
                 response: { 200: seriesSchema },
@@ -96,7 +116,25 @@ export function registerSeriesEditRoutes(app: App, dependencies: Dependencies): 
         },
         async (request) => {
             const { id } = request.params;
-            await writeSeries(dependencies, getSignedInUser(request).id, request.body, id);
+            await updateSeries(dependencies, getSignedInUser(request).id, id, request.body);
+            return getSeries(dependencies, id);
+        }
+    );
+
+    app.patch(
+        '/series/:id',
+        {
+            config,
+            schema: {
+                summary: 'Edit or move a series',
+                params,
+                body: seriesUpdateSchema,
+                response: { 200: seriesSchema },
+            },
+        },
+        async (request) => {
+            const { id } = request.params;
+            await updateSeries(dependencies, getSignedInUser(request).id, id, request.body);
             return getSeries(dependencies, id);
         }
     );

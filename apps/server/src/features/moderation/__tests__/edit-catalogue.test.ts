@@ -21,6 +21,27 @@ test('a brand is created and renamed', async () => {
     });
 });
 
+test('a brand that is sorted by its name stays so after a rename', async () => {
+    const { id } = await sendRequest('POST', '/brands', { name: 'Pomlet' });
+
+    const brand = await sendRequest('PATCH', `/brands/${id}`, { name: 'Omlet' });
+
+    expect(brand.sortName).toBe('Omlet');
+});
+
+test('a null in a patch clears its field', async () => {
+    const { id } = await createSeries(server);
+    const coverUrl = await createUpload(server, moderator);
+    await sendRequest('PATCH', `/series/${id}`, { releaseYear: 2026, coverUrl });
+
+    const series = await sendRequest('PATCH', `/series/${id}`, {
+        releaseYear: null,
+        coverUrl: null,
+    });
+
+    expect(series).toMatchObject({ releaseYear: null, coverUrl: null });
+});
+
 test('a name that differs only in case or width is taken', async () => {
     await sendRequest('POST', '/brands', { name: 'Glubbo' });
 
