@@ -42,6 +42,8 @@ test('acceptance 11: a comment appears, and the count on the author’s card ris
 
     await expect(getPostCard(secondPage, post.text)).toContainText('1 comment');
     await expect(getComment(page, 'Nice find')).toHaveCount(1);
+    // The socket can deliver the comment before the response clears the input and its guard.
+    await expect(page.getByRole('textbox')).toHaveValue('');
     await pressButton(page, 'Back');
     await expect(getPostCard(page, post.text)).toContainText('1 comment');
 });

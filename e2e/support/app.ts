@@ -5,6 +5,7 @@ import { getAddress } from './environment';
 import { emulatePhone, PHONES } from './phones';
 
 const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
+const STORED_ACCOUNT_KEY = 'boxling:account';
 const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** Runs `navigate` and waits for the first screen. A bundler error is reported with its message. */
@@ -19,7 +20,11 @@ async function launchApp(page: Page, navigate: () => Promise<unknown>): Promise<
         const response = await page.request.get(bundle.url());
         throw new Error(`The bundle failed to build: ${(await response.json()).message}`);
     }
-    await page.locator('#root').getByText(/\S/).first().waitFor({ state: 'attached' });
+    await page
+        .locator('#root')
+        .getByText(/\S/)
+        .first()
+        .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
 }
 
 /** Opens the app on a new device, signed in to `account` or as a visitor. Call it once per page. */
@@ -42,6 +47,8 @@ export async function openApp(page: Page, account?: Account): Promise<void> {
     );
     await emulatePhone(page, PHONES.standard);
     await launchApp(page, () => page.goto(getAddress('E2E_APP_URL')));
+    // With only a token, the app treats its user as a visitor until `GET /me` has answered.
+    if (account) await page.waitForFunction((key) => localStorage.getItem(key), STORED_ACCOUNT_KEY);
 }
 
 /** Kills and relaunches the app, keeping its storage. Like a phone, it also launches offline. */

@@ -9,7 +9,7 @@ import {
     SYSTEM_SETTINGS_TITLE,
 } from '../../dev/browser/preview-settings';
 
-export type ReceivedFile = { name: string; bytes: Buffer };
+type ReceivedFile = { name: string; bytes: Buffer };
 
 /** Denies a permission in an open app. `gallery` covers both picking and saving photos. */
 export async function denyPermission(page: Page, name: PermissionName): Promise<void> {

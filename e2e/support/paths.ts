@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const SAMPLE_CATALOGUE_DIRECTORY = path.join(DEV_DIRECTORY, 'sample-catalogue');
 export const SCREENSHOTS_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');

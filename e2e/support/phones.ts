@@ -1,7 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test';
 import { DEVICE_OPTIONS } from './browser';
 
-export type Phone = {
+type Phone = {
     viewport: { width: number; height: number };
     insets: { top: number; bottom: number };
 };

@@ -30,7 +30,10 @@ export async function locateInExport(element: Locator): Promise<Region> {
 
 /** Waits for the images of the preview and returns their regions in the export. */
 export async function locateFigures(page: Page): Promise<Region[]> {
-    const images = await getPreview(page).locator('img').all();
+    const imageLocator = getPreview(page).locator('img');
+    // The images mount together, once the preview is measured, and `all` does not wait for them.
+    await imageLocator.first().waitFor({ state: 'attached' });
+    const images = await imageLocator.all();
     for (const image of images) await expect(image).not.toHaveJSProperty('naturalWidth', 0);
     return Promise.all(images.map(locateInExport));
 }
