@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '../../dev/server/test-logins';
 import {
     captureVariant,
     chooseFiles,
+    createUniqueName,
     emulatePhone,
     emulateTextScale,
     getButton,
@@ -12,6 +13,7 @@ import {
     openTab,
     PHONES,
     pressButton,
+    readSignInCode,
     signInAs,
     test,
 } from '../support';
@@ -22,19 +24,34 @@ const VARIANTS = [
 ];
 
 for (const { suffix, locale, language, fontScale, phone } of VARIANTS) {
-    const { common, feed, moderation, profile, settings } = loadMessages(language);
+    const { auth, common, feed, moderation, profile, settings } = loadMessages(language);
 
     const capturePage = (page, name) => captureVariant(page, `${name}-${suffix}`);
 
     async function openVariant(page, login, tabName) {
         await emulateTextScale(page, fontScale);
-        await openApp(page, await signInAs(login.email));
+        await openApp(page, login && (await signInAs(login.email)));
         await emulatePhone(page, phone);
         await openTab(page, tabName);
     }
 
     test.describe(suffix, () => {
         test.use({ locale });
+
+        test('sign-in', async ({ page }) => {
+            const email = `${createUniqueName('you')}@example.com`;
+            const getField = (name) => page.getByRole('textbox', { name });
+            await openVariant(page, undefined, common.tabs.profile);
+            await pressButton(page, common.signIn);
+            await capturePage(page, 'auth/email');
+            await getField(auth.email.label).fill(email);
+            await pressButton(page, auth.email.submit);
+            await getField(auth.code.label).fill('481');
+            await capturePage(page, 'auth/code');
+            await getField(auth.code.label).fill(await readSignInCode(email));
+            await getField(auth.handle.label).waitFor();
+            await capturePage(page, 'auth/handle');
+        });
 
         test('feed, post and composer', async ({ page }) => {
             await openVariant(page, TEST_LOGINS.collector, common.tabs.feed);

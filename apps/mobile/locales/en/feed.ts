@@ -15,7 +15,7 @@ export const feed = {
         showLatest: 'See Latest',
         findCollectors: 'Find collectors',
         latestTitle: 'No posts yet',
-        latestMessage: 'Be the first to show what came out of the box.',
+        latestMessage: 'Be the first to share a find.',
         compose: 'Post a find',
         signedOutTitle: 'Keep up with collectors',
         signedOutMessage: 'Sign in to follow collectors and see their finds here.',
@@ -70,7 +70,7 @@ export const feed = {
         textPlaceholder: 'What came out of the box?',
         offline: 'Offline. Your draft is saved, ready to publish later.',
         busyTitle: 'Your last post is on its way',
-        busyMessage: 'You can start the next one as soon as it’s sent.',
+        busyMessage: 'Start the next one once it’s sent.',
     },
     tags: {
         title: 'Tag figures',

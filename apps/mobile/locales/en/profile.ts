@@ -62,7 +62,7 @@ export const profile = {
     blocks: {
         title: 'Blocked collectors',
         profileTitle: 'You blocked this collector',
-        effect: 'Blocking hides you from each other and stops follows and comments. They aren’t told.',
+        effect: 'Blocking hides you from each other and stops follows and comments. We don’t tell the other collector.',
         unblock: 'Unblock',
         unblockDescription: 'Unblock {{handle}}',
         unblocked: 'Collector unblocked',

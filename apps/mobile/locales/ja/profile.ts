@@ -46,7 +46,7 @@ export const profile: Translation<typeof en.profile> = {
         spares: {
             title: 'ダブり',
             badge: '欲しい',
-            matches_other: 'あなたの欲しいものが{{count}}点あります',
+            matches_other: 'あなたの欲しいものが{{count}}点',
         },
         wanted: {
             title: '欲しいもの',

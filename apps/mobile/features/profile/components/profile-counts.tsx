@@ -47,5 +47,5 @@ function Count({ kind, count }: CountProps): ReactElement {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
-    cell: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    cell: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 6 },
 });

@@ -74,7 +74,12 @@ export function ProfileSummarySkeleton(): ReactElement {
                 <View style={styles.avatarRing}>
                     <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADIUS.pill} />
                 </View>
-                <Skeleton width={96} height={36} radius={RADIUS.pill} />
+                <Skeleton
+                    width={96}
+                    height={36}
+                    radius={RADIUS.pill}
+                    style={styles.skeletonAction}
+                />
             </View>
             <View style={[styles.details, styles.skeletonLines]}>
                 <Skeleton width={140} height={20} />
@@ -89,7 +94,7 @@ export function ProfileSummarySkeleton(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
     avatarRow: {
         flexDirection: 'row',
-        alignItems: 'flex-end',
+        alignItems: 'flex-start',
         justifyContent: 'space-between',
         gap: 12,
         marginTop: -AVATAR_SIZE / 2,
@@ -101,9 +106,11 @@ const useStyles = createThemedStyles((colors) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: colors.canvas,
     },
-    action: { flexShrink: 1 },
+    // The margin keeps a button with large text below the banner.
+    action: { flexShrink: 1, marginTop: AVATAR_SIZE / 2 + 8 },
     details: { paddingTop: 6, paddingHorizontal: SCREEN_MARGIN },
     handleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
     bio: { marginTop: 6 },
+    skeletonAction: { alignSelf: 'flex-end', marginBottom: 4 },
     skeletonLines: { gap: 12, paddingTop: 10, paddingBottom: 56 },
 }));

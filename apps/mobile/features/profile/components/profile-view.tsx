@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/avatar';
@@ -15,6 +15,7 @@ import { UnderlineTabs } from '@/components/underline-tabs';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { useCurrentUser } from '@/features/auth';
 import { useUserPosts } from '@/features/feed';
+import { createThemedStyles } from '@/theme';
 import { useTradeList } from '../hooks/use-trade-list';
 import { buildPostRows, buildTradeRows, type GridRow } from '../rules/grid-rows';
 import { GridRowView } from './grid-row-view';
@@ -22,7 +23,8 @@ import { useBannerHeight } from './profile-banner';
 import { PostsState, TradeListState } from './tab-states';
 import { TradeMatches } from './trade-matches';
 
-type Tab = 'posts' | 'trade';
+const TABS = ['posts', 'trade'] as const;
+type Tab = (typeof TABS)[number];
 
 type ProfileViewProps = {
     user: User;
@@ -43,6 +45,7 @@ export function ProfileView({
     children,
 }: ProfileViewProps): ReactElement {
     const { t } = useTranslation('profile');
+    const styles = useStyles();
     const isOwn = useCurrentUser()?.id === user.id;
     const topInset = useSafeAreaInsets().top;
     const paddingBottom = useBottomInset();
@@ -53,9 +56,9 @@ export function ProfileView({
 
     const posts = useUserPosts(user.id);
     const tradeList = useTradeList(user.id, user.showsTradeList);
-    const tabs: Tab[] = isOwn || user.showsTradeList ? ['posts', 'trade'] : ['posts'];
+    const hasTabs = isOwn || user.showsTradeList;
     const [selectedTab, setSelectedTab] = useState<Tab>('posts');
-    const tab = tabs.includes(selectedTab) ? selectedTab : 'posts';
+    const tab = hasTabs ? selectedTab : 'posts';
     const rows = useMemo(
         () =>
             tab === 'posts'
@@ -102,11 +105,15 @@ export function ProfileView({
                                 onPress={showTradeList}
                             />
                         ))}
-                        <UnderlineTabs
-                            options={tabs.map((value) => ({ value, label: t(`${value}.tab`) }))}
-                            value={tab}
-                            onChange={setSelectedTab}
-                        />
+                        {hasTabs ? (
+                            <UnderlineTabs
+                                options={TABS.map((value) => ({ value, label: t(`${value}.tab`) }))}
+                                value={tab}
+                                onChange={setSelectedTab}
+                            />
+                        ) : (
+                            <View style={styles.separator} />
+                        )}
                     </>
                 }
                 ListEmptyComponent={
@@ -136,7 +143,8 @@ export function ProfileView({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+    separator: { height: 1, marginTop: 4, backgroundColor: colors.separator },
     title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
     name: { flexShrink: 1 },
-});
+}));

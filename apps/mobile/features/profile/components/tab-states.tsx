@@ -8,6 +8,7 @@ import type { PagedQuery } from '@/lib/use-paged-query';
 import type { TradeListQuery } from '../hooks/use-trade-list';
 import { useUpdateProfile } from '../hooks/use-update-profile';
 import { GridSkeleton } from './grid-row-view';
+import { PrivateTradeList } from './private-trade-list';
 
 type TabStateProps<Query> = { user: User; isOwn: boolean; query: Query };
 
@@ -44,18 +45,7 @@ export function TradeListState({
     const update = useUpdateProfile();
     if (update.isPending) return <GridSkeleton />;
     if (!user.showsTradeList) {
-        return (
-            <EmptyState
-                isInline
-                icon="lock-closed-outline"
-                title={t('trade.hiddenTitle')}
-                message={t('trade.hiddenMessage')}
-                action={{
-                    label: t('trade.show'),
-                    onPress: () => update.mutate({ showsTradeList: true }),
-                }}
-            />
-        );
+        return <PrivateTradeList onShow={() => update.mutate({ showsTradeList: true })} />;
     }
     if (!query.sections) {
         return query.error ? (

@@ -51,23 +51,21 @@ export function CommentInput({ postId, onSent }: CommentInputProps): ReactElemen
 
     return (
         <BottomBar style={styles.bar}>
+            <LengthStatus text={text} />
             {user && !isLargeText && (
                 <View style={styles.avatar}>
                     <Avatar user={user} size={32} />
                 </View>
             )}
-            <View style={styles.field}>
-                <LengthStatus text={text} />
-                <TextInput
-                    multiline
-                    maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-                    aria-label={t('comment.add')}
-                    placeholder={t('comment.add')}
-                    value={text}
-                    onChangeText={setText}
-                    style={[styles.input, text === '' && { height: singleLineHeight }]}
-                />
-            </View>
+            <TextInput
+                multiline
+                maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+                aria-label={t('comment.add')}
+                placeholder={t('comment.add')}
+                value={text}
+                onChangeText={setText}
+                style={[styles.input, text === '' && { height: singleLineHeight }]}
+            />
             {isPending ? (
                 <ActivityIndicator
                     aria-label={t('comment.sending')}
@@ -95,7 +93,7 @@ function LengthStatus({ text }: { text: string }): ReactElement | null {
     if (length < COUNTER_THRESHOLD) return null;
     return (
         <View style={styles.lengthStatus}>
-            <View style={styles.field}>
+            <View style={styles.lengthError}>
                 {length > LIMITS.commentLength && (
                     <FieldError message={t('tooLong', { max: LIMITS.commentLength })} />
                 )}
@@ -106,11 +104,12 @@ function LengthStatus({ text }: { text: string }): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    bar: { alignItems: 'flex-end', gap: 8, paddingRight: 12 },
+    bar: { flexWrap: 'wrap', alignItems: 'flex-end', gap: 8, paddingRight: 12 },
     avatar: { height: MIN_TOUCH_SIZE, justifyContent: 'center', marginRight: 2 },
-    field: { flex: 1, gap: 4 },
-    lengthStatus: { flexDirection: 'row', gap: 8 },
+    lengthStatus: { width: '100%', flexDirection: 'row', gap: 8, paddingRight: 4 },
+    lengthError: { flex: 1 },
     input: {
+        flex: 1,
         maxHeight: 124,
         paddingTop: VERTICAL_PADDING,
         paddingBottom: VERTICAL_PADDING,
