@@ -175,6 +175,16 @@ test('a trade poster lists wanted items and spares, also as text', async ({ page
     ]);
 });
 
+test('a trade poster with nothing to trade leads to the catalogue', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openCollectionMenuItem(page, 'Trade poster');
+    await page.getByText('Nothing to trade yet').waitFor();
+
+    await getButton(page, 'Browse the catalogue').click();
+
+    await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
 test('My posters shares the same file after a restart', async ({ page }) => {
     await startWishlistPoster(page, await listSampleItems(2));
     const poster = await exportPoster(page);

@@ -2,6 +2,7 @@ export const poster = {
     pieceCount_one: '{{count}} piece',
     pieceCount_other: '{{count}} pieces',
     secret: 'Secret',
+    browse: 'Browse the catalogue',
     layouts: { single: 'Single', grid: 'Grid', shelf: 'Shelf' },
     sizes: { post: 'Post 4:5', story: 'Story 9:16', square: 'Square 1:1' },
     backgrounds: {
@@ -110,7 +111,6 @@ export const poster = {
         title: 'My posters',
         emptyTitle: 'No posters yet',
         emptyMessage: 'Make one from a figure, a series or your wishlist, and it is kept here.',
-        browse: 'Browse the catalogue',
         options: 'Options for {{title}}',
         deleteTitle: 'Delete this poster?',
         deleteMessage: 'Copies that you shared or saved to your gallery stay where they are.',

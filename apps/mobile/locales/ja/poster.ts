@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const poster: Translation<typeof en.poster> = {
     pieceCount_other: '{{count}}点',
     secret: 'シークレット',
+    browse: 'カタログを見る',
     layouts: { single: 'シングル', grid: 'グリッド', shelf: '棚' },
     sizes: { post: '投稿 4:5', story: 'ストーリー 9:16', square: '正方形 1:1' },
     backgrounds: {
@@ -103,7 +104,6 @@ export const poster: Translation<typeof en.poster> = {
         title: 'マイポスター',
         emptyTitle: 'ポスターはまだありません',
         emptyMessage: 'フィギュア、シリーズ、欲しいものリストから作ると、ここに保存されます。',
-        browse: 'カタログを見る',
         options: '「{{title}}」のオプション',
         deleteTitle: 'このポスターを削除しますか？',
         deleteMessage: '共有した画像やアルバムに保存した画像は残ります。',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const poster: Translation<typeof en.poster> = {
     pieceCount_other: '{{count}} 款',
     secret: '隐藏款',
+    browse: '浏览图鉴',
     layouts: { single: '单款', grid: '网格', shelf: '展示架' },
     sizes: { post: '动态 4:5', story: '快拍 9:16', square: '方形 1:1' },
     backgrounds: {
@@ -100,7 +101,6 @@ export const poster: Translation<typeof en.poster> = {
         title: '我的海报',
         emptyTitle: '还没有海报',
         emptyMessage: '用一个款式、一个系列或心愿单做一张，它会保存在这里。',
-        browse: '浏览图鉴',
         options: '“{{title}}”的选项',
         deleteTitle: '删除这张海报？',
         deleteMessage: '已分享或已保存到相册的图片不受影响。',

@@ -153,6 +153,11 @@ test('the single layout becomes a grid for two pieces', () => {
     expect(computeLayout(2, { layout: 'single' }).name).toBe('grid');
 });
 
+test.each(POSTER_SIZES)('the name of a single piece spans the content of a %s poster', (size) => {
+    const { cells, content } = computeLayout(1, { layout: 'single', size });
+    expect(cells[0]?.name?.width).toBe(content.width);
+});
+
 test('no pieces give no cells', () => {
     expect(computeLayout(0, { pieceCounts: [] }).cells).toEqual([]);
 });

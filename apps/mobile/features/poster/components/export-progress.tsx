@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
         paddingBottom: 14,
         borderRadius: RADIUS.card,
         backgroundColor: colors.card,
+        boxShadow: `0 0 0 1px ${colors.separator}, 0 8px 24px rgba(0, 0, 0, 0.3)`,
     },
     track: { borderRadius: RADIUS.pill, backgroundColor: colors.track },
     fill: { height: 6, minWidth: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
+import { useBrowseAction } from '../hooks/use-browse-action';
 import { usePieceActions } from '../hooks/use-piece-actions';
 import type { PosterDraftState } from '../hooks/use-poster-draft';
 
 export function NoPieces({ state }: { state: PosterDraftState }): ReactElement {
     const { t } = useTranslation('poster');
     const { setPieces } = usePieceActions(state);
+    const browseAction = useBrowseAction();
     if (state.initialPieces.length > 0) {
         const restoreAction = {
             label: t('empty.restore'),
@@ -26,8 +28,15 @@ export function NoPieces({ state }: { state: PosterDraftState }): ReactElement {
                 icon="swap-horizontal"
                 title={t('empty.tradeTitle')}
                 message={t('empty.tradeMessage')}
+                action={browseAction}
             />
         );
     }
-    return <EmptyState title={t('empty.removedTitle')} message={t('empty.unavailableMessage')} />;
+    return (
+        <EmptyState
+            title={t('empty.removedTitle')}
+            message={t('empty.unavailableMessage')}
+            action={browseAction}
+        />
+    );
 }

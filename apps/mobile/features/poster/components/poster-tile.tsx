@@ -6,6 +6,7 @@ import { type SheetAction, showActionSheet } from '@/components/action-sheet';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { formatDate } from '@/lib/dates';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { usePosterActions } from '../hooks/use-poster-actions';
@@ -26,6 +27,7 @@ export function PosterTile({
 }): ReactElement {
     const { t } = useTranslation('poster');
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     const navigation = useNavigation();
     const uri = usePosterFile(poster.filePath);
     const { sharePoster, editAction, deleteAction } = usePosterActions(poster.id);
@@ -53,7 +55,7 @@ export function PosterTile({
             </Touchable>
             <View style={styles.caption}>
                 <View style={styles.text}>
-                    <Text variant="footnoteStrong" isCompact numberOfLines={1}>
+                    <Text variant="footnoteStrong" isCompact numberOfLines={isLargeText ? 2 : 1}>
                         {poster.title}
                     </Text>
                     <Text variant="caption" color="mutedForeground" isCompact numberOfLines={1}>

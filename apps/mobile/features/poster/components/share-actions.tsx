@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { showErrorToast } from '@/components/toast';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useServices } from '@/services/context';
 import { usePosterActions } from '../hooks/use-poster-actions';
 import { getExportSize } from '../rules/geometry';
@@ -17,6 +18,7 @@ export function ShareActions({ poster, uri }: { poster: SavedPoster; uri: string
     const { t } = useTranslation(['poster', 'common']);
     const { gallery, haptics, systemSettings } = useServices();
     const { sharePoster } = usePosterActions(poster.id);
+    const isLargeText = useIsLargeText();
     const navigation = useNavigation();
     const [galleryStatus, setGalleryStatus] = useState<GalleryStatus>('idle');
     const isSaved = galleryStatus === 'saved';
@@ -57,7 +59,7 @@ export function ShareActions({ poster, uri }: { poster: SavedPoster; uri: string
                 label={t('result.share')}
                 onPress={() => sharePoster(uri)}
             />
-            <View aria-live="polite" style={styles.row}>
+            <View aria-live="polite" style={[styles.row, isLargeText && styles.wrappingRow]}>
                 <Button
                     variant="secondary"
                     icon={isSaved ? 'checkmark-circle' : 'download-outline'}
@@ -80,5 +82,6 @@ export function ShareActions({ poster, uri }: { poster: SavedPoster; uri: string
 const styles = StyleSheet.create({
     actions: { gap: 10 },
     row: { flexDirection: 'row', gap: 10 },
+    wrappingRow: { flexWrap: 'wrap' },
     button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export function TitleRow({ state }: { state: PosterDraftState }): ReactElement {
             placeholder={defaultTitle}
             returnKeyType="done"
             onChangeText={(title) => updateDraft({ title })}
-            style={[styles.input, !isStacked && styles.inlineInput]}
+            style={[styles.input, isStacked ? styles.stackedInput : styles.inlineInput]}
         />
     );
     return (
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
     stackedRow: { paddingTop: 8 },
     input: { minHeight: 50, fontSize: 17 },
+    stackedInput: { marginBottom: 8 },
     inlineInput: { flex: 1 },
     error: { paddingBottom: 10 },
 });

@@ -8,9 +8,9 @@ const ARCH_RIM_WIDTH = 16;
 /** Limits on the arch's height divided by its width. */
 const ARCH_RATIO = { min: 1, max: 1.24 };
 
-/** The arch fills the cell above its caption. */
-export function getArchRect({ frame }: PosterCell): Rect {
-    return { ...frame, height: frame.height - CAPTION_HEIGHT };
+/** The arch is the cell's photo area plus a rim. */
+export function getArchRect({ photo }: PosterCell): Rect {
+    return insetRect(photo, -ARCH_RIM_WIDTH);
 }
 
 export function arrangeSingle(area: Rect, { hasHeadings }: Sections): Arrangement {
@@ -19,13 +19,13 @@ export function arrangeSingle(area: Rect, { hasHeadings }: Sections): Arrangemen
     const archWidth = Math.min(area.width * 0.88, maxArchHeight / ARCH_RATIO.min);
     const archHeight = Math.min(maxArchHeight, archWidth * ARCH_RATIO.max);
     const archY = area.y + headingHeight + (maxArchHeight - archHeight) / 2;
-    const frame = centerRect(area, archY, archWidth, archHeight + CAPTION_HEIGHT);
+    const frame = { ...area, y: archY, height: archHeight + CAPTION_HEIGHT };
     const figureSide = Math.min(archWidth, archHeight * 0.97);
     const nameY = archY + frame.height - NAME_HEIGHT;
     const cell = {
         frame,
         figure: centerRect(frame, archY + archHeight * 0.985 - figureSide, figureSide, figureSide),
-        photo: insetRect({ ...frame, height: archHeight }, ARCH_RIM_WIDTH),
+        photo: insetRect(centerRect(frame, archY, archWidth, archHeight), ARCH_RIM_WIDTH),
         name: { ...frame, y: nameY, height: NAME_HEIGHT, fontSize: NAME_FONT_SIZE },
         seriesName: null,
     };

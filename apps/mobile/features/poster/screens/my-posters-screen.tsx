@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { useCurrentUser } from '@/features/auth';
 import { SCREEN_MARGIN } from '@/theme';
 import { PosterSignInPrompt } from '../components/poster-sign-in-prompt';
 import { PosterTile, TILE_MARGIN } from '../components/poster-tile';
+import { useBrowseAction } from '../hooks/use-browse-action';
 import { usePosterStore } from '../store';
 
 const COLUMN_COUNT = 2;
@@ -18,14 +18,10 @@ const LIST_PADDING = SCREEN_MARGIN - TILE_MARGIN;
 
 function PosterList(): ReactElement {
     const { t } = useTranslation('poster');
-    const navigation = useNavigation();
+    const browseAction = useBrowseAction();
     const posters = usePosterStore((state) => state.posters);
     const tileWidth = (useWindowDimensions().width - 2 * LIST_PADDING) / COLUMN_COUNT;
     const paddingBottom = useBottomInset() + LIST_PADDING;
-
-    function openCatalogue(): void {
-        navigation.navigate('Home', { screen: 'CatalogueTab' }, { pop: true });
-    }
 
     if (posters.length === 0) {
         return (
@@ -33,7 +29,7 @@ function PosterList(): ReactElement {
                 icon="images-outline"
                 title={t('saved.emptyTitle')}
                 message={t('saved.emptyMessage')}
-                action={{ label: t('saved.browse'), onPress: openCatalogue }}
+                action={browseAction}
             />
         );
     }
