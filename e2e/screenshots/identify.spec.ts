@@ -75,6 +75,15 @@ test('unavailable states', async ({ page }) => {
     await captureVariant(page, 'identify/crop-offline');
 });
 
+test('a failed match', async ({ page }) => {
+    await routeApi(page, '/identify', (route) => route.fulfill({ status: 500 }));
+    await openIdentify(page, await createAccount());
+    await choosePhoto(page, 'Camera', PHOTO);
+    await page.getByRole('button', { name: 'Find match' }).click();
+    await page.getByRole('status').waitFor();
+    await captureVariant(page, 'identify/crop-failed');
+});
+
 test('unusual photos and an empty catalogue', async ({ page }) => {
     await routeApi(page, '/identify', async (route) => {
         await captureVariant(page, 'identify/crop-matching');

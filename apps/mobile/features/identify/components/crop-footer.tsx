@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { CompactTextContext } from '@/components/compact-text-context';
 import type { StateAction } from '@/components/empty-state';
+import { useToastsAtTop } from '@/components/toast';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { SCREEN_MARGIN } from '@/theme';
 import { CropHint, type CropStage } from './crop-hint';
@@ -14,6 +16,7 @@ type CropFooterProps = { stage: CropStage; retakeAction: StateAction; onSubmit: 
 export function CropFooter({ stage, retakeAction, onSubmit }: CropFooterProps): ReactElement {
     const { t } = useTranslation('identify');
     const paddingBottom = Math.max(useBottomInset(), 12);
+    useToastsAtTop(useIsFocused());
     return (
         <CompactTextContext value>
             <View style={[styles.footer, { paddingBottom }]}>

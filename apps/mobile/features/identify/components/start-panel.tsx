@@ -1,17 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { CompactTextContext } from '@/components/compact-text-context';
-import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { IconTile, ListRow } from '@/components/list-row';
-import { Logo } from '@/components/logo';
-import { Text } from '@/components/text';
-import { createThemedStyles, RADIUS, SCREEN_MARGIN, useTheme } from '@/theme';
+import { useToastsAtTop } from '@/components/toast';
+import { SCREEN_MARGIN } from '@/theme';
 import type { PhotoSource } from '../hooks/use-photo-source';
 import { AvailabilityNotice } from './availability-notice';
-import { FrameCorners } from './frame-corners';
+import { Introduction } from './introduction';
 import { PrivacyNote } from './privacy-note';
 
 const TIPS = [
@@ -26,7 +25,7 @@ export function StartPanel({
     onPickPhoto: (source: PhotoSource) => void;
 }): ReactElement {
     const { t } = useTranslation('identify');
-    const styles = useStyles();
+    useToastsAtTop(useIsFocused());
     return (
         <>
             <ScrollView contentContainerStyle={styles.content}>
@@ -65,42 +64,8 @@ export function StartPanel({
     );
 }
 
-function Introduction(): ReactElement {
-    const { t } = useTranslation('identify');
-    const { colors } = useTheme();
-    const styles = useStyles();
-    return (
-        <View style={styles.introduction}>
-            <View aria-hidden style={styles.viewfinder}>
-                <FrameCorners color="foreground" />
-                <Logo size={84} color={colors.accent} faceColor={colors.accentBackground} />
-                <View style={styles.sparkles}>
-                    <Icon name="sparkles" size={30} color="gold" />
-                </View>
-            </View>
-            <Text role="heading" variant="title" isCentered>
-                {t('start.title')}
-            </Text>
-            <Text color="mutedForeground" isCentered>
-                {t('start.message')}
-            </Text>
-        </View>
-    );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
     content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN },
-    introduction: {
-        flexGrow: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 4,
-        padding: 24,
-        borderRadius: RADIUS.card,
-        backgroundColor: colors.accentBackground,
-    },
-    viewfinder: { padding: 24, marginBottom: 18 },
-    sparkles: { position: 'absolute', top: -12, right: -42 },
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -109,4 +74,4 @@ const useStyles = createThemedStyles((colors) => ({
         paddingHorizontal: SCREEN_MARGIN,
     },
     action: { flexGrow: 1 },
-}));
+});
