@@ -25,7 +25,7 @@ export const spreadsheet = {
         heading: 'Bring your list with you',
         message: 'One figure to a row, from Excel, Numbers, Google Sheets or a Boxling export.',
         signedOut: 'Sign in to add the figures in a spreadsheet to your collection.',
-        format: 'Save it as CSV UTF-8, up to {{megabytes}} MB',
+        format: 'Save it as CSV UTF-8, up to {{megabytes}}\u00A0MB',
         names: 'Names don’t have to be exact',
         preview: 'You see every change before it’s made',
         submit: 'Choose a file',

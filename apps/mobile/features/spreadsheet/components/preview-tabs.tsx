@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { createThemedStyles, RADIUS, SCREEN_MARGIN } from '@/theme';
 import type { ImportPlan } from '../rules/import-plan';
 
@@ -19,6 +20,7 @@ type PreviewTabsProps = {
 export function PreviewTabs({ counts, value, onChange }: PreviewTabsProps): ReactElement {
     const { t } = useTranslation('spreadsheet');
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     return (
         <View role="tablist" style={styles.tabs}>
             {PREVIEW_TABS.map((tab) => {
@@ -31,7 +33,11 @@ export function PreviewTabs({ counts, value, onChange }: PreviewTabsProps): Reac
                         aria-label={`${label}: ${counts[tab]}`}
                         aria-selected={isSelected}
                         onPress={() => onChange(tab)}
-                        style={[styles.tab, isSelected && styles.selected]}
+                        style={[
+                            styles.tab,
+                            isLargeText && styles.halfWidth,
+                            isSelected && styles.selected,
+                        ]}
                     >
                         <Text
                             variant="title"
@@ -67,12 +73,13 @@ const useStyles = createThemedStyles((colors) => ({
     },
     tab: {
         flexGrow: 1,
-        minWidth: 56,
+        minWidth: '20%',
         paddingHorizontal: 4,
         alignItems: 'center',
         paddingVertical: 10,
         borderRadius: RADIUS.card,
         backgroundColor: colors.card,
     },
+    halfWidth: { flexBasis: '45%', paddingVertical: 4 },
     selected: { backgroundColor: colors.foreground },
 }));
