@@ -29,6 +29,8 @@ export type CsvRow = { lineNumber: number; cells: string[] };
 export type CsvColumnIndexes<Column extends string> = Partial<Record<Column, number>>;
 
 export type CsvTable<Column extends string> = {
+    /** The rows above the header, without the empty ones. */
+    leadingRows: CsvRow[];
     header: CsvRow;
     columnIndexes: CsvColumnIndexes<Column>;
     /** The rows below the header, without the empty ones. */
@@ -146,6 +148,7 @@ export function readCsv<Column extends string>(
         throw new CsvError('invalid_quotes', message, lineNumber);
     }
     return {
+        leadingRows: rows.filter(({ lineNumber }) => lineNumber < header.lineNumber),
         header,
         columnIndexes: findColumnIndexes(header, headerNames),
         rows: rows.filter(({ lineNumber }) => lineNumber > header.lineNumber),

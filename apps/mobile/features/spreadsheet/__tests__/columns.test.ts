@@ -44,6 +44,13 @@ test('a file without a header keeps its first row', () => {
     });
 });
 
+test.each([
+    ['more cells', 'Animal,Panda,\nAnimal,Rabbit,\nAnimal 2,Fox,gift'],
+    ['a status word', 'Panda,x\nOwl,2\nFox,Have'],
+])('a file without a header keeps the rows above one with %s', (_, csv) => {
+    expect(readText(csv).rows.map(({ lineNumber }) => lineNumber)).toEqual([1, 2, 3]);
+});
+
 test('columns without a header or text are not listed', () => {
     expect(listUsedColumnIndexes(readText('Name,,,Note\nFox,,x,'))).toEqual([0, 2, 3]);
 });

@@ -73,7 +73,7 @@ export function readSpreadsheet(bytes: Uint8Array): Spreadsheet {
     const hasHeader = Object.keys(table.columnIndexes).some(
         (column) => column !== 'owned' && column !== 'wanted'
     );
-    const allRows = [table.header, ...table.rows];
+    const allRows = [...table.leadingRows, table.header, ...table.rows];
     const columnCount = allRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
     const headerCells = hasHeader ? table.header.cells : [];
     return {
