@@ -11,6 +11,19 @@ const ACCENT_COLOR = '#112FED';
 /** Android's default of 6 MB cannot hold a catalogue of 25,000 items beside a collection. */
 const ASYNC_STORAGE_SIZE_MB = 64;
 
+/**
+ * Android applies `fontWeight` only to a family that is declared as a font resource. For one loaded
+ * at run time it ignores a weight below 700, and from 700 up it draws the system font instead.
+ */
+const ANDROID_FONTS = [
+    { name: '600SemiBold', weight: 600 },
+    { name: '700Bold', weight: 700 },
+    { name: '800ExtraBold', weight: 800 },
+].map(({ name, weight }) => ({
+    fontFamily: `Inter_${name}`,
+    fontDefinitions: [{ path: `@expo-google-fonts/inter/${name}/Inter_${name}.ttf`, weight }],
+}));
+
 function withAsyncStorageSize(config: ExpoConfig): ExpoConfig {
     return withGradleProperties(config, (gradleConfig) => {
         AndroidConfig.BuildProperties.updateAndroidBuildProperty(
@@ -60,6 +73,7 @@ export default withAsyncStorageSize({
         ],
     },
     plugins: [
+        ['expo-font', { android: { fonts: ANDROID_FONTS } }],
         [
             'expo-image-picker',
             {

@@ -4,7 +4,7 @@ import {
     type TextInputProps as NativeTextInputProps,
     StyleSheet,
 } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { FONT_STYLES, MAX_FONT_SCALE, MIN_TOUCH_SIZE, useTheme } from '@/theme';
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
         minHeight: MIN_TOUCH_SIZE,
         minWidth: 0,
         padding: 0,
-        fontFamily: FONTS.regular,
+        ...FONT_STYLES.regular,
         fontSize: 16,
         outlineStyle: 'solid',
         outlineWidth: 0,

@@ -1,11 +1,16 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import devConfig from '../../../../dev/app.json';
 import { runExpo } from '../../../../dev/expo-cli';
+import { FONT_STYLES } from '../../theme/typography';
 
 const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
+type FontFamily = { fontFamily: string; fontDefinitions: { path: string; weight: number }[] };
+
 type Introspection = {
+    plugins: [string, { android: { fonts: FontFamily[] } }][];
     locales: Record<string, { ios: Record<string, string> }>;
     ios: { infoPlist: Record<string, unknown> };
     _internal: {
@@ -77,3 +82,18 @@ test("Android's AsyncStorage may grow to 64 MB", () => {
         value: '64',
     });
 });
+
+test.each(Object.values(FONT_STYLES).filter(({ fontWeight }) => fontWeight !== '400'))(
+    'Android declares the file and weight of $fontFamily',
+    ({ fontFamily, fontWeight }) => {
+        const [, { android }] = config.plugins.find(([name]) => name === 'expo-font');
+        const { fontDefinitions } = android.fonts.find((font) => font.fontFamily === fontFamily);
+
+        const files = fontDefinitions.map((definition) => ({
+            name: path.basename(createRequire(import.meta.url).resolve(definition.path)),
+            weight: definition.weight,
+        }));
+
+        expect(files).toEqual([{ name: `${fontFamily}.ttf`, weight: Number(fontWeight) }]);
+    }
+);
