@@ -1,9 +1,12 @@
 import {
     createAccount,
     createApiClient,
+    emulatePhone,
+    emulateTextScale,
     expect,
     openApp,
     openSettings,
+    PHONES,
     readClipboard,
     restartApp,
     selectOption,
@@ -29,6 +32,32 @@ test.describe('on a phone set to Chinese', () => {
 
         await expect(page.getByRole('tab', { name: '图鉴' })).toBeVisible();
     });
+});
+
+test('a Japanese heading is bold', async ({ page }) => {
+    await openApp(page);
+    await openSettings(page);
+
+    await selectOption(page, 'Language', '日本語');
+
+    await expect(page.getByRole('heading', { name: '設定' })).toHaveCSS('font-weight', '600');
+});
+
+test('a long title is shown whole on a small phone at 200% text size', async ({ page }) => {
+    await emulateTextScale(page, 2);
+    await openApp(page);
+    await emulatePhone(page, PHONES.small);
+    await openSettings(page);
+
+    await page.getByRole('button', { name: 'Community guidelines' }).click();
+
+    const isTruncated = await page
+        .getByRole('heading', { name: 'Community guidelines' })
+        .evaluate(
+            (title) =>
+                title.scrollWidth > title.clientWidth || title.scrollHeight > title.clientHeight + 1
+        );
+    expect(isTruncated).toBe(false);
 });
 
 test('the dark appearance overrides a light phone and survives a restart', async ({ page }) => {

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/theme';
 import { CompactTextContext } from './compact-text-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 export const HEADER_HEIGHT = 56;
 
@@ -34,23 +35,28 @@ type HeaderProps = {
 
 /** The bar of a pushed screen: a back or close button, a centred title and actions. */
 export function Header({ title, backKind, onBack, children }: HeaderProps): ReactElement {
+    // Equal sides centre the title in the bar. Large text needs all the room between the controls.
+    const isLargeText = useIsLargeText();
+    const sideStyle = isLargeText ? styles.fittedSide : styles.equalSide;
+    const centeredTitleStyle = children ? styles.narrowTitle : styles.title;
     return (
         <View style={styles.bar}>
-            <View style={styles.side}>
+            <View style={sideStyle}>
                 <BackButton kind={backKind} onPress={onBack} />
             </View>
             {title !== undefined && (
                 <Text
                     role="heading"
                     variant="headline"
+                    isCentered
                     isCompact
-                    numberOfLines={1}
-                    style={children ? styles.narrowTitle : styles.title}
+                    numberOfLines={2}
+                    style={isLargeText ? styles.fillingTitle : centeredTitleStyle}
                 >
                     {title}
                 </Text>
             )}
-            <View style={[styles.side, styles.actions]}>
+            <View style={[sideStyle, styles.actions]}>
                 <CompactTextContext value>{children}</CompactTextContext>
             </View>
         </View>
@@ -65,14 +71,15 @@ export function TabHeader({
     title: string;
     children?: ReactNode;
 }): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
-        <View style={[styles.bar, styles.tabBar]}>
+        <View style={[styles.bar, styles.tabBar, isLargeText && styles.wrappingBar]}>
             <Text
                 role="heading"
                 variant="largeTitle"
                 isCompact
                 numberOfLines={1}
-                style={styles.largeTitle}
+                style={!isLargeText && styles.fillingTitle}
             >
                 {title}
             </Text>
@@ -88,13 +95,17 @@ const styles = StyleSheet.create({
         minHeight: HEADER_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'space-between',
         gap: 4,
+        paddingVertical: 4,
         paddingHorizontal: SCREEN_MARGIN - 2,
     },
     tabBar: { paddingHorizontal: SCREEN_MARGIN },
-    side: { flex: 1, minWidth: MIN_TOUCH_SIZE },
+    wrappingBar: { flexWrap: 'wrap', alignContent: 'center' },
+    equalSide: { flex: 1, minWidth: MIN_TOUCH_SIZE },
+    fittedSide: { minWidth: MIN_TOUCH_SIZE },
     actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
     title: { flexShrink: 1 },
     narrowTitle: { maxWidth: '50%' },
-    largeTitle: { flex: 1 },
+    fillingTitle: { flex: 1 },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type ColorName, type TextVariant, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 import { useIsLargeText } from './use-is-large-text';
+
+/** Below this ratio of window width to font scale, a long word does not fit beside a tile. */
+const MIN_SCALED_WIDTH_FOR_TILE = 180;
 
 export type ListRowProps = Omit<TouchableProps, 'children'> & {
     title: string;
@@ -54,7 +57,7 @@ export function ListRow({
                 {value !== undefined && isLargeText && <Text color="mutedForeground">{value}</Text>}
             </View>
             {value !== undefined && !isLargeText && (
-                <Text color="mutedForeground" style={styles.value}>
+                <Text color="mutedForeground" numberOfLines={2} style={styles.value}>
                     {value}
                 </Text>
             )}
@@ -71,8 +74,16 @@ export function ListRow({
 }
 
 /** The coloured square that leads a settings row. */
-export function IconTile({ icon, color }: { icon: IconName; color: ColorName }): ReactElement {
+export function IconTile({
+    icon,
+    color,
+}: {
+    icon: IconName;
+    color: ColorName;
+}): ReactElement | null {
     const { colors } = useTheme();
+    const { width, fontScale } = useWindowDimensions();
+    if (width / fontScale < MIN_SCALED_WIDTH_FOR_TILE) return null;
     return (
         <View style={[styles.tile, { backgroundColor: colors[color] }]}>
             <Icon name={icon} size={17} color="overlayForeground" />

@@ -9,7 +9,7 @@ export function SegmentedControl<Value extends string>(props: TabsProps<Value>):
 
 const useStyles = createThemedStyles((colors) => ({
     list: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: colors.separator },
-    touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+    touchArea: { minHeight: MIN_TOUCH_SIZE, padding: 3 },
     tab: {
         flexGrow: 1,
         justifyContent: 'center',

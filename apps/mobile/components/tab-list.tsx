@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, type TextStyle, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export type TabsProps<Value> = {
     options: readonly { value: Value; label: string; isDisabled?: boolean }[];
@@ -26,6 +27,7 @@ export function TabList<Value extends string>({
     style,
     styles,
 }: TabsProps<Value> & { styles: TabStyles }): ReactElement {
+    const widthStyle = useIsLargeText() ? widthStyles.byLabel : widthStyles.equal;
     return (
         <View role="tablist" style={[styles.list, style]}>
             {options.map((option) => {
@@ -37,7 +39,7 @@ export function TabList<Value extends string>({
                         aria-selected={isSelected}
                         disabled={option.isDisabled}
                         onPress={() => onChange(option.value)}
-                        style={styles.touchArea}
+                        style={[styles.touchArea, widthStyle]}
                     >
                         <View style={[styles.tab, isSelected && styles.selectedTab]}>
                             <Text
@@ -56,3 +58,8 @@ export function TabList<Value extends string>({
         </View>
     );
 }
+
+const widthStyles = StyleSheet.create({
+    equal: { flex: 1 },
+    byLabel: { flexGrow: 1, flexShrink: 1 },
+});

@@ -9,7 +9,7 @@ export function UnderlineTabs<Value extends string>(props: TabsProps<Value>): Re
 
 const useStyles = createThemedStyles((colors) => ({
     list: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.separator },
-    touchArea: { flex: 1, minHeight: 48, marginBottom: -1 },
+    touchArea: { minHeight: 48, marginBottom: -1 },
     tab: {
         flexGrow: 1,
         justifyContent: 'center',

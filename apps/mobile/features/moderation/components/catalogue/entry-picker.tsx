@@ -46,7 +46,9 @@ export function EntryPicker({
         <Screen>
             <Header title={t(`${kind}.pickTitle`)} onBack={onClose} />
             <View style={styles.controls}>
-                <Text color="mutedForeground">{t(`${kind}.pickMessage`)}</Text>
+                <Text color="mutedForeground" isCompact>
+                    {t(`${kind}.pickMessage`)}
+                </Text>
                 <SearchField
                     value={query}
                     onChangeText={setQuery}

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
 import { IconButton } from '@/components/icon-button';
 import { RemoteImage } from '@/components/remote-image';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useSeriesTint } from '@/features/catalogue';
 import { createThemedStyles, RADIUS } from '@/theme';
 import { type FormControl, getDraftUri, type newItemsFormSchema } from '../../rules/forms';
@@ -19,10 +20,11 @@ type ControlProps = { control: FormControl<typeof newItemsFormSchema> };
 export function OddsFields({ control }: ControlProps): ReactElement {
     const { t } = useTranslation(['moderation', 'common']);
     const styles = useStyles();
+    const isStacked = useIsLargeText();
     return (
-        <View style={styles.odds}>
+        <View style={[styles.odds, !isStacked && styles.row]}>
             {ODDS_FIELDS.map((name) => (
-                <View key={name} style={styles.column}>
+                <View key={name} style={!isStacked && styles.column}>
                     <FormTextField
                         control={control}
                         name={name}
@@ -102,7 +104,8 @@ export function NewItemCards({ control, seriesId, onFocusName }: NewItemCardsPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    odds: { flexDirection: 'row', gap: 12 },
+    odds: { gap: 12 },
+    row: { flexDirection: 'row' },
     column: { flex: 1 },
     cards: { gap: 10 },
     card: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirmAction } from '@/components/action-sheet';
 import { Button } from '@/components/button';
+import { CompactTextContext } from '@/components/compact-text-context';
 import { Icon } from '@/components/icon';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
@@ -83,15 +84,17 @@ export function ReportCard({ group }: GroupProps): ReactElement {
     return (
         <View role="article" style={styles.card}>
             <View style={[styles.row, styles.heading]}>
-                <Text role="heading" variant="headline" isCompact style={styles.fill}>
-                    {t(`reports.${group.targetType}.title`)}
-                </Text>
-                <Button
-                    size="small"
-                    variant="link"
-                    label={t('reports.openPost')}
-                    onPress={() => navigation.navigate('Post', { postId: group.post.id })}
-                />
+                <CompactTextContext value>
+                    <Text role="heading" variant="headline" style={styles.fill}>
+                        {t(`reports.${group.targetType}.title`)}
+                    </Text>
+                    <Button
+                        size="small"
+                        variant="link"
+                        label={t('reports.openPost')}
+                        onPress={() => navigation.navigate('Post', { postId: group.post.id })}
+                    />
+                </CompactTextContext>
             </View>
             <AuthorRow author={author} isSuspended={group.isAuthorSuspended}>
                 {group.isAuthorSuspended ? (
