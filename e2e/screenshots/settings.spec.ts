@@ -64,6 +64,18 @@ test('the contact address', async ({ page }) => {
     await captureScreen(page, 'settings/guidelines-contact');
 });
 
+test('the crash screen', async ({ page }) => {
+    // A contact address that is not text makes the guidelines throw while rendering.
+    await page.route(getApiUrl('/community'), (route) =>
+        route.fulfill({ json: { contactEmail: {} } })
+    );
+    await openApp(page);
+    await openSettings(page);
+    await page.getByRole('button', { name: 'Community guidelines' }).click();
+    await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+    await captureScreen(page, 'settings/crash');
+});
+
 test('sign-out with unsynced changes', async ({ page }) => {
     await openApp(page, await createAccount());
     await openSeries(page, 'Glubbo', 'Deep Sea');

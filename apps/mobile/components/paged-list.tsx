@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/lib/use-paged-query';
 import { SCREEN_MARGIN } from '@/theme';
 import { ErrorState } from './error-state';
@@ -10,6 +11,8 @@ type PagedListProps<Entry> = Pick<FlashListProps<Entry>, 'keyExtractor' | 'rende
     query: PagedQuery<Entry>;
     skeleton: ReactElement;
     emptyState: ReactElement;
+    /** Leave it unset under a search field, where the keyboard covers the centre. */
+    isEmptyStateCentered?: boolean;
     /** Shown above the entries, when there are any. */
     header?: ReactElement;
 };
@@ -19,6 +22,7 @@ export function PagedList<Entry>({
     query,
     skeleton,
     emptyState,
+    isEmptyStateCentered,
     header,
     ...props
 }: PagedListProps<Entry>): ReactElement {
@@ -34,11 +38,15 @@ export function PagedList<Entry>({
             refreshing={query.isRefreshing}
             onRefresh={query.refresh}
             onEndReached={query.loadMore}
-            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             ListHeaderComponent={query.entries.length > 0 ? header : null}
-            ListEmptyComponent={emptyState}
+            ListEmptyComponent={
+                <View style={isEmptyStateCentered && styles.centered}>{emptyState}</View>
+            }
             ListFooterComponent={<PagedListFooter query={query} />}
             {...props}
         />
     );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

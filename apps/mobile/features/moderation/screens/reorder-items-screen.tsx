@@ -39,6 +39,7 @@ function PageChips({ itemCount, pageStart, onChange }: PageChipsProps): ReactEle
         <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
+            style={styles.chipRow}
             contentContainerStyle={styles.chips}
         >
             {starts.map((start) => (
@@ -158,5 +159,6 @@ export function ReorderItemsScreen({
 
 const styles = StyleSheet.create({
     content: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
-    chips: { gap: 8 },
+    chipRow: { marginHorizontal: -SCREEN_MARGIN },
+    chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });

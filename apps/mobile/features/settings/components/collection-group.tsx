@@ -12,7 +12,7 @@ export function CollectionGroup(): ReactElement {
         <ListGroup>
             <ListRow
                 title={t('myPosters')}
-                leading={<IconTile icon="image" color="tilePink" />}
+                leading={<IconTile icon="albums" color="tilePurple" />}
                 onPress={() => navigation.navigate('MyPosters')}
             />
             <ListRow

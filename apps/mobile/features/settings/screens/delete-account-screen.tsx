@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { ListGroup } from '@/components/list-group';
+import { IconTile } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { SwitchRow } from '@/components/switch-row';
 import { SignInPrompt, useCurrentUser } from '@/features/auth';
@@ -60,6 +61,7 @@ export function DeleteAccountScreen(): ReactElement {
                 />
                 <SwitchRow
                     title={t('eraseContent')}
+                    leading={<IconTile icon="trash" color="tileRed" />}
                     isOn={eraseContent}
                     onChange={setEraseContent}
                     disabled={isDeleting}

@@ -20,6 +20,7 @@ export function ReportsPane(): ReactElement {
                     <ReportCardSkeleton />
                 </SkeletonGroup>
             }
+            isEmptyStateCentered
             emptyState={
                 <EmptyState
                     isInline

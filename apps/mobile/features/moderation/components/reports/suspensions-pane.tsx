@@ -28,6 +28,7 @@ export function SuspensionsPane(): ReactElement {
                 </ListGroupCell>
             )}
             skeleton={<RowsSkeleton />}
+            isEmptyStateCentered
             emptyState={
                 <EmptyState
                     isInline
