@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
     type Account,
+    answerSheet,
     createAccount,
     createApiClient,
     expect,
@@ -24,14 +25,10 @@ import {
 const PRIVATE_NOTE = 'Paid 40 at the night market';
 const DRAFT_TEXT = 'An unfinished caption';
 
-async function confirmInSheet(page: Page, buttonName: string) {
-    await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
-}
-
 async function signOut(page: Page) {
     await openSettings(page);
     await page.getByRole('button', { name: 'Sign out' }).click();
-    await confirmInSheet(page, 'Sign out');
+    await answerSheet(page, 'Sign out');
     await page.getByText('You’re signed out').waitFor();
 }
 
@@ -40,7 +37,7 @@ async function deleteAccount(page: Page, { eraseContent = false } = {}) {
     await page.getByRole('button', { name: 'Delete account' }).click();
     await page.getByRole('switch', { name: 'Erase my posts' }).setChecked(eraseContent);
     await page.getByRole('button', { name: 'Delete my account' }).click();
-    await confirmInSheet(page, 'Delete for good');
+    await answerSheet(page, 'Delete for good');
     await page.getByText('Your account has been deleted').waitFor();
 }
 
@@ -53,7 +50,7 @@ async function openAppWithPrivateData(page: Page, account: Account) {
     await page.getByRole('button', { name: 'Post about this' }).click();
     await page.getByRole('textbox', { name: 'Caption' }).fill(DRAFT_TEXT);
     await page.getByRole('button', { name: 'Close' }).click();
-    await confirmInSheet(page, 'Keep draft');
+    await answerSheet(page, 'Keep draft');
     await page.getByRole('button', { name: 'Make poster' }).click();
     await page.getByRole('button', { name: 'Generate' }).click();
     await page.getByRole('button', { name: 'Done' }).click();
@@ -116,7 +113,7 @@ test('signing out offline names the unsynced change, and staying keeps it', asyn
     await page.getByRole('button', { name: 'Sign out' }).click();
 
     await expect(page.getByRole('heading', { name: '1 change hasn’t synced' })).toBeVisible();
-    await confirmInSheet(page, 'Stay signed in');
+    await answerSheet(page, 'Stay signed in');
     await setOffline(page, false);
     await expect
         .poll(() => listAll(account.api, '/me/ownership'))

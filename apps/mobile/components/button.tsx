@@ -5,7 +5,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
     'primary' | 'secondary' | 'card' | 'accent' | 'wishlist' | 'destructive' | 'link';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; content: ColorName }> = {

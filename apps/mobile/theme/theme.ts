@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { type ColorScheme, type Colors, PALETTES } from './colors';
 
-export type Theme = { scheme: ColorScheme; colors: Colors };
+type Theme = { scheme: ColorScheme; colors: Colors };
 
 const THEMES: Record<ColorScheme, Theme> = {
     light: { scheme: 'light', colors: PALETTES.light },

@@ -52,7 +52,7 @@ export const seriesUpdateSchema = z
     .partial();
 export type SeriesUpdate = z.infer<typeof seriesUpdateSchema>;
 
-export const itemFieldsSchema = z.object({
+const itemFieldsSchema = z.object({
     name: catalogueNameSchema,
     isSecret: z.boolean().default(false),
     rarityText: rarityTextSchema.nullable().default(null),
