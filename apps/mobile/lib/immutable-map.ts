@@ -1,6 +1,8 @@
 const BUCKET_COUNT = 100;
 
-type Bucket<Value> = ReadonlyMap<string, Value> | undefined;
+type Bucket<Value> = ReadonlyMap<string, Value>;
+
+const EMPTY_BUCKETS: readonly Bucket<never>[] = Array(BUCKET_COUNT).fill(new Map());
 
 /** Ids end in a serial number. Each run of 100 shares a bucket, as the items of a series then do. */
 function getBucketIndex(id: string): number {
@@ -15,29 +17,41 @@ export class ImmutableMap<Value extends object> {
     readonly size: number;
     private readonly buckets: readonly Bucket<Value>[];
 
-    constructor(buckets: readonly Bucket<Value>[] = Array.from({ length: BUCKET_COUNT })) {
+    constructor(buckets: readonly Bucket<Value>[] = EMPTY_BUCKETS) {
         this.buckets = buckets;
-        this.size = buckets.reduce((size, bucket) => size + (bucket?.size ?? 0), 0);
+        this.size = buckets.reduce((size, bucket) => size + bucket.size, 0);
     }
 
     get(id: string): Value | undefined {
         return this.buckets[getBucketIndex(id)]?.get(id);
     }
 
-    values(): Iterable<Value> {
-        return this.buckets.flatMap((bucket) => Array.from(bucket?.values() ?? []));
+    has(id: string): boolean {
+        return this.get(id) !== undefined;
     }
 
-    /** Returns a new version with `updates` applied. A null value deletes its id. */
+    keys(): Iterable<string> {
+        return this.buckets.flatMap((bucket) => Array.from(bucket.keys()));
+    }
+
+    values(): Iterable<Value> {
+        return this.buckets.flatMap((bucket) => Array.from(bucket.values()));
+    }
+
+    /** Returns a version with `updates` applied, or this one if there are none. Null deletes. */
     applyUpdates(updates: Iterable<readonly [string, Value | null]>): ImmutableMap<Value> {
         const copiedBuckets = new Map<number, Map<string, Value>>();
         for (const [id, value] of updates) {
             const index = getBucketIndex(id);
-            const bucket = copiedBuckets.get(index) ?? new Map(this.buckets[index]);
-            copiedBuckets.set(index, bucket);
+            let bucket = copiedBuckets.get(index);
+            if (!bucket) {
+                bucket = new Map(this.buckets[index]);
+                copiedBuckets.set(index, bucket);
+            }
             if (value) bucket.set(id, value);
             else bucket.delete(id);
         }
+        if (copiedBuckets.size === 0) return this;
         return new ImmutableMap(
             this.buckets.map((bucket, index) => copiedBuckets.get(index) ?? bucket)
         );
@@ -52,12 +66,12 @@ export class ImmutableMap<Value extends object> {
         this.buckets.forEach((bucket, index) => {
             const previousBucket = previous.buckets[index];
             if (bucket === previousBucket) return;
-            bucket?.forEach((value, id) => {
+            bucket.forEach((value, id) => {
                 const previousValue = previousBucket?.get(id);
                 if (!previousValue || !isEqual(previousValue, value)) ids.push(id);
             });
             previousBucket?.forEach((_, id) => {
-                if (!bucket?.has(id)) ids.push(id);
+                if (!bucket.has(id)) ids.push(id);
             });
         });
         return ids;

@@ -14,14 +14,15 @@ export const CACHE_KEY_PREFIX = 'boxling:cache/';
 
 const SHARDS_PER_READ = 8;
 
-export type TableRow = readonly [id: string, ...columns: unknown[]];
+type TableRow = readonly [id: string, ...columns: unknown[]];
 
 type StoredTableOptions<Header, Row extends TableRow> = {
     storage: KeyValueStorage;
     keyPrefix: string;
     formatVersion: number;
     headerSchema: z.ZodType<Header>;
-    rowSchema: z.ZodType<Row>;
+    /** The schema of the rows of one shard. */
+    rowsSchema: z.ZodType<Row[]>;
     getHeader(): Header;
     /** Returns the current row of `id`, or undefined if it has been deleted. */
     getRow(id: string): Row | undefined;
@@ -73,22 +74,24 @@ export function createStoredTable<Header, Row extends TableRow>(
     const headerKey = `${keyPrefix}header`;
     const shardKeyPrefix = `${keyPrefix}shard/`;
     const entrySchema = z.object({ version: z.literal(version) });
-    const shardSchema = entrySchema.extend({ rows: z.array(options.rowSchema) });
+    const shardSchema = entrySchema.extend({ rows: options.rowsSchema });
     const headerSchema = entrySchema.extend({ shardCount: z.int(), header: options.headerSchema });
 
-    const idsByShard = new Map<string, Set<string>>();
+    const idsByShard = new Map<string, string[]>();
     const dirtyShards = new Set<string>();
     const runInOrder = pLimit(1);
     let savedHeaderJson: string | null = null;
 
     function registerId(id: string): string {
         const shardName = getShardName(id);
-        idsByShard.set(shardName, (idsByShard.get(shardName) ?? new Set<string>()).add(id));
+        const ids = idsByShard.get(shardName) ?? [];
+        if (!ids.includes(id)) ids.push(id);
+        idsByShard.set(shardName, ids);
         return shardName;
     }
 
     function serializeShard(shardName: string): [string, string] {
-        const ids = Array.from(idsByShard.get(shardName) ?? []);
+        const ids = idsByShard.get(shardName) ?? [];
         const rows = ids.map(options.getRow).filter((row) => row !== undefined);
         return [shardKeyPrefix + shardName, JSON.stringify({ version, rows })];
     }
@@ -100,11 +103,12 @@ export function createStoredTable<Header, Row extends TableRow>(
         let validShardCount = 0;
         for (let start = 0; start < keys.length; start += SHARDS_PER_READ) {
             const entries = await storage.multiGet(keys.slice(start, start + SHARDS_PER_READ));
-            for (const [, json] of entries) {
+            for (const [key, json] of entries) {
                 const shard = parseEntry(shardSchema, json);
                 if (!shard) continue;
                 validShardCount += 1;
-                for (const row of shard.rows) registerId(row[0]);
+                const ids = shard.rows.map((row) => row[0]);
+                idsByShard.set(key.slice(shardKeyPrefix.length), ids);
                 onRows(shard.rows, stored?.header ?? null);
             }
         }

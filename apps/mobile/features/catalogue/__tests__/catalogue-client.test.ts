@@ -163,6 +163,7 @@ describe('storage', () => {
     test.each([
         ['corrupt', '{"version":1,"ro'],
         ['of another format version', '{"version":2,"rows":[]}'],
+        ['of another row format', '{"version":1,"rows":[["it_101","se_1"]]}'],
         ['absent', null],
     ])('a shard that is %s is downloaded again', async (_, json) => {
         const { client, storage, restartApp } = createScenario();

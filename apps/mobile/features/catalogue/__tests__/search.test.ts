@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
+import { runToCompletion } from '@/lib/time-slices';
 import { createBrand, createCatalogue, createSeriesFixture } from '@/test/catalogue-fixtures';
-import { findSearchResults } from '../rules/search';
+import type { Catalogue } from '../rules/catalogue';
+import { searchCatalogue } from '../rules/search';
+
+function findSearchResults(catalogue: Catalogue, query: string) {
+    return runToCompletion(searchCatalogue(catalogue, query));
+}
 
 function findItemNames(names: string[], query: string) {
     const catalogue = createCatalogue([
@@ -72,6 +78,7 @@ test('archived items are not found', () => {
 
 test.each(['', '  ', '.*('])('"%s" finds nothing', (query) => {
     expect(findSearchResults(catalogue, query)).toEqual({
+        queryText: query,
         brands: [],
         series: [],
         items: [],

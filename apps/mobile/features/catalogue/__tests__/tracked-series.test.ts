@@ -1,3 +1,4 @@
+import type { CatalogueChange } from '@boxling/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
@@ -5,15 +6,13 @@ import {
     createItem,
     createLineUp,
     createRecords,
+    createSeries,
     createSeriesFixture,
 } from '@/test/catalogue-fixtures';
 import { applyCatalogueChanges } from '../rules/catalogue';
-import { sortSeries, sortTrackedSeries } from '../rules/series-order';
-import {
-    computeCollectionTotals,
-    createTrackedSeriesSelector,
-    listAlmostThereSeries,
-} from '../rules/tracked-series';
+import { computeCollectionTotals } from '../rules/collection-totals';
+import { listAlmostThereSeries, sortSeries, sortTrackedSeries } from '../rules/series-order';
+import { createTrackedSeriesSelector } from '../rules/tracked-series';
 
 const catalogue = createCatalogue([
     createSeriesFixture(1, createLineUp(6, 1), { name: 'Series 10', releaseYear: 2026 }),
@@ -73,6 +72,18 @@ describe('tracked series', () => {
         ).toMatchObject([{ series: { id: 'se_2' }, ownedItems: [item] }]);
     });
 
+    test('a catalogue change keeps the identity of the other series', () => {
+        const selectSeries = createTrackedSeriesSelector();
+        const records = createRecords(['it_101', 'it_201']);
+        const item = createItem({ id: 'it_101', name: 'Renamed' });
+        const [before] = selectSeries(catalogue, records);
+        const [after] = selectSeries(
+            applyCatalogueChanges(catalogue, [{ type: 'item', item }]),
+            records
+        );
+        expect(after).toBe(before);
+    });
+
     test('an incremental update equals a full computation', () => {
         const entriesArbitrary = fc.array(
             fc.record({
@@ -82,10 +93,18 @@ describe('tracked series', () => {
             })
         );
         const selectSeries = createTrackedSeriesSelector();
+        const changesArbitrary = fc.subarray<CatalogueChange>([
+            { type: 'item', item: createItem({ id: 'it_101', seriesId: 'se_2' }) },
+            { type: 'series', series: createSeries({ id: 'se_2', name: 'Zoo' }) },
+            { type: 'removal', entity: 'item', id: 'it_201' },
+            { type: 'removal', entity: 'series', id: 'se_3' },
+        ]);
         fc.assert(
-            fc.property(entriesArbitrary, (entries) => {
-                expect(selectSeries(catalogue, createRecords(entries))).toEqual(
-                    selectTracked(entries)
+            fc.property(changesArbitrary, entriesArbitrary, (changes, entries) => {
+                const changedCatalogue = applyCatalogueChanges(catalogue, changes);
+                const records = createRecords(entries);
+                expect(selectSeries(changedCatalogue, records)).toEqual(
+                    createTrackedSeriesSelector()(changedCatalogue, records)
                 );
             }),
             { seed: 1 }

@@ -4,14 +4,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CACHE_KEY_PREFIX, createStoredTable, type KeyValueStorage } from '@/lib/stored-table';
 import {
     applyCatalogueChanges,
+    buildCatalogue,
     type Catalogue,
+    type CatalogueEntries,
     EMPTY_CATALOGUE,
     getChangedId,
     hasEffect,
 } from '../rules/catalogue';
 import {
-    catalogueRowSchema,
-    decodeCatalogueRow,
+    appendCatalogueRows,
+    catalogueRowsSchema,
     encodeCatalogueRow,
     findMediaUrlPrefix,
 } from './catalogue-rows';
@@ -61,7 +63,7 @@ export function createCatalogueCache(storage: KeyValueStorage): CatalogueCache {
         keyPrefix: `${CACHE_KEY_PREFIX}catalogue/`,
         formatVersion: FORMAT_VERSION,
         headerSchema,
-        rowSchema: catalogueRowSchema,
+        rowsSchema: catalogueRowsSchema,
         getHeader: () => headerSchema.parse(store.getState()),
         getRow(id) {
             const { catalogue, mediaUrlPrefix } = store.getState();
@@ -72,13 +74,11 @@ export function createCatalogueCache(storage: KeyValueStorage): CatalogueCache {
 
     /** A damaged cache keeps its readable entries and loses its cursor, to be downloaded again. */
     async function readStoredState(): Promise<Partial<CatalogueState>> {
-        const changes: CatalogueChange[] = [];
+        const entries: CatalogueEntries = { brands: [], series: [], items: [] };
         const { header, isIntact } = await table.load((rows, storedHeader) => {
-            if (!storedHeader) return;
-            for (const row of rows)
-                changes.push(decodeCatalogueRow(row, storedHeader.mediaUrlPrefix));
+            if (storedHeader) appendCatalogueRows(entries, rows, storedHeader.mediaUrlPrefix);
         });
-        const catalogue = applyCatalogueChanges(EMPTY_CATALOGUE, changes);
+        const catalogue = buildCatalogue(entries);
         if (isIntact) return { ...header, catalogue };
         return { catalogue, mediaUrlPrefix: header?.mediaUrlPrefix ?? null };
     }

@@ -1,7 +1,7 @@
 import type { Brand, CatalogueChange, Item, Series } from '@boxling/contract';
 import { brandSchema, seriesSchema } from '@boxling/contract';
 import { z } from 'zod';
-import type { Catalogue } from '../rules/catalogue';
+import type { Catalogue, CatalogueEntries } from '../rules/catalogue';
 
 const IS_SECRET = 1;
 const HAS_TRANSPARENT_IMAGE = 2;
@@ -24,11 +24,20 @@ const itemRowSchema = z.tuple([
 type ItemRow = z.infer<typeof itemRowSchema>;
 
 /** Items are stored as tuples because they are numerous; brands and series are stored whole. */
-export const catalogueRowSchema = z.union([
+const catalogueRowSchema = z.union([
     itemRowSchema,
     z.tuple([z.string(), z.union([seriesSchema, brandSchema])]),
 ]);
-export type CatalogueRow = z.infer<typeof catalogueRowSchema>;
+type CatalogueRow = z.infer<typeof catalogueRowSchema>;
+
+/**
+ * One write produces a whole shard, so its first item row shows the format of the others.
+ * Validating each of them would take longer than the rest of the launch.
+ */
+export const catalogueRowsSchema = z.union([
+    z.custom<ItemRow[]>((rows) => Array.isArray(rows) && itemRowSchema.safeParse(rows[0]).success),
+    z.array(catalogueRowSchema),
+]);
 
 /** Returns the URL prefix of the first image in `changes`, which stored image URLs then omit. */
 export function findMediaUrlPrefix(changes: readonly CatalogueChange[]): string | null {
@@ -84,11 +93,15 @@ export function encodeCatalogueRow(
     return entry && [id, entry];
 }
 
-export function decodeCatalogueRow(
-    row: CatalogueRow,
+/** Decodes `rows` and appends each to its list in `entries`. */
+export function appendCatalogueRows(
+    entries: CatalogueEntries,
+    rows: readonly CatalogueRow[],
     mediaUrlPrefix: string | null
-): CatalogueChange {
-    if (row.length !== 2) return { type: 'item', item: decodeItem(row, mediaUrlPrefix) };
-    const [, entry] = row;
-    return 'brandId' in entry ? { type: 'series', series: entry } : { type: 'brand', brand: entry };
+): void {
+    for (const row of rows) {
+        if (row.length !== 2) entries.items.push(decodeItem(row, mediaUrlPrefix));
+        else if ('brandId' in row[1]) entries.series.push(row[1]);
+        else entries.brands.push(row[1]);
+    }
 }

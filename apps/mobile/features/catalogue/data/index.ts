@@ -5,6 +5,7 @@ export * from '../hooks/use-progress';
 export * from '../hooks/use-resources';
 export type { BoxOdds } from '../rules/box-odds';
 export type { Catalogue, ItemDetails } from '../rules/catalogue';
+export { type CollectionTotals, computeCollectionTotals } from '../rules/collection-totals';
 export { computeSeriesProgress, type ItemFilter, type SeriesProgress } from '../rules/progress';
 export type { SearchResults } from '../rules/search';
 export {
@@ -14,11 +15,7 @@ export {
     TRACKED_SORT_ORDERS,
     type TrackedSortOrder,
 } from '../rules/series-order';
-export {
-    type CollectionTotals,
-    computeCollectionTotals,
-    type TrackedSeries,
-} from '../rules/tracked-series';
+export type { TrackedSeries } from '../rules/tracked-series';
 export {
     getBrand,
     getBrandSeries,

@@ -2,9 +2,9 @@ import { useOwnershipStore } from '@/features/ownership';
 import { onForeground } from '@/lib/app-state';
 import { getIsOnline, onReconnect } from '@/lib/connectivity';
 import { combineSubscriptions } from '@/lib/subscriptions';
+import { runInSlices } from '@/lib/time-slices';
 import type { DeviceServices, ImageCache, Unsubscribe } from '@/services/types';
-import { listSeriesItems } from '../rules/listings';
-import { indexItems } from '../rules/search-index';
+import { indexCatalogue } from '../rules/search-index';
 import { listThumbnailUrls } from '../rules/thumbnails';
 import { catalogueClient, getCatalogue, getTrackedSeries, refreshCatalogue } from '../store';
 import { startCompletionTracking } from './completion';
@@ -12,7 +12,8 @@ import { createThumbnailPrefetcher } from './thumbnail-prefetcher';
 
 const DOWNLOAD_RETRY_DELAY_MS = 30_000;
 const PREFETCH_DEBOUNCE_MS = 1500;
-const INDEXING_SLICE_MS = 4;
+/** Lets the first screen render, and a download fetch its next page. */
+const INDEXING_DEBOUNCE_MS = 500;
 
 type Timer = { restart(): void; cancel(): void };
 
@@ -62,24 +63,19 @@ function startThumbnailPrefetch(imageCache: ImageCache): Unsubscribe {
     ]);
 }
 
-/** Builds the search index in short slices, so that the first search does not have to. */
+/** Builds the search index ahead, so that the first search does not have to. */
 function startSearchIndexing(): Unsubscribe {
-    let remainingSeriesIds: string[] = [];
+    let cancelIndexing: Unsubscribe | undefined;
     const timer = createTimer(() => {
-        const deadline = performance.now() + INDEXING_SLICE_MS;
-        while (performance.now() < deadline) {
-            const seriesId = remainingSeriesIds.pop();
-            if (seriesId === undefined) return;
-            indexItems(listSeriesItems(getCatalogue(), seriesId));
-        }
-        timer.restart();
-    }, 0);
+        cancelIndexing = runInSlices(indexCatalogue(getCatalogue()));
+    }, INDEXING_DEBOUNCE_MS);
     return combineSubscriptions([
         catalogueClient.store.subscribe(({ catalogue }, previousState) => {
             if (catalogue === previousState.catalogue) return;
-            remainingSeriesIds = Array.from(catalogue.series.keys());
+            cancelIndexing?.();
             timer.restart();
         }),
+        () => cancelIndexing?.(),
         timer.cancel,
     ]);
 }

@@ -1,9 +1,10 @@
 import type { Brand, Item, Series } from '@boxling/contract';
-import { useDeferredValue, useMemo } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useIsOnline } from '@/lib/connectivity';
 import { type DownloadStatus, getDownloadStatus } from '@/lib/download-status';
+import { runInSlices } from '@/lib/time-slices';
 import type { Catalogue } from '../rules/catalogue';
-import { findSearchResults, type SearchResults } from '../rules/search';
+import { NO_SEARCH_RESULTS, type SearchResults, searchCatalogue } from '../rules/search';
 import { useCatalogueStore } from '../store';
 
 export function useCatalogue(): Catalogue {
@@ -35,9 +36,13 @@ export function useItem(itemId: string | undefined): Item | undefined {
     return useCatalogueStore(({ catalogue }) => catalogue.items.get(itemId ?? ''));
 }
 
-/** Searches in a deferred render, so that typing is never delayed. */
+/** Searches in slices, so that typing is never delayed. Until it ends, the last results remain. */
 export function useCatalogueSearch(query: string): SearchResults {
     const catalogue = useCatalogue();
-    const deferredQuery = useDeferredValue(query);
-    return useMemo(() => findSearchResults(catalogue, deferredQuery), [catalogue, deferredQuery]);
+    const [results, setResults] = useState(NO_SEARCH_RESULTS);
+    useLayoutEffect(
+        () => runInSlices(searchCatalogue(catalogue, query), setResults),
+        [catalogue, query]
+    );
+    return results;
 }

@@ -1,5 +1,5 @@
 import type { Item, Series } from '@boxling/contract';
-import { useOwnershipSelector } from '@/features/ownership';
+import { useOwnershipSelector, useOwnershipStore } from '@/features/ownership';
 import { type BoxOdds, computeBoxOdds } from '../rules/box-odds';
 import { listSeriesItems } from '../rules/listings';
 import {
@@ -8,8 +8,8 @@ import {
     type ItemFilter,
     type SeriesProgress,
 } from '../rules/progress';
-import { type SeriesSortOrder, sortSeries } from '../rules/series-order';
-import { listAlmostThereSeries, type TrackedSeries } from '../rules/tracked-series';
+import { listAlmostThereSeries, type SeriesSortOrder, sortSeries } from '../rules/series-order';
+import type { TrackedSeries } from '../rules/tracked-series';
 import { selectTrackedSeries, useCatalogueStore } from '../store';
 import { useCatalogue, useSeries } from './use-catalogue';
 
@@ -40,8 +40,10 @@ export function useFilteredItems(items: readonly Item[], filter: ItemFilter): re
     return useOwnershipSelector((records) => filterItems(items, filter, records));
 }
 
+/** The selector keeps an unchanged result, so the long list needs no shallow comparison. */
 export function useTrackedSeries(): readonly TrackedSeries[] {
-    return useTrackedSeriesSelector((trackedSeries) => trackedSeries);
+    const catalogue = useCatalogue();
+    return useOwnershipStore(({ records }) => selectTrackedSeries(catalogue, records));
 }
 
 export function useAlmostThereSeries(): readonly Series[] {

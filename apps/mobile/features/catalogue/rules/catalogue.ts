@@ -1,20 +1,23 @@
 import type { Brand, CatalogueChange, Item, Series } from '@boxling/contract';
+import { ImmutableMap } from '@/lib/immutable-map';
 
 /** An immutable snapshot of the cached catalogue, including archived entries. */
 export type Catalogue = {
     brands: ReadonlyMap<string, Brand>;
     series: ReadonlyMap<string, Series>;
-    items: ReadonlyMap<string, Item>;
+    items: ImmutableMap<Item>;
     /** Items by series id, in the moderator's order. An unchanged series keeps its array. */
     itemsBySeries: ReadonlyMap<string, readonly Item[]>;
 };
+
+export type CatalogueEntries = { brands: Brand[]; series: Series[]; items: Item[] };
 
 export type ItemDetails = { item: Item; series: Series; brand: Brand };
 
 export const EMPTY_CATALOGUE: Catalogue = {
     brands: new Map(),
     series: new Map(),
-    items: new Map(),
+    items: new ImmutableMap(),
     itemsBySeries: new Map(),
 };
 
@@ -44,6 +47,16 @@ export function hasEffect(catalogue: Catalogue, change: CatalogueChange): boolea
 
 export function compareItems(left: Item, right: Item): number {
     return left.position - right.position || (left.id < right.id ? -1 : 1);
+}
+
+export function groupItemsBySeries(items: readonly Item[]): Map<string, Item[]> {
+    const itemsBySeries = new Map<string, Item[]>();
+    for (const item of items) {
+        const group = itemsBySeries.get(item.seriesId);
+        if (group) group.push(item);
+        else itemsBySeries.set(item.seriesId, [item]);
+    }
+    return itemsBySeries;
 }
 
 /** `updates` maps an id to its new entry, or to null for a removal. */
@@ -101,8 +114,20 @@ export function applyCatalogueChanges(
     return {
         brands: applyUpdates(catalogue.brands, updates.brand),
         series: applyUpdates(catalogue.series, updates.series),
-        items: applyUpdates(catalogue.items, updates.item),
+        items: catalogue.items.applyUpdates(updates.item),
         itemsBySeries: applyUpdates(catalogue.itemsBySeries, regroupItems(catalogue, updates.item)),
+    };
+}
+
+/** Faster than `applyCatalogueChanges` for a whole catalogue. Ids must be unique. */
+export function buildCatalogue({ brands, series, items }: CatalogueEntries): Catalogue {
+    const itemsBySeries = groupItemsBySeries(items);
+    for (const group of itemsBySeries.values()) group.sort(compareItems);
+    return {
+        brands: new Map(brands.map((entry) => [entry.id, entry])),
+        series: new Map(series.map((entry) => [entry.id, entry])),
+        items: EMPTY_CATALOGUE.items.applyUpdates(items.map((item) => [item.id, item])),
+        itemsBySeries,
     };
 }
 

@@ -1,6 +1,7 @@
 import type { Brand, Item, Series } from '@boxling/contract';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { normalizeSearchText } from '@/lib/search-text';
+import type { Task } from '@/lib/time-slices';
 import type { Catalogue } from './catalogue';
 import { listSeriesItems, sortAllSeries } from './listings';
 
@@ -29,7 +30,7 @@ export const indexEntry = memoizeByIdentity(
 );
 
 /** Indexes the items of one series. A catalogue change re-indexes only the series it touches. */
-export const indexItems = memoizeByIdentity((items: readonly Item[]): IndexedItems => {
+const indexItems = memoizeByIdentity((items: readonly Item[]): IndexedItems => {
     const entries = items.map((item) => {
         const { paddedText, compactText } = indexName(item.name);
         return { paddedText, compactText, item };
@@ -37,13 +38,19 @@ export const indexItems = memoizeByIdentity((items: readonly Item[]): IndexedIte
     return { entries, joinedText: entries.map(({ compactText }) => compactText).join(' ') };
 });
 
-/** Indexes the listed series, in natural order. */
-export const indexAllSeries = memoizeByIdentity((catalogue: Catalogue): IndexedSeries[] =>
-    sortAllSeries(catalogue.series)
-        .filter((series) => !series.isArchived)
-        .map((series) => ({
-            series,
-            name: indexEntry(series),
-            items: indexItems(listSeriesItems(catalogue, series.id)),
-        }))
-);
+const indexesByCatalogue = new WeakMap<Catalogue, IndexedSeries[]>();
+
+/** Indexes the listed series, in natural order. Reuses what an earlier task has indexed. */
+export function* indexCatalogue(catalogue: Catalogue): Task<IndexedSeries[]> {
+    const cachedIndex = indexesByCatalogue.get(catalogue);
+    if (cachedIndex) return cachedIndex;
+    const index: IndexedSeries[] = [];
+    for (const series of sortAllSeries(catalogue.series)) {
+        if (series.isArchived) continue;
+        const items = indexItems(listSeriesItems(catalogue, series.id));
+        index.push({ series, name: indexEntry(series), items });
+        yield;
+    }
+    indexesByCatalogue.set(catalogue, index);
+    return index;
+}

@@ -56,3 +56,16 @@ export function sortTrackedSeries(
         ? trackedSeries
         : trackedSeries.slice().sort(TRACKED_COMPARATORS[order]);
 }
+
+const ALMOST_THERE_MIN_FRACTION = 0.5;
+const ALMOST_THERE_MAX_COUNT = 10;
+
+/** Returns the unfinished series that are at least half owned, closest to completion first. */
+export function listAlmostThereSeries(trackedSeries: readonly TrackedSeries[]): readonly Series[] {
+    return trackedSeries
+        .filter(({ progress }) => progress.missingCount > 0)
+        .filter(({ progress }) => getOwnedFraction(progress) >= ALMOST_THERE_MIN_FRACTION)
+        .sort((left, right) => compareClosestFirst(left.progress, right.progress))
+        .slice(0, ALMOST_THERE_MAX_COUNT)
+        .map(({ series }) => series);
+}

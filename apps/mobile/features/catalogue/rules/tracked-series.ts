@@ -1,15 +1,15 @@
 import type { Item, Series } from '@boxling/contract';
 import type { OwnershipRecord, OwnershipRecords, RecordSnapshot } from '@/features/ownership';
 import { ImmutableMap } from '@/lib/immutable-map';
-import { type Catalogue, compareItems, EMPTY_CATALOGUE, NO_ITEMS } from './catalogue';
-import { sortAllSeries } from './listings';
 import {
-    compareClosestFirst,
-    countProgress,
-    getOwnedFraction,
-    listRegularItems,
-    type SeriesProgress,
-} from './progress';
+    type Catalogue,
+    compareItems,
+    EMPTY_CATALOGUE,
+    groupItemsBySeries,
+    NO_ITEMS,
+} from './catalogue';
+import { sortAllSeries } from './listings';
+import { countProgress, listRegularItems, type SeriesProgress } from './progress';
 
 /** A series with at least one owned or wanted item. Lists keep the moderator's order. */
 export type TrackedSeries = {
@@ -23,28 +23,18 @@ export type TrackedSeries = {
     /** The owned items with a quantity above 1. */
     spareItems: Item[];
     copyCount: number;
+    /** The number of owned secrets, archived ones included. */
+    secretCount: number;
     /** The time of the latest edit of an owned or wanted item, in epoch milliseconds. */
     updatedAt: number;
 };
 
-export type CollectionTotals = {
-    figureCount: number;
-    copyCount: number;
-    spareCount: number;
-    completeSeriesCount: number;
-    secretCount: number;
-    wantedCount: number;
-    missingCount: number;
-};
-
-export type TrackedSeriesSelector = (
+type TrackedSeriesSelector = (
     catalogue: Catalogue,
     records: RecordSnapshot
 ) => readonly TrackedSeries[];
 
 const NO_RECORDS: RecordSnapshot = new ImmutableMap();
-const ALMOST_THERE_MIN_FRACTION = 0.5;
-const ALMOST_THERE_MAX_COUNT = 10;
 
 /** `candidateItems` must include every owned and wanted item of the series, in order. */
 function computeTrackedSeries(
@@ -57,12 +47,14 @@ function computeTrackedSeries(
     const wantedItems: Item[] = [];
     const spareItems: Item[] = [];
     let copyCount = 0;
+    let secretCount = 0;
     let updatedAt = 0;
     for (const item of candidateItems) {
         const record = records.get(item.id);
         if (!record || record.status === 'none') continue;
         (record.status === 'owned' ? ownedItems : wantedItems).push(item);
         if (record.quantity > 1) spareItems.push(item);
+        if (item.isSecret && record.status === 'owned') secretCount += 1;
         copyCount += record.quantity;
         updatedAt = Math.max(updatedAt, record.updatedAt);
     }
@@ -80,6 +72,7 @@ function computeTrackedSeries(
         missingItemCount: ownedItems.length > 0 ? regularItems.length - ownedRegularCount : 0,
         spareItems,
         copyCount,
+        secretCount,
         updatedAt,
     };
 }
@@ -93,84 +86,74 @@ function isSameVersion(left: OwnershipRecord, right: OwnershipRecord): boolean {
     );
 }
 
-/** Groups the items whose record changed by series id. */
-function groupChangedItems(
+function listChangedItems(
     catalogue: Catalogue,
     previousRecords: RecordSnapshot,
     records: RecordSnapshot
-): Map<string, Item[]> {
-    const itemsBySeries = new Map<string, Item[]>();
-    for (const itemId of records.listChangedIds(previousRecords, isSameVersion)) {
-        const item = catalogue.items.get(itemId);
-        if (!item) continue;
-        const group = itemsBySeries.get(item.seriesId);
-        if (group) group.push(item);
-        else itemsBySeries.set(item.seriesId, [item]);
-    }
-    return itemsBySeries;
+): Item[] {
+    return records
+        .listChangedIds(previousRecords, isSameVersion)
+        .map((itemId) => catalogue.items.get(itemId))
+        .filter((item) => item !== undefined);
+}
+
+function isSameSeries(left: Catalogue, right: Catalogue, seriesId: string): boolean {
+    return (
+        left.series.get(seriesId) === right.series.get(seriesId) &&
+        left.itemsBySeries.get(seriesId) === right.itemsBySeries.get(seriesId)
+    );
 }
 
 /**
- * Creates a selector of the tracked series in natural order. After an edit it recomputes only the
- * affected series; the others keep their identity.
+ * Creates a selector of the tracked series in natural order. After an edit or a catalogue change it
+ * recomputes only the affected series; the others keep their identity.
  */
 export function createTrackedSeriesSelector(): TrackedSeriesSelector {
-    let previous = { catalogue: EMPTY_CATALOGUE, records: NO_RECORDS };
+    let catalogue = EMPTY_CATALOGUE;
+    let records = NO_RECORDS;
     // Has a key for every series, in natural order; setting a value keeps its position.
-    const trackedById = new Map<string, TrackedSeries | undefined>();
+    let trackedById = new Map<string, TrackedSeries | undefined>();
     let result: readonly TrackedSeries[] = [];
 
-    function resetCatalogue(catalogue: Catalogue): void {
-        previous = { catalogue, records: NO_RECORDS };
-        trackedById.clear();
-        for (const { id } of sortAllSeries(catalogue.series)) trackedById.set(id, undefined);
-        result = [];
+    function recomputeSeries(seriesId: string): TrackedSeries | undefined {
+        const items = catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS;
+        return computeTrackedSeries(catalogue, seriesId, items, records);
     }
 
-    return (catalogue, records) => {
-        if (catalogue !== previous.catalogue) resetCatalogue(catalogue);
-        if (records === previous.records) return result;
-        const changedItemsBySeries = groupChangedItems(catalogue, previous.records, records);
-        previous = { catalogue, records };
-        if (changedItemsBySeries.size === 0) return result;
-        changedItemsBySeries.forEach((changedItems, seriesId) => {
+    function updateCatalogue(nextCatalogue: Catalogue): void {
+        const previous = { catalogue, trackedById };
+        catalogue = nextCatalogue;
+        trackedById = new Map();
+        // With nothing to reuse, visiting every record is cheaper than visiting every item.
+        if (result.length === 0) records = NO_RECORDS;
+        for (const { id } of sortAllSeries(catalogue.series)) {
+            const isReusable =
+                records.size === 0 || isSameSeries(previous.catalogue, catalogue, id);
+            trackedById.set(id, isReusable ? previous.trackedById.get(id) : recomputeSeries(id));
+        }
+    }
+
+    /** Returns true if a series changed. */
+    function updateRecords(nextRecords: RecordSnapshot): boolean {
+        const changedItems = listChangedItems(catalogue, records, nextRecords);
+        records = nextRecords;
+        groupItemsBySeries(changedItems).forEach((items, seriesId) => {
             // In a series that was not tracked, only the changed items can be owned or wanted.
-            const candidateItems = trackedById.get(seriesId)
-                ? (catalogue.itemsBySeries.get(seriesId) ?? NO_ITEMS)
-                : changedItems.sort(compareItems);
-            const tracked = computeTrackedSeries(catalogue, seriesId, candidateItems, records);
+            const tracked = trackedById.get(seriesId)
+                ? recomputeSeries(seriesId)
+                : computeTrackedSeries(catalogue, seriesId, items.sort(compareItems), records);
             trackedById.set(seriesId, tracked);
         });
-        result = Array.from(trackedById.values()).filter((tracked) => tracked !== undefined);
-        return result;
-    };
-}
-
-/** Returns the unfinished series that are at least half owned, closest to completion first. */
-export function listAlmostThereSeries(trackedSeries: readonly TrackedSeries[]): readonly Series[] {
-    return trackedSeries
-        .filter(({ progress }) => progress.missingCount > 0)
-        .filter(({ progress }) => getOwnedFraction(progress) >= ALMOST_THERE_MIN_FRACTION)
-        .sort((left, right) => compareClosestFirst(left.progress, right.progress))
-        .slice(0, ALMOST_THERE_MAX_COUNT)
-        .map(({ series }) => series);
-}
-
-export function computeCollectionTotals(trackedSeries: readonly TrackedSeries[]): CollectionTotals {
-    function sumCounts(getCount: (tracked: TrackedSeries) => number): number {
-        return trackedSeries.reduce((total, tracked) => total + getCount(tracked), 0);
+        return changedItems.length > 0;
     }
-    const figureCount = sumCounts(({ ownedItems }) => ownedItems.length);
-    const copyCount = sumCounts((tracked) => tracked.copyCount);
-    return {
-        figureCount,
-        copyCount,
-        spareCount: copyCount - figureCount,
-        completeSeriesCount: sumCounts(({ progress }) => Number(progress.isComplete)),
-        secretCount: sumCounts(
-            ({ ownedItems }) => ownedItems.filter((item) => item.isSecret).length
-        ),
-        wantedCount: sumCounts(({ wantedItems }) => wantedItems.length),
-        missingCount: sumCounts(({ missingItemCount }) => missingItemCount),
+
+    return (nextCatalogue, nextRecords) => {
+        const isCatalogueChanged = nextCatalogue !== catalogue;
+        if (isCatalogueChanged) updateCatalogue(nextCatalogue);
+        const isSeriesChanged = nextRecords !== records && updateRecords(nextRecords);
+        if (isCatalogueChanged || isSeriesChanged) {
+            result = Array.from(trackedById.values()).filter((tracked) => tracked !== undefined);
+        }
+        return result;
     };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/badge';
@@ -17,7 +17,6 @@ export function CatalogueScreen(): ReactElement {
     const isOnline = useIsOnline();
     const isFocused = useIsFocused();
     const [query, setQuery] = useState('');
-    const deferredQuery = useDeferredValue(query);
     useBackButton(isFocused && query !== '', () => setQuery(''));
     return (
         <Screen>
@@ -32,7 +31,7 @@ export function CatalogueScreen(): ReactElement {
                 placeholder={t('search.placeholder')}
                 style={styles.search}
             />
-            {deferredQuery.trim() === '' ? <BrandList /> : <SearchResults query={deferredQuery} />}
+            {query.trim() === '' ? <BrandList /> : <SearchResults query={query} />}
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
@@ -11,7 +11,6 @@ import { SearchResults } from '../components/browse/search-results';
 export function SearchScreen(): ReactElement {
     const { t } = useTranslation('catalogue');
     const [query, setQuery] = useState('');
-    const deferredQuery = useDeferredValue(query);
     return (
         <Screen>
             <View style={styles.bar}>
@@ -24,7 +23,7 @@ export function SearchScreen(): ReactElement {
                     style={styles.search}
                 />
             </View>
-            {deferredQuery.trim() === '' ? (
+            {query.trim() === '' ? (
                 <EmptyState
                     icon="search-outline"
                     title={t('search.title')}
@@ -32,7 +31,7 @@ export function SearchScreen(): ReactElement {
                     isInline
                 />
             ) : (
-                <SearchResults query={deferredQuery} />
+                <SearchResults query={query} />
             )}
         </Screen>
     );

@@ -14,6 +14,7 @@ import {
     type CollectionView,
     getRowItems,
     getRowKey,
+    SERIES_PAGE_SIZE,
 } from '../rules/rows';
 import { OddsSheet } from './odds-sheet';
 import { SeriesCardFooter, SeriesCardHeader, SeriesCardItems } from './series-card';
@@ -35,20 +36,30 @@ export function CollectionList({
 }: CollectionListProps): ReactElement {
     const { columnCount } = useGridLayout();
     const [expandedSeriesIds, setExpandedSeriesIds] = useState<ReadonlySet<string>>(new Set());
+    const [seriesLimit, setSeriesLimit] = useState(SERIES_PAGE_SIZE);
     const [oddsSheet, setOddsSheet] = useState<{ series: Series; isOpen: boolean } | null>(null);
     const refreshProps = usePullToRefresh(refreshCollection);
     const listRef = useRef<FlashListRef<CollectionRow>>(null);
     useScrollToTop(listRef);
 
     const rows = useMemo(
-        () => buildCollectionRows(trackedSeries, { view, columnCount, expandedSeriesIds }),
-        [trackedSeries, view, columnCount, expandedSeriesIds]
+        () =>
+            buildCollectionRows(trackedSeries.slice(0, seriesLimit), {
+                view,
+                columnCount,
+                expandedSeriesIds,
+            }),
+        [trackedSeries, seriesLimit, view, columnCount, expandedSeriesIds]
     );
     const expandSeries = useCallback(
         (seriesId: string) => setExpandedSeriesIds((seriesIds) => new Set(seriesIds).add(seriesId)),
         []
     );
     const openOdds = useCallback((series: Series) => setOddsSheet({ series, isOpen: true }), []);
+
+    function showNextPage(): void {
+        if (seriesLimit < trackedSeries.length) setSeriesLimit(seriesLimit + SERIES_PAGE_SIZE);
+    }
 
     function renderRow({ item: row }: { item: CollectionRow }): ReactElement {
         const { series } = row.tracked;
@@ -76,6 +87,8 @@ export function CollectionList({
                 keyExtractor={getRowKey}
                 getItemType={(row) => row.type}
                 renderItem={renderRow}
+                onEndReached={showNextPage}
+                onEndReachedThreshold={3}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
                 ListHeaderComponent={header}

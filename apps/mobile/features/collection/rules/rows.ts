@@ -21,6 +21,9 @@ export type RowOptions = {
     expandedSeriesIds: ReadonlySet<string>;
 };
 
+/** The series that a list lays out at first, and adds each time it is scrolled to its end. */
+export const SERIES_PAGE_SIZE = 100;
+
 /** The items that a card shows until it is expanded; a multiple of every column count. */
 const COLLAPSED_ITEM_COUNT = 24;
 

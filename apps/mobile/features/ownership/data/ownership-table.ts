@@ -49,7 +49,7 @@ export function createOwnershipTable(
         keyPrefix: `boxling:ownership/${userId}/`,
         formatVersion: FORMAT_VERSION,
         headerSchema,
-        rowSchema,
+        rowsSchema: z.array(rowSchema),
         getHeader() {
             const { cursor, clockOffsetMs, pulledAt, hasPulled } = getState();
             return { cursor, clockOffsetMs, pulledAt, hasPulled };

@@ -19,11 +19,11 @@ const COLLAPSED_SERIES_COUNT = 3;
 
 export function SearchResults({ query }: { query: string }): ReactElement {
     const { t } = useTranslation('catalogue');
-    const { brands, series, items, itemMatchCount } = useCatalogueSearch(query);
-    const listRef = useScrollReset<Result>(query);
+    const { queryText, brands, series, items, itemMatchCount } = useCatalogueSearch(query);
+    const listRef = useScrollReset<Result>(queryText);
     const paddingBottom = useBottomInset() + SCREEN_MARGIN;
     const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
-    const shownSeriesCount = expandedQuery === query ? series.length : COLLAPSED_SERIES_COUNT;
+    const shownSeriesCount = expandedQuery === queryText ? series.length : COLLAPSED_SERIES_COUNT;
     const hiddenSeriesCount = series.length - shownSeriesCount;
     const results = useMemo(
         () => [
@@ -46,7 +46,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom }}
-            ListEmptyComponent={<NoResults query={query} />}
+            ListEmptyComponent={<NoResults query={queryText} />}
             ListFooterComponent={
                 itemMatchCount > items.length ? (
                     <Text
@@ -73,7 +73,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
                                 variant="link"
                                 size="small"
                                 label={t('showMore', { count: hiddenSeriesCount })}
-                                onPress={() => setExpandedQuery(query)}
+                                onPress={() => setExpandedQuery(queryText)}
                             />
                         )}
                     </View>
@@ -83,10 +83,11 @@ export function SearchResults({ query }: { query: string }): ReactElement {
     );
 }
 
+/** `query` is empty until the first search has ended. */
 function NoResults({ query }: { query: string }): ReactElement {
     const { t } = useTranslation('catalogue');
     const status = useCatalogueStatus();
-    if (status === 'loading') return <RowsSkeleton />;
+    if (status === 'loading' || query === '') return <RowsSkeleton />;
     return (
         <EmptyState
             icon="search-outline"
