@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles, RADIUS, useTheme } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Logo } from './logo';
 import { Text } from './text';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './use-is-short-window';
 
 export type StateAction = { label: string; onPress: () => void };
 
@@ -30,13 +29,10 @@ export function EmptyState({
     isInline = false,
 }: EmptyStateProps): ReactElement {
     const styles = useStyles();
-    const { height } = useWindowDimensions();
+    const isShortWindow = useIsShortWindow();
     const content = (
         <View style={styles.content}>
-            <StateIllustration
-                icon={icon}
-                size={isInline || height < SHORT_WINDOW_HEIGHT ? 112 : 184}
-            />
+            <StateIllustration icon={icon} size={isInline || isShortWindow ? 112 : 184} />
             <Text role="heading" variant="title" isCentered style={styles.title}>
                 {title}
             </Text>

@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '@/components/form-scroll-view';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { PALETTES } from '@/theme';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 type StepLayoutProps = { title: string; message: string; emphasis?: string; children: ReactNode };
 
 export function StepLayout({ title, message, emphasis, children }: StepLayoutProps): ReactElement {
-    const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+    const isShort = useIsShortWindow();
     return (
         <FormScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
             <Logo

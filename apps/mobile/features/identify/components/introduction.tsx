@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
+import { useIsShortWindow } from '@/components/use-is-short-window';
 import { createThemedStyles, RADIUS, useTheme } from '@/theme';
 import { FrameCorners } from './frame-corners';
-
-/** Below this height the illustration is smaller, which leaves room for the tips. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 export function Introduction(): ReactElement {
     const { t } = useTranslation('identify');
     const { colors } = useTheme();
     const styles = useStyles();
-    const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+    const isShortWindow = useIsShortWindow();
     const logoSize = isShortWindow ? 48 : 84;
     return (
         <View style={[styles.card, { padding: isShortWindow ? 20 : 24 }]}>
