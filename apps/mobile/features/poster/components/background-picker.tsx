@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
@@ -22,8 +22,17 @@ export function BackgroundPicker({ value, onChange }: BackgroundPickerProps): Re
     const { t } = useTranslation('poster');
     const styles = useStyles();
     const gap = computeSwatchGap(useWindowDimensions().width);
+    const scrollRef = useRef<ScrollView>(null);
+
+    function revealSelectedSwatch(): void {
+        const isInSecondHalf = POSTER_BACKGROUNDS.indexOf(value) > POSTER_BACKGROUNDS.length / 2;
+        if (isInSecondHalf) scrollRef.current?.scrollToEnd({ animated: false });
+    }
+
     return (
         <ScrollView
+            ref={scrollRef}
+            onContentSizeChange={revealSelectedSwatch}
             horizontal
             role="radiogroup"
             aria-label={t('builder.background')}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { FONTS } from '@/theme';
+import { FONT_STYLES } from '@/theme';
 import { fitLine } from '../../rules/fit-text';
 import { insetRect, type TextBox } from '../../rules/geometry';
 import { CanvasBox } from './canvas-box';
@@ -12,7 +12,7 @@ const SCRIPT_RUN =
 
 type Alignment = 'flex-start' | 'center';
 
-type TextAppearance = { font: keyof typeof FONTS; color: string };
+type TextAppearance = { font: keyof typeof FONT_STYLES; color: string };
 
 type CanvasTextProps = TextAppearance & { text: string; fontSize: number };
 
@@ -23,7 +23,7 @@ export function CanvasText({ text, font, fontSize, color }: CanvasTextProps): Re
         <Text
             allowFontScaling={false}
             numberOfLines={1}
-            style={[styles.text, { fontFamily: FONTS[font], fontSize: fontSize * scale, color }]}
+            style={[styles.text, FONT_STYLES[font], { fontSize: fontSize * scale, color }]}
         >
             {text}
         </Text>
@@ -87,6 +87,6 @@ export function DisplayLine({ text, box }: { text: string; box: TextBox }): Reac
 const styles = StyleSheet.create({
     line: { justifyContent: 'center' },
     text: { includeFontPadding: false },
-    antonRun: { fontFamily: FONTS.poster },
+    antonRun: FONT_STYLES.poster,
     systemRun: { fontWeight: '900' },
 });
