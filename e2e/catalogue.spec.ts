@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
     createAccount,
     expect,
@@ -11,12 +12,12 @@ import {
     test,
 } from './support';
 
-async function openSeriesAsCollector(page, seriesName) {
+async function openSeriesAsCollector(page: Page, seriesName: string) {
     await openApp(page, await createAccount());
     await openSeries(page, 'Pomlet', seriesName);
 }
 
-async function markAllOwned(page) {
+async function markAllOwned(page: Page) {
     await page.getByRole('button', { name: 'More options' }).click();
     await page.getByRole('button', { name: 'Mark all regular figures owned' }).click();
 }
@@ -69,7 +70,8 @@ test('sorting by name moves Fruit Market above Little Bakery', async ({ page }) 
     await page.getByRole('button', { name: 'Sort series' }).click();
     await page.getByRole('radio', { name: 'Name' }).click();
 
-    const getTop = async (name) => (await page.getByRole('button', { name }).boundingBox()).y;
+    const getTop = async (name: string) =>
+        (await page.getByRole('button', { name }).boundingBox()).y;
     await expect
         .poll(async () => (await getTop('Little Bakery')) - (await getTop('Fruit Market')))
         .toBeGreaterThan(0);

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/services/types';
 import { createUndoEdits, type OwnershipChange, type OwnershipEdit } from './rules/ownership';
 import { getOwnership, getOwnershipClient } from './store';
 
-export type EditResult = { changedCount: number; undo(): void };
+type EditResult = { changedCount: number; undo(): void };
 
 type AcquisitionListener = (itemIds: string[]) => void;
 

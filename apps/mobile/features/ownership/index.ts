@@ -1,7 +1,6 @@
 export * from './actions';
 export * from './hooks/use-ownership';
 export {
-    applyOwnershipChange,
     getDuplicateCount,
     type OwnershipEdit,
     type OwnershipRecord,

@@ -121,6 +121,13 @@ describe('a list call', () => {
         changeLog.push({ type: 'item', item: createItem({ id: 'it_101', isArchived: true }) });
         await client.loadList(SERIES_ITEMS);
         expect(getCatalogue().items.get('it_101')?.isArchived).toBe(true);
+    });
+
+    test('corrects the item count of its series', async () => {
+        const { client, changeLog, getCatalogue } = createScenario();
+        await client.downloadChanges();
+        changeLog.push({ type: 'item', item: createItem({ id: 'it_101', isArchived: true }) });
+        await client.loadList(SERIES_ITEMS);
         expect(getCatalogue().series.get('se_1')?.itemCount).toBe(1);
     });
 

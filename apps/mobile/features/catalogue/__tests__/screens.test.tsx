@@ -58,14 +58,20 @@ test.each([
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(String(expected.quantity));
 });
 
-test('a note over the limit stays in its field and says how much is saved', async () => {
-    await renderItem();
+describe('a note over the limit', () => {
+    beforeEach(async () => {
+        await renderItem();
+        await enterText('Private note', 'a'.repeat(301));
+    });
 
-    await enterText('Private note', 'a'.repeat(301));
+    test('stays in its field, with its error', () => {
+        expect(screen.getByLabelText('Private note')).toHaveDisplayValue('a'.repeat(301));
+        expect(screen.getByText('Only the first 300 characters are saved.')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByLabelText('Private note')).toHaveDisplayValue('a'.repeat(301));
-    expect(screen.getByText('Only the first 300 characters are saved.')).toBeOnTheScreen();
-    expect(getOwnership('it_101').note).toBe('a'.repeat(300));
+    test('is saved up to the limit', () => {
+        expect(getOwnership('it_101').note).toBe('a'.repeat(300));
+    });
 });
 
 test('a new query scrolls the results to the top', async () => {

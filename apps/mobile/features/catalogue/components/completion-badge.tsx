@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge } from '@/components/badge';
-import { useSeriesProgress } from '../data';
+import { useSeriesProgress } from '../hooks/use-progress';
 
 type CompletionBadgeProps = { seriesId: string; style?: StyleProp<ViewStyle> };
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RemoteImage } from '@/components/remote-image';
 import { mixColors, useTheme } from '@/theme';
+import { useSeriesTint } from '../hooks/use-series-tint';
 import { ImagePlaceholder } from './image-placeholder';
-import { useSeriesTint } from './use-series-tint';
 
 type ItemImageProps = {
     item: Pick<Item, 'seriesId' | 'imageUrls' | 'hasTransparentImage'>;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/list-row';
 import { RADIUS } from '@/theme';
-import { useSeries } from '../data';
+import { useSeries } from '../hooks/use-catalogue';
 import { ItemImage } from './item-image';
 
 type ItemRowProps = Omit<ListRowProps, 'title' | 'leading'> & { item: Item };

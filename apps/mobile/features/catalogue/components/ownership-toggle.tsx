@@ -12,7 +12,7 @@ import Animated, {
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, MOTION } from '@/theme';
-import { type ToggleStatus, useStatusToggle } from './use-status-toggle';
+import { type ToggleStatus, useStatusToggle } from '../hooks/use-status-toggle';
 
 export const STATUS_APPEARANCE = {
     owned: { onIcon: 'checkmark-circle', offIcon: 'checkmark-circle-outline', color: 'accent' },

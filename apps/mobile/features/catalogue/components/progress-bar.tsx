@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles, RADIUS } from '@/theme';
-import type { SeriesProgress } from '../data';
+import type { SeriesProgress } from '../rules/progress';
 
 const MAX_SEGMENT_COUNT = 24;
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useSeriesProgress } from '../data';
+import { useIsLongName } from '../hooks/use-is-long-name';
+import { useSeriesProgress } from '../hooks/use-progress';
 import { ProgressBar } from './progress-bar';
-import { useIsLongName } from './use-is-long-name';
 
 type ProgressSummaryProps = {
     series: Series;

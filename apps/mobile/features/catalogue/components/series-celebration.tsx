@@ -7,7 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useServices } from '@/services/context';
 import { createThemedStyles, MOTION, RADIUS } from '@/theme';
-import { onSeriesCompleted } from '../data';
+import { onSeriesCompleted } from '../data/completion';
 import { Confetti } from './confetti';
 import { SeriesCover } from './series-cover';
 

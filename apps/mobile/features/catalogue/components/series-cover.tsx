@@ -2,8 +2,8 @@ import type { MediaSize, Series } from '@boxling/contract';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { RemoteImage } from '@/components/remote-image';
+import { useSeriesTint } from '../hooks/use-series-tint';
 import { ImagePlaceholder } from './image-placeholder';
-import { useSeriesTint } from './use-series-tint';
 
 type SeriesCoverProps = { series: Series; size?: MediaSize; style?: StyleProp<ViewStyle> };
 

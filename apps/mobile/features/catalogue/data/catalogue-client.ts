@@ -8,7 +8,7 @@ import { type CatalogueList, fetchListChanges, getListKey, isListCached } from '
 import type { CatalogueTransport } from './transport';
 
 /** Keeps the cached catalogue up to date. The network operations reject with an `ApiError`. */
-export type CatalogueClient = Pick<CatalogueCache, 'store' | 'loadCache'> & {
+type CatalogueClient = Pick<CatalogueCache, 'store' | 'loadCache'> & {
     loadList(list: CatalogueList): Promise<void>;
     /** Fetches the items that are not cached. Keeps the order of `itemIds`; omits deleted items. */
     loadItemDetails(itemIds: readonly string[]): Promise<ItemDetails[]>;

@@ -20,15 +20,10 @@ import { BrandLogo } from '../components/brand-logo';
 import { SeriesCard } from '../components/browse/series-card';
 import { LoadFailure } from '../components/load-failure';
 import { SeriesRow } from '../components/series-row';
-import {
-    type LoadStatus,
-    SERIES_SORT_ORDERS,
-    type SeriesSortOrder,
-    useBrand,
-    useBrandSeries,
-    useCompleteSeriesCount,
-    useSortedSeries,
-} from '../data';
+import { useBrand } from '../hooks/use-catalogue';
+import { useCompleteSeriesCount, useSortedSeries } from '../hooks/use-progress';
+import { type LoadStatus, useBrandSeries } from '../hooks/use-resources';
+import { SERIES_SORT_ORDERS, type SeriesSortOrder } from '../rules/series-order';
 
 const LOGO_SIZE = 60;
 

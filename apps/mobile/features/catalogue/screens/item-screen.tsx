@@ -16,7 +16,7 @@ import { RADIUS, SCREEN_MARGIN } from '@/theme';
 import { hasOpaqueImage, ItemHero } from '../components/item/item-hero';
 import { ItemPanel } from '../components/item/item-panel';
 import { LoadFailure } from '../components/load-failure';
-import { useItemDetails } from '../data';
+import { useItemDetails } from '../hooks/use-resources';
 
 const MAX_HERO_HEIGHT_FRACTION = 0.46;
 

@@ -19,7 +19,10 @@ import { SeriesActions } from '../components/series/series-actions';
 import { SeriesMenuButton } from '../components/series/series-menu-button';
 import { SeriesSummary } from '../components/series/series-summary';
 import { SeriesTopBar } from '../components/series/series-top-bar';
-import { type ItemFilter, useFilteredItems, useSeries, useSeriesItems } from '../data';
+import { useSeries } from '../hooks/use-catalogue';
+import { useFilteredItems } from '../hooks/use-progress';
+import { useSeriesItems } from '../hooks/use-resources';
+import type { ItemFilter } from '../rules/progress';
 
 const GRID_PADDING = SCREEN_MARGIN - TILE_MARGIN;
 const COVER_ASPECT_RATIO = 1.9;

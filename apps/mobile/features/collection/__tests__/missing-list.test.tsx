@@ -55,6 +55,9 @@ afterEach(async () => {
 
 test('one tap marks a missing item owned', () => {
     expect(getOwnership('it_202').status).toBe('owned');
+});
+
+test('a toast names the item that left the list', () => {
     expect(screen.getByText('Toast marked owned')).toBeOnTheScreen();
 });
 

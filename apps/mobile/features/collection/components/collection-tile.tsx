@@ -1,26 +1,26 @@
 import type { Item } from '@boxling/contract';
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { SelectionMark } from '@/components/selection-mark';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { ItemImage } from '@/features/catalogue';
+import {
+    ItemImage,
+    QuantityBadge,
+    type TileSelectionProps,
+    useTilePressProps,
+} from '@/features/catalogue';
 import { useOwnership } from '@/features/ownership';
 import { createThemedStyles, RADIUS } from '@/theme';
 import type { CollectionView } from '../rules/rows';
 import { TileActions } from './tile-actions';
 
-type CollectionTileProps = {
+type CollectionTileProps = TileSelectionProps & {
     item: Item;
     view: CollectionView;
     width: number;
-    /** Undefined outside multi-select. */
-    isSelected: boolean | undefined;
-    onSelect: (itemId: string) => void;
 };
 
 export const CollectionTile = memo(function CollectionTile({
@@ -31,7 +31,7 @@ export const CollectionTile = memo(function CollectionTile({
     onSelect,
 }: CollectionTileProps): ReactElement {
     const { t } = useTranslation(['collection', 'catalogue']);
-    const navigation = useNavigation();
+    const pressProps = useTilePressProps(item.id, { isSelected, onSelect });
     const styles = useStyles();
     const { quantity, syncState } = useOwnership(item.id);
     const isSelecting = isSelected !== undefined;
@@ -41,19 +41,11 @@ export const CollectionTile = memo(function CollectionTile({
         quantity > 0 && t('copyCount', { count: quantity }),
     ];
 
-    function handlePress(): void {
-        if (isSelecting) onSelect(item.id);
-        else navigation.navigate('Item', { itemId: item.id });
-    }
-
     return (
         <View style={{ width }}>
             <Touchable
-                role={isSelecting ? 'checkbox' : 'button'}
-                aria-checked={isSelected}
+                {...pressProps}
                 aria-label={labelParts.filter(Boolean).join(', ')}
-                onPress={handlePress}
-                onLongPress={() => onSelect(item.id)}
                 style={styles.body}
             >
                 <View>
@@ -63,14 +55,7 @@ export const CollectionTile = memo(function CollectionTile({
                             <Icon name="sparkles" size={12} color="secretForeground" />
                         </View>
                     )}
-                    {quantity > 1 && (
-                        <Badge
-                            label={`×${quantity}`}
-                            tone="solid"
-                            size="small"
-                            style={styles.quantity}
-                        />
-                    )}
+                    <QuantityBadge quantity={quantity} />
                     {isSelected && <View style={styles.outline} />}
                     {isSelecting && (
                         <SelectionMark isSelected={isSelected} style={styles.selectionMark} />
@@ -103,7 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: colors.secretBackground,
     },
-    quantity: { position: 'absolute', right: 4, bottom: 4 },
     selectionMark: { position: 'absolute', top: 4, right: 4 },
     outline: {
         position: 'absolute',

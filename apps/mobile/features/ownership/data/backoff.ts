@@ -1,7 +1,7 @@
 import type { OwnershipRecord } from '../rules/ownership';
 import { RETRY_DELAYS_MS } from '../rules/retry';
 
-export type Backoff = {
+type Backoff = {
     /** Delays each of `records` according to its number of attempts. */
     delayRecords(records: readonly OwnershipRecord[]): void;
     /** Compares by identity: a new edit replaces the record, so it is not delayed. */

@@ -11,7 +11,7 @@ import { pullRecords } from './pull';
 import { computePushUpdates, getHttpStatus, type PushOutcome, sendRecords } from './push';
 import type { OwnershipTransport } from './transport';
 
-export type OwnershipClientOptions = LocalOwnershipOptions & {
+type OwnershipClientOptions = LocalOwnershipOptions & {
     transport: OwnershipTransport;
     isOnline(): boolean;
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SectionTitle } from '@/components/section-title';
 import { SCREEN_MARGIN } from '@/theme';
-import { useAlmostThereSeries } from '../../data';
+import { useAlmostThereSeries } from '../../hooks/use-progress';
 import { SeriesCard } from './series-card';
 
 /** The started series that are closest to completion. */

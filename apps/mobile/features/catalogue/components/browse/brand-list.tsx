@@ -9,7 +9,7 @@ import { ListGroupCell } from '@/components/list-group';
 import { SectionTitle } from '@/components/section-title';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { SCREEN_MARGIN } from '@/theme';
-import { useBrands } from '../../data';
+import { useBrands } from '../../hooks/use-resources';
 import { LoadFailure } from '../load-failure';
 import { AlmostThere } from './almost-there';
 import { BrandRow } from './brand-row';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '@/components/use-is-large-text';
-import { getBrand } from '../../data';
+import { getBrand } from '../../store';
 import { ItemRow } from '../item-row';
 import { OwnershipToggle } from '../ownership-toggle';
 import { SeriesRow } from '../series-row';

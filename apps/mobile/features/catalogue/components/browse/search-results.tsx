@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { useScrollReset } from '@/lib/use-scroll-reset';
 import { SCREEN_MARGIN } from '@/theme';
-import { useCatalogueSearch, useCatalogueStatus } from '../../data';
+import { useCatalogueSearch, useCatalogueStatus } from '../../hooks/use-catalogue';
 import { type Result, ResultRow } from './result-row';
 import { RowsSkeleton } from './rows-skeleton';
 

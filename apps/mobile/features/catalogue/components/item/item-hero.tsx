@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ImagePager } from '@/components/image-pager';
+import { useSeriesTint } from '../../hooks/use-series-tint';
 import { ImagePlaceholder } from '../image-placeholder';
-import { useSeriesTint } from '../use-series-tint';
 
 export function hasOpaqueImage(item: Item): boolean {
     return item.imageUrls.length > 0 && !item.hasTransparentImage;

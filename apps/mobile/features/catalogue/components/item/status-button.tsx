@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { useIsLargeText } from '@/components/use-is-large-text';
+import { type ToggleStatus, useStatusToggle } from '../../hooks/use-status-toggle';
 import { STATUS_APPEARANCE } from '../ownership-toggle';
-import { type ToggleStatus, useStatusToggle } from '../use-status-toggle';
 
 export function StatusButton({
     itemId,

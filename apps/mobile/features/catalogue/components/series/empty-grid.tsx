@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { RADIUS } from '@/theme';
-import type { ItemFilter, LoadStatus } from '../../data';
+import type { LoadStatus } from '../../hooks/use-resources';
+import type { ItemFilter } from '../../rules/progress';
 import { LoadFailure } from '../load-failure';
 import { TILE_MARGIN } from './item-tile';
 

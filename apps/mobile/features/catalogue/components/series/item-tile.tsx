@@ -1,5 +1,4 @@
 import type { Item } from '@boxling/contract';
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,18 +8,17 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { retryChange, useOwnership } from '@/features/ownership';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
+import { type TileSelectionProps, useTilePressProps } from '../../hooks/use-tile-press-props';
 import { ItemImage } from '../item-image';
 import { OwnershipToggle } from '../ownership-toggle';
+import { QuantityBadge } from '../quantity-badge';
 import { RarityBadge } from '../rarity-badge';
 
 export const TILE_MARGIN = 4;
 
-type ItemTileProps = {
+type ItemTileProps = TileSelectionProps & {
     item: Item;
     mutesUnowned: boolean;
-    /** Undefined outside multi-select. */
-    isSelected: boolean | undefined;
-    onSelect: (itemId: string) => void;
 };
 
 export const ItemTile = memo(function ItemTile({
@@ -30,24 +28,16 @@ export const ItemTile = memo(function ItemTile({
     onSelect,
 }: ItemTileProps): ReactElement {
     const { t } = useTranslation(['catalogue', 'common']);
-    const navigation = useNavigation();
+    const pressProps = useTilePressProps(item.id, { isSelected, onSelect });
     const styles = useStyles();
     const { status, quantity, syncState } = useOwnership(item.id);
     const isSelecting = isSelected !== undefined;
 
-    function handlePress(): void {
-        if (isSelecting) onSelect(item.id);
-        else navigation.navigate('Item', { itemId: item.id });
-    }
-
     return (
         <View style={styles.tile}>
             <Touchable
-                role={isSelecting ? 'checkbox' : 'button'}
-                aria-checked={isSelected}
+                {...pressProps}
                 aria-label={item.isSecret ? `${item.name}, ${t('secret')}` : item.name}
-                onPress={handlePress}
-                onLongPress={() => onSelect(item.id)}
                 style={styles.body}
             >
                 <View>
@@ -57,14 +47,7 @@ export const ItemTile = memo(function ItemTile({
                         style={styles.image}
                     />
                     <RarityBadge item={item} style={styles.rarity} />
-                    {quantity > 1 && (
-                        <Badge
-                            label={`×${quantity}`}
-                            tone="solid"
-                            size="small"
-                            style={styles.quantity}
-                        />
-                    )}
+                    <QuantityBadge quantity={quantity} />
                 </View>
                 <View style={styles.caption}>
                     <Text variant="footnoteStrong" isCentered numberOfLines={3} style={styles.name}>
@@ -108,7 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     body: { flexGrow: 1 },
     image: { width: '100%', aspectRatio: 0.88, paddingTop: 16 },
     rarity: { position: 'absolute', top: 5, left: 5, maxWidth: '92%' },
-    quantity: { position: 'absolute', right: 5, bottom: 5 },
     caption: {
         flexGrow: 1,
         justifyContent: 'center',

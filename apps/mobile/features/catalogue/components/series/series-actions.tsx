@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useCurrentUser, useRequireSignIn } from '@/features/auth';
-import type { ItemFilter } from '../../data';
+import type { ItemFilter } from '../../rules/progress';
 
 const ITEM_FILTERS: ItemFilter[] = ['all', 'owned', 'missing'];
 

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
-import { useBrand, useSeriesProgress } from '../../data';
+import { useBrand } from '../../hooks/use-catalogue';
+import { useIsLongName } from '../../hooks/use-is-long-name';
+import { useSeriesProgress } from '../../hooks/use-progress';
 import { CompletionBadge } from '../completion-badge';
 import { ProgressBar } from '../progress-bar';
 import { SeriesCover } from '../series-cover';
-import { useIsLongName } from '../use-is-long-name';
 
 const PANEL_OVERLAP = 20;
 

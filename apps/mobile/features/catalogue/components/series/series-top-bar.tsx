@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { CollapsingHeader } from '@/components/collapsing-header';
 import { Text } from '@/components/text';
-import { useSeriesProgress } from '../../data';
+import { useSeriesProgress } from '../../hooks/use-progress';
 import { ProgressBar } from '../progress-bar';
 
 type SeriesTopBarProps = {

@@ -1,5 +1,5 @@
 import { mixColors, useTheme } from '@/theme';
-import { useSeries } from '../data';
+import { useSeries } from './use-catalogue';
 
 const TINT_RATIO = 0.3;
 
