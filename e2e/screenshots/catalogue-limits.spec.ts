@@ -104,6 +104,29 @@ test('a long name at 200% text size on a small phone', async ({ page }) => {
     await captureVariant(page, 'catalogue/item-long-large-text');
 });
 
+test('a series without images', async ({ page }) => {
+    const sample = await findSeries('Night Sky');
+    const series = { ...sample.series, coverUrl: null, tintColor: null };
+    const items = sample.items.map((item) => ({ ...item, imageUrls: [] }));
+    await stubSyncList(page, '/catalogue/changes', []);
+    await stubList(page, `/brands/${series.brandId}/series`, [series]);
+    await stubList(page, `/series/${series.id}/items`, items);
+    await openApp(page);
+    await openBrand(page, 'Vesperine');
+    await captureScreen(page, 'catalogue/brand-no-image');
+    await pressButton(page, /Night Sky/);
+    await captureScreen(page, 'catalogue/series-no-image');
+});
+
+test('a series that is loading', async ({ page }) => {
+    await routeApi(page, '/series/*/items*', () => {});
+    await routeApi(page, '/catalogue/changes*', () => {});
+    await openApp(page);
+    await openBrand(page, 'Vesperine');
+    await pressButton(page, /Night Sky/);
+    await captureScreen(page, 'catalogue/series-loading');
+});
+
 test('an empty catalogue', async ({ page }) => {
     await stubList(page, '/brands', []);
     await stubSyncList(page, '/catalogue/changes', []);

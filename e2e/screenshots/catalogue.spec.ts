@@ -74,7 +74,7 @@ test('completing a series', async ({ page }) => {
     await captureScreen(page, 'catalogue/series-complete');
 });
 
-test('sync states', async ({ page }) => {
+test('a failed change', async ({ page }) => {
     await routeApi(page, '/ownership/*', (route) =>
         route.fulfill({ status: 400, json: { code: 'invalid_request', message: 'Rejected' } })
     );
@@ -83,8 +83,11 @@ test('sync states', async ({ page }) => {
     await getToggle(page, 'Owned', 'Wishing Star').click();
     await page.getByRole('button', { name: 'Not synced' }).waitFor();
     await captureScreen(page, 'catalogue/series-sync-failed');
+});
 
-    await pressButton(page, /Crescent Moon/);
+test('an offline change', async ({ page }) => {
+    await openApp(page, await createAccount());
+    await openItem(page, 'Crescent Moon');
     await captureVariant(page, 'catalogue/item-untracked-light');
     await setOffline(page, true);
     await page.getByRole('checkbox', { name: 'Wanted' }).click();

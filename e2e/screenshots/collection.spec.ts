@@ -58,6 +58,7 @@ test('Missing, offline', async ({ page }) => {
     await pressButton(page, /chance your next box/);
     await captureScreen(page, 'collection/odds');
     await pressButton(page, 'Done');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await setOffline(page, true);
     await page.getByRole('checkbox', { checked: false }).first().click();
     await captureScreen(page, 'collection/missing');

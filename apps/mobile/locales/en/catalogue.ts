@@ -18,6 +18,7 @@ export const catalogue = {
     filter: { all: 'All', owned: 'Owned', missing: 'Missing' },
     search: {
         placeholder: 'Brands, series and figures',
+        shortPlaceholder: 'Search by name',
         title: 'Search the catalogue',
         message: 'Try a figure’s name, its series, or both.',
         noResults: 'Nothing for “{{query}}”',

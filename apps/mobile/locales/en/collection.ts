@@ -12,8 +12,8 @@ export const collection = {
     summary: {
         wanted_one: '{{count}} figure from {{seriesCount}} series',
         wanted_other: '{{count}} figures from {{seriesCount}} series',
-        missing_one: '{{count}} figure finishes {{seriesCount}} series',
-        missing_other: '{{count}} figures finish {{seriesCount}} series',
+        missing_one: '{{count}} figure finishes {{seriesCount}}\u00a0series',
+        missing_other: '{{count}} figures finish {{seriesCount}}\u00a0series',
     },
     totals: {
         figureCount_one: 'Figure',
@@ -109,7 +109,7 @@ export const collection = {
         },
         wanted: {
             title: 'Nothing on your wishlist',
-            message: 'Tap the heart on any figure you’re hunting for.',
+            message: 'Tap the heart on any figure you’re hunting for and it appears here.',
         },
         missing: {
             title: 'Your shopping list starts here',
@@ -120,7 +120,7 @@ export const collection = {
     failure: {
         offline:
             'Connect once to bring your collection to this phone. After that it works anywhere.',
-        error: 'It’s safe in your account. Try again in a moment.',
+        error: 'Your collection is safe in your account. Try again in a moment.',
     },
     incomplete: {
         loading: 'Bringing the rest of your collection to this phone…',

@@ -20,6 +20,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
     filter: { all: 'すべて', owned: '所持', missing: '未所持' },
     search: {
         placeholder: 'ブランド・シリーズ・フィギュア',
+        shortPlaceholder: '名前で検索',
         title: 'カタログを検索',
         message: 'フィギュア名やシリーズ名を入力してください。',
         noResults: '「{{query}}」は見つかりません',

@@ -20,6 +20,7 @@ export const catalogue: Translation<typeof en.catalogue> = {
     filter: { all: '全部', owned: '已拥有', missing: '缺少' },
     search: {
         placeholder: '品牌、系列和款式',
+        shortPlaceholder: '按名称搜索',
         title: '搜索图鉴',
         message: '可以输入款式名、系列名，或两者一起。',
         noResults: '没有找到“{{query}}”',

@@ -1,10 +1,13 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { signOut } from '@/features/auth';
 import { getOwnership, refreshOwnership, startOwnershipSync } from '@/features/ownership';
 import { setIsOnline } from '@/lib/connectivity';
 import { fakeApi, pressButton, renderScreen } from '@/test';
 import { createChanges, createLineUp, createSeriesFixture } from '@/test/catalogue-fixtures';
+import { SCREEN_MARGIN } from '@/theme';
 import { ItemScreen } from '../screens/item-screen';
 import { SearchScreen } from '../screens/search-screen';
 import { SeriesScreen } from '../screens/series-screen';
@@ -76,17 +79,30 @@ describe('a note over the limit', () => {
 
 test('a new query scrolls the results to the top', async () => {
     await renderScreen(SearchScreen);
-    await enterText('Brands, series and figures', 'fig');
+    await enterText('Search by name', 'fig');
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 
-    await enterText('Brands, series and figures', 'figure');
+    await enterText('Search by name', 'figure');
 
     expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
 });
 
+test('the last search result can be scrolled above the keyboard', async () => {
+    const keyboardStateMock = jest.mocked(useKeyboardState);
+    const defaultImplementation = keyboardStateMock.getMockImplementation();
+    keyboardStateMock.mockReturnValue(300);
+    await renderScreen(SearchScreen);
+    await enterText('Search by name', 'figure');
+
+    const { contentContainerStyle } = screen.UNSAFE_getByType(FlashList).props;
+    keyboardStateMock.mockImplementation(defaultImplementation);
+
+    expect(contentContainerStyle.paddingBottom).toBe(300 + SCREEN_MARGIN);
+});
+
 test('a search shows three series until their section is expanded', async () => {
     await renderScreen(SearchScreen);
-    await enterText('Brands, series and figures', 'deep');
+    await enterText('Search by name', 'deep');
     expect(screen.getAllByText(/0 \/ \d/)).toHaveLength(3);
 
     await pressButton('Show 2 more');

@@ -12,8 +12,8 @@ type ProgressSummaryProps = {
     /** Secondary text after the name, such as the year or the brand. */
     detail?: string;
     isLarge?: boolean;
-    /** `stacked` moves the count beside the bar; by default only a long name does. */
-    layout?: 'singleLine' | 'stacked';
+    /** Truncates a long name, which otherwise wraps and moves the count beside the bar. */
+    isSingleLine?: boolean;
     style?: StyleProp<ViewStyle>;
 };
 
@@ -22,12 +22,11 @@ export function ProgressSummary({
     series,
     detail,
     isLarge = false,
-    layout,
+    isSingleLine = false,
     style,
 }: ProgressSummaryProps): ReactElement {
     const progress = useSeriesProgress(series.id);
-    const isLongName = useIsLongName(series.name);
-    const isStacked = layout ? layout === 'stacked' : isLongName;
+    const isStacked = useIsLongName(series.name) && !isSingleLine;
     const count = (
         <View style={styles.count}>
             {progress.isComplete && !isLarge && <Icon name="trophy" size={14} color="gold" />}
@@ -44,16 +43,20 @@ export function ProgressSummary({
     return (
         <View style={[isStacked ? styles.stacked : styles.summary, style]}>
             <View style={styles.row}>
-                <Text
-                    variant={isLarge ? 'headline' : 'bodyStrong'}
-                    numberOfLines={layout === 'singleLine' ? 1 : 4}
-                    style={styles.flexible}
-                >
-                    {series.name}
+                <View style={styles.names}>
+                    <Text
+                        variant={isLarge ? 'headline' : 'bodyStrong'}
+                        numberOfLines={isSingleLine ? 1 : 4}
+                        style={styles.shrinkable}
+                    >
+                        {series.name}
+                    </Text>
                     {detail !== undefined && (
-                        <Text variant="footnote" color="mutedForeground">{`  ${detail}`}</Text>
+                        <Text variant="footnote" color="mutedForeground" style={styles.shrinkable}>
+                            {detail}
+                        </Text>
                     )}
-                </Text>
+                </View>
                 {!isStacked && count}
             </View>
             <View style={styles.row}>
@@ -75,5 +78,13 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 6,
     },
+    names: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: 7,
+    },
+    shrinkable: { flexShrink: 1 },
     flexible: { flex: 1 },
 });

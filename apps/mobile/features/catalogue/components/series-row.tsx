@@ -3,21 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { ProgressSummary } from './progress-summary';
 import { SeriesCover } from './series-cover';
 
 type SeriesRowProps = { series: Series; detail?: string; onPress?: () => void };
 
 export function SeriesRow({ series, detail, onPress }: SeriesRowProps): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <Touchable onPress={onPress} style={styles.row}>
-            <SeriesCover series={series} style={styles.cover} />
-            <ProgressSummary
-                series={series}
-                detail={detail}
-                layout="stacked"
-                style={styles.summary}
-            />
+            {!isLargeText && <SeriesCover series={series} style={styles.cover} />}
+            <ProgressSummary series={series} detail={detail} style={styles.summary} />
             <Icon name="chevron-forward" size={18} color="mutedForeground" />
         </Touchable>
     );

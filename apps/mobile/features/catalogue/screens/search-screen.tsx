@@ -19,7 +19,7 @@ export function SearchScreen(): ReactElement {
                     autoFocus
                     value={query}
                     onChangeText={setQuery}
-                    placeholder={t('search.placeholder')}
+                    placeholder={t('search.shortPlaceholder')}
                     style={styles.search}
                 />
             </View>

@@ -106,5 +106,5 @@ export function CollectionList({
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+    content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { useBrowseAction } from '../hooks/use-browse-action';
 import type { CollectionView } from '../rules/rows';
@@ -20,12 +21,16 @@ export function EmptyView({ view, ownsItems }: EmptyViewProps): ReactElement {
     const browseAction = useBrowseAction();
     const state = view === 'missing' && ownsItems ? 'complete' : view;
     return (
-        <EmptyState
-            isInline
-            icon={ICONS[state]}
-            title={t(`empty.${state}.title`)}
-            message={t(`empty.${state}.message`)}
-            action={state === 'spares' ? undefined : browseAction}
-        />
+        <View style={styles.centered}>
+            <EmptyState
+                isInline
+                icon={ICONS[state]}
+                title={t(`empty.${state}.title`)}
+                message={t(`empty.${state}.message`)}
+                action={state === 'spares' ? undefined : browseAction}
+            />
+        </View>
     );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

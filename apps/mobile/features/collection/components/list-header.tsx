@@ -36,7 +36,7 @@ export function ListHeader({
             <CollectionNotices />
             {segment === 'owned' && <TotalsCard totals={totals} />}
             <View style={[styles.toolbar, segment === 'owned' && styles.toolbarWithChip]}>
-                <View style={styles.leading}>
+                <View style={segment === 'owned' ? styles.chip : styles.summary}>
                     {segment === 'owned' ? (
                         <Chip
                             label={`${t('spares')} ${totals.spareCount}`}
@@ -72,6 +72,7 @@ export function ListHeader({
 const styles = StyleSheet.create({
     toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
     toolbarWithChip: { marginBottom: 6 },
-    leading: { flexGrow: 1, flexBasis: 100, alignItems: 'flex-start' },
+    chip: { flexGrow: 1, alignItems: 'flex-start' },
+    summary: { flexGrow: 1, flexBasis: 100 },
     actions: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

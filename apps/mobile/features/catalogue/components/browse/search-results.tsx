@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ListGroupCell } from '@/components/list-group';
@@ -21,7 +22,10 @@ export function SearchResults({ query }: { query: string }): ReactElement {
     const { t } = useTranslation('catalogue');
     const { queryText, brands, series, items, itemMatchCount } = useCatalogueSearch(query);
     const listRef = useScrollReset<Result>(queryText);
-    const paddingBottom = useBottomInset() + SCREEN_MARGIN;
+    // The window does not resize for the keyboard, and Android dismisses it on a drag only if the
+    // list can scroll.
+    const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+    const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + SCREEN_MARGIN;
     const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
     const shownSeriesCount = expandedQuery === queryText ? series.length : COLLAPSED_SERIES_COUNT;
     const hiddenSeriesCount = series.length - shownSeriesCount;

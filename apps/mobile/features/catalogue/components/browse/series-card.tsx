@@ -29,7 +29,7 @@ export function SeriesCard({ series, isLarge = false, style }: SeriesCardProps):
                 series={series}
                 detail={isLarge ? series.releaseYear?.toString() : undefined}
                 isLarge={isLarge}
-                layout={isLarge || isLargeText ? undefined : 'singleLine'}
+                isSingleLine={!isLarge && !isLargeText}
                 style={styles.summary}
             />
             <CompletionBadge seriesId={series.id} style={styles.badge} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
-import { RADIUS } from '@/theme';
+import { createThemedStyles, RADIUS } from '@/theme';
 import type { LoadStatus } from '../../hooks/use-resources';
 import type { ItemFilter } from '../../rules/progress';
 import { LoadFailure } from '../load-failure';
@@ -21,12 +21,17 @@ type EmptyGridProps = { status: LoadStatus; filter: ItemFilter; onRetry: () => v
 /** What Series detail shows in place of tiles. */
 export function EmptyGrid({ status, filter, onRetry }: EmptyGridProps): ReactElement {
     const { t } = useTranslation('catalogue');
+    const styles = useStyles();
     if (status === 'loading') {
         return (
             <SkeletonGroup style={styles.grid}>
                 {SKELETON_TILE_KEYS.map((key) => (
                     <View key={key} style={styles.cell}>
-                        <Skeleton height={190} radius={RADIUS.card} />
+                        <View style={styles.tile}>
+                            <Skeleton height={128} radius={0} />
+                            <Skeleton width="64%" height={12} style={styles.line} />
+                            <Skeleton width="48%" height={20} style={styles.line} />
+                        </View>
                     </View>
                 ))}
             </SkeletonGroup>
@@ -43,7 +48,15 @@ export function EmptyGrid({ status, filter, onRetry }: EmptyGridProps): ReactEle
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     grid: { flexDirection: 'row', flexWrap: 'wrap' },
     cell: { width: '33.33%', padding: TILE_MARGIN },
-});
+    tile: {
+        gap: 10,
+        paddingBottom: 12,
+        overflow: 'hidden',
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.card,
+    },
+    line: { alignSelf: 'center' },
+}));

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useCurrentUser, useRequireSignIn } from '@/features/auth';
 import type { ItemFilter } from '../../rules/progress';
 
 const ITEM_FILTERS: ItemFilter[] = ['all', 'owned', 'missing'];
+
+/** In a narrower window the two buttons fit side by side only without the icon. */
+const MIN_WIDTH_FOR_ICON = 375;
 
 type SeriesActionsProps = {
     seriesId: string;
@@ -28,6 +31,7 @@ export function SeriesActions({
     const navigation = useNavigation();
     const requireSignIn = useRequireSignIn();
     const user = useCurrentUser();
+    const { width, fontScale } = useWindowDimensions();
 
     function openPosterBuilder(): void {
         navigation.navigate('PosterBuilder', { source: { kind: 'series', seriesId } });
@@ -38,7 +42,7 @@ export function SeriesActions({
             <View style={styles.buttons}>
                 <Button
                     size="small"
-                    icon="image-outline"
+                    icon={width / fontScale < MIN_WIDTH_FOR_ICON ? undefined : 'image-outline'}
                     label={t('series.poster')}
                     onPress={() => requireSignIn(openPosterBuilder)}
                     style={styles.button}
@@ -65,6 +69,6 @@ export function SeriesActions({
 
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-    button: { flexGrow: 1 },
+    button: { flexGrow: 1, flexShrink: 1 },
     filter: { marginTop: 6, marginBottom: 2 },
 });

@@ -7,6 +7,7 @@ import { createThemedStyles, SCREEN_MARGIN } from '@/theme';
 import { useBrand } from '../../hooks/use-catalogue';
 import { useIsLongName } from '../../hooks/use-is-long-name';
 import { useSeriesProgress } from '../../hooks/use-progress';
+import type { SeriesProgress } from '../../rules/progress';
 import { CompletionBadge } from '../completion-badge';
 import { ProgressBar } from '../progress-bar';
 import { SeriesCover } from '../series-cover';
@@ -36,47 +37,42 @@ export function SeriesSummary({ series, coverHeight, children }: SeriesSummaryPr
                 <CompletionBadge seriesId={series.id} style={styles.badge} />
             </View>
             <View style={styles.panel}>
-                {isLongName && (
-                    <Text role="heading" variant="title" isCompact>
+                <View style={styles.row}>
+                    <Text
+                        role="heading"
+                        variant={isLongName ? 'title' : 'largeTitle'}
+                        isCompact
+                        style={[styles.flexible, !isLongName && styles.title]}
+                    >
                         {series.name}
                     </Text>
-                )}
-                <View style={styles.titleRow}>
-                    <View style={styles.names}>
-                        {!isLongName && (
-                            <Text
-                                role="heading"
-                                variant="largeTitle"
-                                isCompact
-                                style={styles.title}
-                            >
-                                {series.name}
-                            </Text>
-                        )}
-                        <Text variant="footnote" color="mutedForeground" isCompact>
-                            {[brand?.name, series.releaseYear, size].filter(Boolean).join(' · ')}
-                        </Text>
-                    </View>
-                    <Text
-                        testID="series-progress"
-                        variant="title"
-                        isCompact
-                        isTabular
-                        style={styles.title}
-                    >
-                        {progress.ownedCount}
-                        <Text
-                            variant="title"
-                            color="mutedForeground"
-                            isCompact
-                            style={styles.title}
-                        >{` / ${progress.totalCount}`}</Text>
-                    </Text>
+                    {!isLongName && <ProgressCount progress={progress} />}
                 </View>
-                <ProgressBar progress={progress} style={styles.progressBar} />
+                <Text variant="footnote" color="mutedForeground" isCompact>
+                    {[brand?.name, series.releaseYear, size].filter(Boolean).join(' · ')}
+                </Text>
+                <View style={[styles.row, isLongName && styles.rowWithCount]}>
+                    <ProgressBar
+                        progress={progress}
+                        style={[styles.flexible, styles.progressBar]}
+                    />
+                    {isLongName && <ProgressCount progress={progress} />}
+                </View>
                 {children}
             </View>
         </View>
+    );
+}
+
+function ProgressCount({ progress }: { progress: SeriesProgress }): ReactElement {
+    const styles = useStyles();
+    return (
+        <Text testID="series-progress" variant="title" isCompact isTabular style={styles.title}>
+            {progress.ownedCount}
+            <Text variant="title" color="mutedForeground" isCompact style={styles.title}>
+                {` / ${progress.totalCount}`}
+            </Text>
+        </Text>
     );
 }
 
@@ -90,8 +86,9 @@ const useStyles = createThemedStyles((colors) => ({
         borderTopRightRadius: PANEL_OVERLAP,
         backgroundColor: colors.background,
     },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    names: { flex: 1 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    rowWithCount: { marginBottom: 6 },
+    flexible: { flex: 1 },
     title: { fontSize: 24, lineHeight: 29 },
-    progressBar: { marginTop: 10, marginBottom: 10 },
+    progressBar: { marginVertical: 10 },
 }));
