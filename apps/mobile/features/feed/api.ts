@@ -1,7 +1,7 @@
 import type { Comment, CommentWrite, Post, PostWrite, ReportWrite } from '@boxling/contract';
 import { api } from '@/lib/api';
 
-export async function fetchPost(postId: string, signal: AbortSignal): Promise<Post> {
+export async function fetchPost(postId: string, signal?: AbortSignal): Promise<Post> {
     return (await api.get<Post>(`/posts/${postId}`, { signal })).data;
 }
 

@@ -15,22 +15,29 @@ export const QUERY_KEYS = {
     forComments: (postId: string): QueryKey => ['comments', postId],
 };
 
+function updateListedPost(post: Post): void {
+    updatePages<Post>(QUERY_KEYS.postLists, (posts) =>
+        posts.map((listedPost) => (listedPost.id === post.id ? post : listedPost))
+    );
+}
+
 /** Fetches a post and copies it into every list that shows it. */
 export async function loadPost(postId: string, signal: AbortSignal): Promise<Post> {
     const post = await fetchPost(postId, signal);
-    updatePages<Post>(QUERY_KEYS.postLists, (posts) =>
-        posts.map((listedPost) => (listedPost.id === postId ? post : listedPost))
-    );
+    updateListedPost(post);
     return post;
 }
 
 /** Takes the post, and with it the comment count, from the server. A failure keeps the cache. */
 export async function refreshPost(postId: string): Promise<void> {
     const queryKey = QUERY_KEYS.forPost(postId);
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient
-        .query({ queryKey, queryFn: ({ signal }) => loadPost(postId, signal), staleTime: 0 })
-        .catch(() => undefined);
+    queryClient.cancelQueries({ queryKey });
+    // A request that takes the query's signal would be aborted when the post's screen closes.
+    const post = await queryClient
+        .query({ queryKey, queryFn: () => fetchPost(postId), staleTime: 0 })
+        .catch(() => null);
+    // A request that a later one replaces resolves to the cached post.
+    if (post && queryClient.isFetching({ queryKey }) === 0) updateListedPost(post);
 }
 
 export function refreshComments(postId: string): void {

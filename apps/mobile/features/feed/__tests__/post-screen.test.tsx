@@ -1,10 +1,18 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl, ScrollView } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { takeDeferredAction } from '@/features/auth/deferred-action';
 import { beginSession } from '@/features/auth/session';
 import { queryClient } from '@/lib/query-client';
-import { fakeApi, pressButton, renderScreen, replyWithError, TEST_USER } from '@/test';
+import {
+    fakeApi,
+    holdResponse,
+    pressButton,
+    renderScreen,
+    replyWithError,
+    TEST_USER,
+} from '@/test';
+import { QUERY_KEYS } from '../cache';
 import { PostScreen } from '../screens/post-screen';
 import { AUTHOR, COMMENT, POST } from './fixtures';
 
@@ -35,6 +43,25 @@ test('a comment retried after a server error keeps its Idempotency-Key', async (
     expect(await screen.findByText('Nice find')).toBeOnTheScreen();
     const keys = fakeApi.history.post.map(({ headers }) => headers?.['Idempotency-Key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('a listed post gets its new comment count after its screen has closed', async () => {
+    const feedKey = QUERY_KEYS.forFeed('latest');
+    queryClient.setQueryData(feedKey, { pages: [{ data: [POST] }], pageParams: [null] });
+    fakeApi.onPost(COMMENTS_URL).reply(201, COMMENT);
+    const { navigation } = await renderScreen(PostScreen, { params });
+    await screen.findByText('No comments yet');
+    const sendPost = holdResponse(fakeApi.onGet(POST_URL));
+    await typeComment('Nice find');
+    await pressButton('Send comment');
+    await screen.findByDisplayValue('');
+
+    await act(async () => navigation.goBack());
+    await sendPost(200, { ...POST, commentCount: 1 });
+
+    await waitFor(() =>
+        expect(queryClient.getQueryData(feedKey).pages[0].data).toMatchObject([{ commentCount: 1 }])
+    );
 });
 
 test('a comment of 501 characters cannot be sent', async () => {
