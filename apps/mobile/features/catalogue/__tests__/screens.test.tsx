@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { signOut } from '@/features/auth';
 import { getOwnership, refreshOwnership, startOwnershipSync } from '@/features/ownership';
@@ -8,6 +8,7 @@ import { setIsOnline } from '@/lib/connectivity';
 import { fakeApi, pressButton, renderScreen } from '@/test';
 import { createChanges, createLineUp, createSeriesFixture } from '@/test/catalogue-fixtures';
 import { SCREEN_MARGIN } from '@/theme';
+import { ListCell } from '../components/list-cell';
 import { ItemScreen } from '../screens/item-screen';
 import { SearchScreen } from '../screens/search-screen';
 import { SeriesScreen } from '../screens/series-screen';
@@ -98,6 +99,16 @@ test('the last search result can be scrolled above the keyboard', async () => {
     keyboardStateMock.mockImplementation(defaultImplementation);
 
     expect(contentContainerStyle.paddingBottom).toBe(300 + SCREEN_MARGIN);
+});
+
+test('a late layout event of a removed search result is ignored', async () => {
+    await renderScreen(SearchScreen);
+    await enterText('Search by name', 'figure');
+    const { onLayout } = screen.UNSAFE_getAllByType(ListCell)[1].findByType(View).props;
+
+    await enterText('Search by name', 'no match');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 72 } } })).not.toThrow();
 });
 
 test('a search shows three series until their section is expanded', async () => {

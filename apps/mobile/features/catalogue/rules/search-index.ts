@@ -18,7 +18,7 @@ type IndexedItems = {
     joinedText: string;
 };
 
-type IndexedSeries = { series: Series; name: IndexedName; items: IndexedItems };
+export type IndexedSeries = { series: Series; name: IndexedName; items: IndexedItems };
 
 export function indexName(name: string): IndexedName {
     const text = normalizeSearchText(name);

@@ -1,4 +1,5 @@
-import { type IndexedName, indexName } from './search-index';
+import type { Item } from '@boxling/contract';
+import { type IndexedName, type IndexedSeries, indexName } from './search-index';
 
 type QueryWord = { text: string; asPrefix: string; asWholeWord: string };
 
@@ -64,4 +65,35 @@ export function scoreName(name: IndexedName, query: Query, words: readonly Score
     if (!hasOwnMatch) return score;
     // The fraction breaks ties in favour of the shorter name.
     return score + getNameBonus(name, query) + 1 / name.paddedText.length;
+}
+
+/** Returns false if neither the series nor any of its items can match. */
+export function hasEveryWord(
+    { name, items }: IndexedSeries,
+    brandWords: readonly ScoredWord[]
+): boolean {
+    return brandWords.every(
+        ({ word, parentScore }) =>
+            parentScore > 0 ||
+            name.compactText.includes(word.text) ||
+            items.joinedText.includes(word.text)
+    );
+}
+
+/** Reports each matching item of a series to `onMatch`, and returns their number. */
+export function scoreItems(
+    { name, items }: IndexedSeries,
+    query: Query,
+    brandWords: readonly ScoredWord[],
+    onMatch: (item: Item, score: number) => void
+): number {
+    const seriesWords = addParentScores(brandWords, name);
+    let matchCount = 0;
+    for (const indexedItem of items.entries) {
+        const score = scoreName(indexedItem, query, seriesWords);
+        if (score === 0) continue;
+        matchCount += 1;
+        onMatch(indexedItem.item, score);
+    }
+    return matchCount;
 }

@@ -3,7 +3,14 @@ import type { Task } from '@/lib/time-slices';
 import type { Catalogue } from './catalogue';
 import { listBrands } from './listings';
 import { indexCatalogue, indexEntry } from './search-index';
-import { addParentScores, parseQuery, type ScoredWord, scoreName } from './search-score';
+import {
+    addParentScores,
+    hasEveryWord,
+    parseQuery,
+    type ScoredWord,
+    scoreItems,
+    scoreName,
+} from './search-score';
 
 /** Each list holds the best matches first, at most 100 of them. */
 export type SearchResults = {
@@ -65,24 +72,14 @@ export function* searchCatalogue(catalogue: Catalogue, queryText: string): Task<
         brandRanking.addEntry(brand, scoreName(name, query, query.words));
         wordsByBrand.set(brand.id, addParentScores(query.words, name));
     }
-    for (const { series, name, items } of yield* indexCatalogue(catalogue)) {
-        yield;
-        const brandWords = wordsByBrand.get(series.brandId);
-        const hasEveryWord = brandWords?.every(
-            ({ word, parentScore }) =>
-                parentScore > 0 ||
-                name.compactText.includes(word.text) ||
-                items.joinedText.includes(word.text)
-        );
-        if (!brandWords || !hasEveryWord) continue;
-        seriesRanking.addEntry(series, scoreName(name, query, brandWords));
-        const seriesWords = addParentScores(brandWords, name);
-        for (const indexedItem of items.entries) {
-            const score = scoreName(indexedItem, query, seriesWords);
-            if (score === 0) continue;
-            itemMatchCount += 1;
-            itemRanking.addEntry(indexedItem.item, score);
+    for (const indexedSeries of yield* indexCatalogue(catalogue)) {
+        const brandWords = wordsByBrand.get(indexedSeries.series.brandId);
+        if (brandWords && hasEveryWord(indexedSeries, brandWords)) {
+            const { series, name } = indexedSeries;
+            seriesRanking.addEntry(series, scoreName(name, query, brandWords));
+            itemMatchCount += scoreItems(indexedSeries, query, brandWords, itemRanking.addEntry);
         }
+        yield;
     }
     return {
         queryText,

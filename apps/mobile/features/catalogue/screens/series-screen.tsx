@@ -12,6 +12,7 @@ import { useCurrentUser } from '@/features/auth';
 import { useOwnershipSelector } from '@/features/ownership';
 import { useSelection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
+import { ListCell } from '../components/list-cell';
 import { EmptyGrid } from '../components/series/empty-grid';
 import { ItemTile, TILE_MARGIN } from '../components/series/item-tile';
 import { SelectionBar } from '../components/series/selection-bar';
@@ -67,6 +68,7 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
                 data={filteredItems}
                 numColumns={columnCount}
                 keyExtractor={(item) => item.id}
+                CellRendererComponent={ListCell}
                 maintainVisibleContentPosition={{ disabled: true }}
                 onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
                 contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}

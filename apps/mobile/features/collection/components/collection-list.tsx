@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { refreshCollection, type TrackedSeries } from '@/features/catalogue';
+import { ListCell, refreshCollection, type TrackedSeries } from '@/features/catalogue';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import type { Selection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
@@ -89,6 +89,7 @@ export function CollectionList({
                 renderItem={renderRow}
                 onEndReached={showNextPage}
                 onEndReachedThreshold={3}
+                CellRendererComponent={ListCell}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
                 ListHeaderComponent={header}

@@ -12,6 +12,7 @@ import { useBottomInset } from '@/components/use-bottom-inset';
 import { useScrollReset } from '@/lib/use-scroll-reset';
 import { SCREEN_MARGIN } from '@/theme';
 import { useCatalogueSearch, useCatalogueStatus } from '../../hooks/use-catalogue';
+import { ListCell } from '../list-cell';
 import { type Result, ResultRow } from './result-row';
 import { RowsSkeleton } from './rows-skeleton';
 
@@ -46,6 +47,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
             data={results}
             keyExtractor={(result) => result.entity.id}
             getItemType={(result) => result.type}
+            CellRendererComponent={ListCell}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
