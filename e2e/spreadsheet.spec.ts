@@ -66,6 +66,8 @@ test('an export has one row for two figures that were merged', async ({ page }) 
     await page.getByRole('tab', { name: 'Owned 2' }).waitFor();
     await moderator.api.post(`/items/${items[0].id}/merge`, { targetItemId: items[1].id });
     await restartApp(page);
+    await openTab(page, 'Collection');
+    await page.getByRole('tab', { name: 'Owned 1' }).waitFor();
     await openSettings(page);
 
     const file = await receiveSharedFile(
