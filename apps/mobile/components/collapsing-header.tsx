@@ -10,7 +10,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles, MIN_TOUCH_SIZE, MOTION, SCREEN_MARGIN, useTheme } from '@/theme';
+import {
+    type ColorName,
+    createThemedStyles,
+    MIN_TOUCH_SIZE,
+    MOTION,
+    SCREEN_MARGIN,
+    useTheme,
+} from '@/theme';
 import { BackButton, HEADER_HEIGHT } from './header';
 
 const SCRIM_FADE_HEIGHT = 28;
@@ -24,6 +31,8 @@ type CollapsingHeaderProps = {
     action?: ReactNode;
     /** Pass false for a cover whose top edge already contrasts with the status bar. */
     hasScrim?: boolean;
+    /** The screen's colour, which the bar takes. */
+    background?: ColorName;
     /** Shown between the buttons once the cover has scrolled away. */
     children: ReactNode;
 };
@@ -35,9 +44,11 @@ export function CollapsingHeader({
     leading = <BackButton />,
     action,
     hasScrim = true,
+    background = 'background',
     children,
 }: CollapsingHeaderProps): ReactElement {
     const styles = useStyles();
+    const backgroundColor = useTheme().colors[background];
     const insets = useSafeAreaInsets();
     const [isCollapsed, setIsCollapsed] = useState(false);
     const height = insets.top + HEADER_HEIGHT;
@@ -61,7 +72,7 @@ export function CollapsingHeader({
             ]}
         >
             {hasScrim && <StatusBarScrim />}
-            <Animated.View style={[styles.background, fadeStyle]} />
+            <Animated.View style={[styles.background, { backgroundColor }, fadeStyle]} />
             <View style={styles.action}>{leading}</View>
             <Animated.View style={[styles.content, fadeStyle]}>
                 {isCollapsed && children}
@@ -103,7 +114,6 @@ const useStyles = createThemedStyles((colors) => ({
         inset: 0,
         borderBottomWidth: 1,
         borderBottomColor: colors.separator,
-        backgroundColor: colors.background,
         pointerEvents: 'none',
     },
     content: { flex: 1, pointerEvents: 'none' },

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/lib/use-paged-query';
 import { SCREEN_MARGIN } from '@/theme';
 import { ErrorState } from './error-state';
+import { List } from './list';
 import { PagedListFooter } from './paged-list-footer';
 import { useBottomInset } from './use-bottom-inset';
 
@@ -30,7 +31,7 @@ export function PagedList<Entry>({
     if (query.status === 'pending') return skeleton;
     if (query.status === 'error') return <ErrorState error={query.error} onRetry={query.retry} />;
     return (
-        <FlashList
+        <List
             data={query.entries}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"

@@ -3,7 +3,6 @@ export { RowsSkeleton } from './components/browse/rows-skeleton';
 export { CompletionBadge } from './components/completion-badge';
 export { ItemImage } from './components/item-image';
 export { ItemRow } from './components/item-row';
-export { ListCell } from './components/list-cell';
 export { OwnershipToggle } from './components/ownership-toggle';
 export { ProgressSummary } from './components/progress-summary';
 export { QuantityBadge } from './components/quantity-badge';

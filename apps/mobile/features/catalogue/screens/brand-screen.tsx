@@ -1,6 +1,5 @@
 import type { Brand, Series } from '@boxling/contract';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { showActionSheet } from '@/components/action-sheet';
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { List } from '@/components/list';
 import { ListGroup } from '@/components/list-group';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
@@ -60,7 +60,7 @@ export function BrandScreen({ route }: StaticScreenProps<{ brandId: string }>): 
                     />
                 )}
             </Header>
-            <FlashList
+            <List
                 ref={listRef}
                 data={seriesList}
                 keyExtractor={(series) => series.id}

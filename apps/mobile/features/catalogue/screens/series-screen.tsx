@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/header';
+import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { useIsLargeText } from '@/components/use-is-large-text';
@@ -12,7 +12,6 @@ import { useCurrentUser } from '@/features/auth';
 import { useOwnershipSelector } from '@/features/ownership';
 import { useSelection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
-import { ListCell } from '../components/list-cell';
 import { EmptyGrid } from '../components/series/empty-grid';
 import { ItemTile, TILE_MARGIN } from '../components/series/item-tile';
 import { SelectionBar } from '../components/series/selection-bar';
@@ -64,11 +63,10 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
         topInset + (series.coverUrl ? width / COVER_ASPECT_RATIO : PLACEHOLDER_COVER_HEIGHT);
     return (
         <Screen isFullBleed>
-            <FlashList
+            <List
                 data={filteredItems}
                 numColumns={columnCount}
                 keyExtractor={(item) => item.id}
-                CellRendererComponent={ListCell}
                 maintainVisibleContentPosition={{ disabled: true }}
                 onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
                 contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}

@@ -1,9 +1,10 @@
 import type { Series } from '@boxling/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListCell, refreshCollection, type TrackedSeries } from '@/features/catalogue';
+import { List } from '@/components/list';
+import { refreshCollection, type TrackedSeries } from '@/features/catalogue';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import type { Selection } from '@/lib/use-selection';
 import { SCREEN_MARGIN } from '@/theme';
@@ -81,7 +82,7 @@ export function CollectionList({
 
     return (
         <>
-            <FlashList
+            <List
                 ref={listRef}
                 data={rows}
                 keyExtractor={getRowKey}
@@ -89,7 +90,6 @@ export function CollectionList({
                 renderItem={renderRow}
                 onEndReached={showNextPage}
                 onEndReachedThreshold={3}
-                CellRendererComponent={ListCell}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
                 ListHeaderComponent={header}

@@ -1,10 +1,10 @@
 import type { FeedTab, Post } from '@boxling/contract';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/error-state';
 import { Icon } from '@/components/icon';
+import { List } from '@/components/list';
 import { PagedListFooter } from '@/components/paged-list-footer';
 import { Text } from '@/components/text';
 import { useFeedScroll } from '../hooks/use-feed-scroll';
@@ -31,7 +31,7 @@ export function FeedList({ tab, emptyState }: FeedListProps): ReactElement {
     return (
         <>
             <OfflineNotice />
-            <FlashList
+            <List
                 {...scrollProps}
                 data={posts}
                 keyExtractor={(post) => post.id}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
+import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { useCurrentUser } from '@/features/auth';
@@ -34,7 +34,7 @@ function PosterList(): ReactElement {
         );
     }
     return (
-        <FlashList
+        <List
             data={posters}
             keyExtractor={(poster) => poster.id}
             renderItem={({ item }) => <PosterTile poster={item} width={tileWidth} />}

@@ -1,6 +1,6 @@
 import type { User } from '@boxling/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/avatar';
 import { CollapsingHeader } from '@/components/collapsing-header';
+import { List } from '@/components/list';
 import { PagedListFooter } from '@/components/paged-list-footer';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -82,7 +83,7 @@ export function ProfileView({
 
     return (
         <Screen isFullBleed background="canvas">
-            <FlashList
+            <List
                 ref={listRef}
                 data={rows}
                 keyExtractor={(row) => row.key}
@@ -129,6 +130,7 @@ export function ProfileView({
                 scrollOffset={scrollOffset}
                 coverHeight={bannerHeight}
                 hasScrim={false}
+                background="canvas"
                 leading={leadingButton}
                 action={trailingButton}
             >

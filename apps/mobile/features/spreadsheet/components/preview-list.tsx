@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
+import { List } from '@/components/list';
 import { ListGroupCell } from '@/components/list-group';
 import { SCREEN_MARGIN } from '@/theme';
 import type { Choices, ImportPlan } from '../rules/import-plan';
@@ -30,7 +30,7 @@ export function PreviewList({ plan, tab, choices, onOpenRow }: PreviewListProps)
     }
 
     return (
-        <FlashList
+        <List
             key={tab}
             data={entries}
             contentContainerStyle={styles.content}

@@ -1,10 +1,11 @@
 import type { Brand } from '@boxling/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
+import { List } from '@/components/list';
 import { ListGroupCell } from '@/components/list-group';
 import { SectionTitle } from '@/components/section-title';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
@@ -34,7 +35,7 @@ export function BrandList(): ReactElement {
         );
     }
     return (
-        <FlashList
+        <List
             ref={listRef}
             data={brands}
             keyExtractor={(brand) => brand.id}

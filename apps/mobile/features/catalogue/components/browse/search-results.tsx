@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { List } from '@/components/list';
 import { ListGroupCell } from '@/components/list-group';
 import { SectionTitle } from '@/components/section-title';
 import { Text } from '@/components/text';
@@ -12,7 +12,6 @@ import { useBottomInset } from '@/components/use-bottom-inset';
 import { useScrollReset } from '@/lib/use-scroll-reset';
 import { SCREEN_MARGIN } from '@/theme';
 import { useCatalogueSearch, useCatalogueStatus } from '../../hooks/use-catalogue';
-import { ListCell } from '../list-cell';
 import { type Result, ResultRow } from './result-row';
 import { RowsSkeleton } from './rows-skeleton';
 
@@ -42,12 +41,11 @@ export function SearchResults({ query }: { query: string }): ReactElement {
     );
 
     return (
-        <FlashList
+        <List
             ref={listRef}
             data={results}
             keyExtractor={(result) => result.entity.id}
             getItemType={(result) => result.type}
-            CellRendererComponent={ListCell}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}

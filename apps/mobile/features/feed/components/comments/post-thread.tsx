@@ -1,10 +1,11 @@
 import type { Comment, Post } from '@boxling/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { List } from '@/components/list';
 import { PagedListFooter } from '@/components/paged-list-footer';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/components/use-bottom-inset';
@@ -62,7 +63,7 @@ export function PostThread({ post, comments, showsComments }: PostThreadProps): 
             keyboardVerticalOffset={Math.min(KEYBOARD_GAP - bottomInset, 0)}
             style={styles.thread}
         >
-            <FlashList
+            <List
                 ref={listRef}
                 data={comments.entries}
                 keyExtractor={(comment) => comment.id}

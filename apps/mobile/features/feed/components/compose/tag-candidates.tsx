@@ -1,9 +1,9 @@
 import { type Item, LIMITS } from '@boxling/contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
+import { List } from '@/components/list';
 import { ListGroupCell } from '@/components/list-group';
 import { Notice } from '@/components/notice';
 import { SelectionMark } from '@/components/selection-mark';
@@ -49,7 +49,7 @@ export function TagCandidates({ query }: { query: string }): ReactElement {
         </>
     );
     return (
-        <FlashList
+        <List
             key={query}
             data={items}
             keyExtractor={(item) => item.id}

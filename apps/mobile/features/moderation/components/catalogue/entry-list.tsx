@@ -1,9 +1,9 @@
 import type { Series } from '@boxling/contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
+import { List } from '@/components/list';
 import { ListGroupCell } from '@/components/list-group';
 import { ListRow, type ListRowProps } from '@/components/list-row';
 import { useBottomInset } from '@/components/use-bottom-inset';
@@ -73,7 +73,7 @@ export function EntryList<Value extends Entry>({
             />
         );
     return (
-        <FlashList
+        <List
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item: entry, index }) => (

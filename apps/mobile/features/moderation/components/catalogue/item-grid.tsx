@@ -1,7 +1,7 @@
 import type { Item } from '@boxling/contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { List } from '@/components/list';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { RADIUS, SCREEN_MARGIN } from '@/theme';
 import { useOpenEntry } from '../../hooks/use-open-entry';
@@ -12,7 +12,7 @@ const SKELETON_KEYS = Array.from({ length: 2 * TILE_COLUMN_COUNT }, (_, index) =
 export function ItemGrid({ items }: { items: readonly Item[] }): ReactElement {
     const openEntry = useOpenEntry();
     return (
-        <FlashList
+        <List
             data={items}
             keyExtractor={({ id }) => id}
             numColumns={TILE_COLUMN_COUNT}
