@@ -6,7 +6,7 @@ from functools import cache
 from random import choice, choices, randint, random, uniform
 
 import numpy as np
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
 Colour = tuple[int, ...]
 
@@ -15,6 +15,16 @@ def pick_colour(max_saturation: float = 0.9) -> Colour:
     hue = uniform(0.03, 0.13) if random() < 0.3 else random()
     rgb = colorsys.hsv_to_rgb(hue, uniform(0, max_saturation), uniform(0.02, 1) ** 0.5)
     return tuple(round(channel * 255) for channel in rgb)
+
+
+def pick_neutral_colour() -> Colour:
+    """Returns a near-black, grey or near-white colour."""
+    value = choice([randint(12, 60), randint(60, 200), randint(200, 245)])
+    return tuple(value + randint(-8, 8) for _ in range(3))
+
+
+def scale_colour(colour: Colour, gain: float) -> Colour:
+    return tuple(min(255, round(channel * gain)) for channel in colour)
 
 
 def pick_rect(width: float, height: float, max_fraction: float) -> list[float]:
@@ -49,6 +59,27 @@ def apply_shading(image: Image.Image, columns: int, rows: int, strength: float) 
     pixels = np.array(image)
     pixels[..., :3] = np.clip(pixels[..., :3] * gain[..., None], 0, 255)
     return Image.fromarray(pixels)
+
+
+def apply_relief(image: Image.Image, radius: float, light_x: float, gloss: float) -> Image.Image:
+    """Lights `image` as a solid whose edges are rounded by `radius` pixels."""
+    height = np.float32(image.getchannel("A").filter(ImageFilter.GaussianBlur(radius))) / 255
+    slope_y, slope_x = np.gradient(height * radius)
+    gain = 0.55 + 0.45 * height + 0.7 * (slope_y + light_x * slope_x)
+    highlight = gloss * np.exp(-((slope_y - 0.14) ** 2 + (slope_x - 0.14 * light_x) ** 2) / 0.004)
+    pixels = np.array(image)
+    pixels[..., :3] = np.clip(pixels[..., :3] * gain[..., None] + highlight[..., None], 0, 255)
+    return Image.fromarray(pixels)
+
+
+def blur_layer(layer: Image.Image, radius: float) -> Image.Image:
+    """Blurs with premultiplied alpha, so that transparent pixels do not darken the edges."""
+    padded = layer.crop((-4, -4, layer.width + 4, layer.height + 4))
+    return padded.convert("RGBa").filter(ImageFilter.GaussianBlur(radius)).convert("RGBA")
+
+
+def trim_transparency(image: Image.Image) -> Image.Image:
+    return image.crop(image.getchannel("A").point(lambda alpha: 255 * (alpha > 160)).getbbox())
 
 
 def resize_image(image: Image.Image, width: float, height: float) -> Image.Image:

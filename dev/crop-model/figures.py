@@ -4,45 +4,17 @@ from pathlib import Path
 from random import choice, gauss, randint, random, uniform
 
 import numpy as np
-from PIL import Image, ImageDraw, ImageEnhance, ImageOps
+from PIL import Image, ImageEnhance, ImageFilter, ImageOps
 
-from drawing import apply_shading, draw_shapes, pick_colour, resize_image, rotate_image
+from drawing import apply_relief, apply_shading, resize_image, rotate_image, trim_transparency
+from toys import draw_creature, draw_humanoid
 
 FIGURE_HEIGHT = 128
-
-
-def trim_transparency(image: Image.Image) -> Image.Image:
-    return image.crop(image.getchannel("A").point(lambda alpha: 255 * (alpha > 160)).getbbox())
 
 
 def load_cutouts(paths: list[Path]) -> list[Image.Image]:
     images = [trim_transparency(Image.open(path).convert("RGBA")) for path in paths]
     return [ImageOps.contain(image, (2 * FIGURE_HEIGHT, FIGURE_HEIGHT)) for image in images]
-
-
-def draw_toy() -> Image.Image:
-    """Draws a head, a torso and limbs of random proportions, with printed details."""
-    image = Image.new("RGBA", (FIGURE_HEIGHT, FIGURE_HEIGHT))
-    draw = ImageDraw.Draw(image)
-    palette = [pick_colour() for _ in range(randint(1, 4))]
-    neck, hip = randint(28, 60), randint(80, 115)
-    head, torso = randint(13, 38), randint(13, 32)
-    leg_colour, arm_colour, gap = choice(palette), choice(palette), randint(0, 5)
-    draw.rectangle([64 - torso, hip - 8, 64 - gap, 127], leg_colour)
-    draw.rectangle([64 + gap, hip - 8, 64 + torso, 127], leg_colour)
-    for sign in (-1, 1):
-        hand = (64 + sign * (torso + randint(4, 26)), neck + randint(-15, 50))
-        draw.line([(64 + sign * (torso - 4), neck + 8), hand], arm_colour, randint(6, 13))
-    draw.rounded_rectangle([64 - torso, neck - 2, 64 + torso, hip], randint(2, 10), choice(palette))
-    draw.rounded_rectangle([64 - head, 0, 64 + head, neck], randint(8, 30), choice(palette))
-    alpha = image.getchannel("A")
-    draw_shapes(image, randint(0, 12), 0.3)
-    plain_band = choice([(0, 0, 128, neck // 2), (0, hip, 128, 128)])
-    plain_part = image.crop(plain_band)
-    draw_shapes(image, randint(30, 160), 0.08)
-    image.paste(plain_part, plain_band)
-    image.putalpha(alpha)
-    return trim_transparency(apply_shading(image, 12, 10, 0.18))
 
 
 def splice_cutouts(upper: Image.Image, lower: Image.Image) -> Image.Image:
@@ -69,14 +41,30 @@ def recolour_figure(image: Image.Image) -> Image.Image:
     return apply_shading(image, 3, 3, uniform(0, 0.18))
 
 
+def blur_head(image: Image.Image) -> Image.Image:
+    """Removes the face, as when the figure is seen from behind or wears a helmet."""
+    head = image.convert("RGBa").filter(ImageFilter.GaussianBlur(uniform(5, 14))).convert("RGBA")
+    head.putalpha(image.getchannel("A"))
+    head = apply_relief(head, 8, uniform(-1, 1), uniform(0, 80))
+    result = image.copy()
+    result.paste(head.crop((0, 0, image.width, int(image.height * uniform(0.5, 0.65)))))
+    return result
+
+
 def create_figure(cutouts: list[Image.Image]) -> Image.Image:
     variant = random()
-    if variant < 0.2:
-        image = draw_toy()
-    elif variant < 0.45:
-        image = splice_cutouts(choice(cutouts), choice(cutouts))
+    if variant < 0.28:
+        image = draw_humanoid()
+    elif variant < 0.33:
+        image = draw_creature()
     else:
         image = choice(cutouts)
-    image = resize_image(image, image.width * uniform(0.72, 1.15), image.height)
+        if random() < 0.35:
+            image = splice_cutouts(image, choice(cutouts))
+        if random() < 0.15:
+            image = blur_head(image)
+        if random() < 0.75:
+            image = recolour_figure(image)
+    image = resize_image(image, image.width * uniform(0.75, 1.15), image.height)
     degrees = uniform(-180, 180) if random() < 0.06 else gauss(0, 8)
-    return trim_transparency(rotate_image(recolour_figure(image), degrees))
+    return trim_transparency(rotate_image(image, degrees))

@@ -1,4 +1,4 @@
-"""The localiser, its loss, and its export to the format that the app reads."""
+"""The localiser and its export to the format that the app reads."""
 
 import json
 from pathlib import Path
@@ -7,44 +7,54 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-# Output channels, stride and dilation of each hidden 3 x 3 convolution.
-HIDDEN_LAYERS = [(8, 2, 1), (16, 2, 1), (24, 2, 1), (24, 1, 1), (24, 1, 2), (24, 1, 3), (24, 1, 1)]
 # Per cell: a score, then the distances to the left, top, right and bottom edge.
 BOX_CHANNEL_COUNT = 5
 # Per cell: a 2 x 2 patch of the figure's mask. It is a training target only.
 MASK_CHANNEL_COUNT = 4
-# Cost of an edge inside the figure, relative to one equally far outside it.
-CUT_PENALTY = 2.5
 
 
-def build_network() -> nn.Sequential:
-    blocks, input_count = [], 3
-    for output_count, stride, dilation in HIDDEN_LAYERS:
-        convolution = nn.Conv2d(input_count, output_count, 3, stride, dilation, dilation, bias=False)
-        blocks.append(nn.Sequential(convolution, nn.BatchNorm2d(output_count), nn.ReLU(True)))
-        input_count = output_count
-    head = nn.Conv2d(input_count, BOX_CHANNEL_COUNT + MASK_CHANNEL_COUNT, 3, padding=1)
-    nn.init.normal_(head.weight, std=0.003)
-    nn.init.constant_(head.bias, 0.2)
-    return nn.Sequential(*blocks, head).to(memory_format=torch.channels_last)
+class Block(nn.Module):
+    """A 3 x 3 convolution and ReLU, with a residual connection if it keeps the input's shape."""
+
+    def __init__(self, input_count: int, output_count: int, stride: int = 1) -> None:
+        super().__init__()
+        self.convolution = nn.Conv2d(input_count, output_count, 3, stride, padding=1, bias=False)
+        self.normalisation = nn.BatchNorm2d(output_count)
+        self.is_residual = input_count == output_count and stride == 1
+
+    def forward(self, features: Tensor) -> Tensor:
+        output = self.normalisation(self.convolution(features))
+        return (output + features if self.is_residual else output).relu_()
+
+    @torch.no_grad()
+    def fuse_layers(self) -> nn.Conv2d:
+        """Folds the normalisation and the residual connection into the convolution."""
+        fused = nn.utils.fuse_conv_bn_eval(self.convolution, self.normalisation)
+        if self.is_residual:
+            fused.weight[:, :, 1, 1] += torch.eye(fused.out_channels)
+        return fused
 
 
-def compute_loss(output: Tensor, masks: Tensor, boxes: Tensor) -> Tensor:
-    steps = (torch.arange(output.shape[-1]) + 0.5) / output.shape[-1]
-    centres = torch.stack(torch.meshgrid(steps, steps, indexing="xy"))
-    start, end = boxes[:, :2, None, None], boxes[:, 2:, None, None]
-    size = end - start
-    offsets = (centres - (start + end) / 2) / size
-    cell_weights = (-offsets.square().sum(1) / (2 * 0.15**2)).flatten(1).softmax(1)
-    expected_distances = torch.cat([centres - start, end - centres], 1)
-    excess = (output[:, 1:BOX_CHANNEL_COUNT] - expected_distances) / size.repeat(1, 2, 1, 1)
-    errors = torch.maximum(excess, -CUT_PENALTY * excess)
+class Localiser(nn.Module):
+    """Adds context from a 6 x 6 grid, which sees the whole photo, to detail on a 12 x 12 grid."""
 
-    box_loss = (errors.sum(1).flatten(1) * cell_weights).sum(1).mean()
-    score_loss = functional.cross_entropy(output[:, 0].flatten(1), cell_weights)
-    mask_logits = functional.pixel_shuffle(output[:, BOX_CHANNEL_COUNT:], 2)[:, 0]
-    mask_loss = functional.binary_cross_entropy_with_logits(mask_logits, masks)
-    return 1.3 * box_loss + score_loss + 4 * mask_loss
+    def __init__(self) -> None:
+        super().__init__()
+        self.encoder = nn.Sequential(
+            Block(3, 8, stride=2), Block(8, 16, stride=2), Block(16, 24, stride=2), Block(24, 24)
+        )
+        self.context = nn.Sequential(
+            Block(24, 40, stride=2), Block(40, 40), Block(40, 40), Block(40, 40), Block(40, 24)
+        )
+        self.decoder = nn.Sequential(Block(24, 24))
+        self.head = nn.Conv2d(24, BOX_CHANNEL_COUNT + MASK_CHANNEL_COUNT, 3, padding=1)
+        nn.init.normal_(self.head.weight, std=0.003)
+        nn.init.constant_(self.head.bias, 0.2)
+
+    def forward(self, images: Tensor) -> Tensor:
+        detail = self.encoder(images)
+        context = functional.interpolate(self.context(detail), scale_factor=2)
+        return self.head(self.decoder(detail + context))
 
 
 def quantise_layer(convolution: nn.Conv2d, filter_count: int) -> dict:
@@ -55,19 +65,21 @@ def quantise_layer(convolution: nn.Conv2d, filter_count: int) -> dict:
         filters.append(
             {"bias": round(bias.item(), 4), "scale": round(scale, 8), "weights": integers}
         )
-    return {
-        "stride": convolution.stride[0],
-        "dilation": convolution.dilation[0],
-        "filters": filters,
-    }
+    return {"stride": convolution.stride[0], "filters": filters}
 
 
-def export_network(network: nn.Sequential, output_path: Path) -> None:
-    """Writes 8-bit weights in row, column, channel order, with batch normalisation folded in."""
-    *blocks, head = network.eval()
-    fused = [nn.utils.fuse_conv_bn_eval(block[0], block[1]) for block in blocks]
+def quantise_blocks(blocks: nn.Sequential) -> list[dict]:
+    layers = [block.fuse_layers() for block in blocks]
+    return [quantise_layer(layer, layer.out_channels) for layer in layers]
+
+
+def export_network(network: Localiser, output_path: Path) -> None:
+    """Writes 8-bit weights in row, column, channel order."""
+    network.eval()
     model = {
-        "hiddenLayers": [quantise_layer(layer, layer.out_channels) for layer in fused],
-        "outputLayer": quantise_layer(head, BOX_CHANNEL_COUNT),
+        "encoderLayers": quantise_blocks(network.encoder),
+        "contextLayers": quantise_blocks(network.context),
+        "decoderLayers": quantise_blocks(network.decoder),
+        "outputLayer": quantise_layer(network.head, BOX_CHANNEL_COUNT),
     }
     output_path.write_text(json.dumps(model, separators=(",", ":")) + "\n")

@@ -1,6 +1,12 @@
 import model from '../../../assets/crop-model.json';
 import type { Bitmap } from '../../../services/types';
-import { applyConvolution, applyRelu, type FeatureMap } from './convolution';
+import {
+    addUpsampled,
+    applyConvolution,
+    applyRelu,
+    type ConvolutionLayer,
+    type FeatureMap,
+} from './convolution';
 import type { CropRect } from './crop-rect';
 
 /** One grid cell's estimate of the figure's box. The probabilities of all cells sum to 1. */
@@ -63,15 +69,22 @@ function decodeProposals({ side, channelCount, values }: FeatureMap): BoxProposa
     return cells.map(({ rect, weight }) => ({ rect, probability: weight / totalWeight }));
 }
 
-/** Runs the localiser, a small convolutional network, on `bitmap`. */
+function applyLayers(input: FeatureMap, layers: ConvolutionLayer[]): FeatureMap {
+    return layers.reduce((features, layer) => applyRelu(applyConvolution(features, layer)), input);
+}
+
+/**
+ * Runs the localiser, a small convolutional network, on `bitmap`. Its context layers see the whole
+ * photo at half the resolution of the encoder, which separates a figure from adjacent objects.
+ */
 export function proposeBoxes(bitmap: Bitmap): BoxProposal[] {
-    let features: FeatureMap = {
+    const input: FeatureMap = {
         side: INPUT_SIDE,
         channelCount: INPUT_CHANNEL_COUNT,
         values: standardiseValues(resampleBitmap(bitmap)),
     };
-    for (const layer of model.hiddenLayers) {
-        features = applyRelu(applyConvolution(features, layer));
-    }
+    const detail = applyLayers(input, model.encoderLayers);
+    const context = applyLayers(detail, model.contextLayers);
+    const features = applyLayers(addUpsampled(detail, context), model.decoderLayers);
     return decodeProposals(applyConvolution(features, model.outputLayer));
 }

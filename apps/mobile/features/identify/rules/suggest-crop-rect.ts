@@ -1,6 +1,7 @@
 import type { Bitmap } from '../../../services/types';
 import { type CropRect, computeIou, growRect, padRect } from './crop-rect';
-import { type BoxProposal, proposeBoxes } from './localiser';
+import { proposeBoxes } from './localiser';
+import { mergeProposals, sumProbabilities } from './merge-proposals';
 
 /** The longer side, in pixels, of the bitmap to pass to `suggestCropRect`. */
 export const SUGGESTION_BITMAP_SIDE = 192;
@@ -9,28 +10,13 @@ export const SUGGESTION_BITMAP_SIDE = 192;
 export const DEFAULT_CROP_RECT: CropRect = { x: 0.1, y: 0.08, w: 0.8, h: 0.84 };
 
 /** Proposals that overlap the best one by this IoU count as the same figure. */
-const SAME_FIGURE_IOU = 0.4;
-const MIN_CONFIDENCE = 0.6;
+const SAME_FIGURE_IOU = 0.3;
+const MIN_CONFIDENCE = 0.9;
 /** Margin per side, as a fraction of the box: a cut figure matches worse than a loose one. */
-const MARGIN = 0.04;
+const MARGIN = 0.02;
+/** Additional width, as a fraction of the box, for thin parts such as arms and tails. */
+const EXTRA_WIDTH = 0.05;
 const MIN_SUGGESTED_SIZE = { width: 0.15, height: 0.15 };
-
-function sumProbabilities(proposals: BoxProposal[]): number {
-    return proposals.reduce((sum, { probability }) => sum + probability, 0);
-}
-
-function averageProposals(proposals: BoxProposal[]): CropRect {
-    const total = sumProbabilities(proposals);
-    const averageField = (field: keyof CropRect): number =>
-        proposals.reduce((sum, { rect, probability }) => sum + rect[field] * probability, 0) /
-        total;
-    return {
-        x: averageField('x'),
-        y: averageField('y'),
-        w: averageField('w'),
-        h: averageField('h'),
-    };
-}
 
 /** Suggests the box around the main figure of a photo. */
 export function suggestCropRect(bitmap: Bitmap): CropRect {
@@ -42,5 +28,6 @@ export function suggestCropRect(bitmap: Bitmap): CropRect {
     if (sumProbabilities(cluster) < MIN_CONFIDENCE) {
         return DEFAULT_CROP_RECT;
     }
-    return growRect(padRect(averageProposals(cluster), MARGIN), { x: 0, y: 0 }, MIN_SUGGESTED_SIZE);
+    const rect = padRect(mergeProposals(cluster), MARGIN);
+    return growRect(rect, { x: rect.w * EXTRA_WIDTH, y: 0 }, MIN_SUGGESTED_SIZE);
 }
