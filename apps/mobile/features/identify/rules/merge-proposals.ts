@@ -19,7 +19,10 @@ function computeWeightedMean(
     return weightedSum / sumProbabilities(proposals);
 }
 
-function estimateEdgeRange(proposals: BoxProposal[], getEdge: (rect: CropRect) => number) {
+function estimateEdgeRange(
+    proposals: BoxProposal[],
+    getEdge: (rect: CropRect) => number
+): { min: number; max: number } {
     const mean = computeWeightedMean(proposals, getEdge);
     const variance = computeWeightedMean(proposals, (rect) => (getEdge(rect) - mean) ** 2);
     const spread = DEVIATION_COUNT * Math.sqrt(variance);
