@@ -18,6 +18,8 @@ export type EmptyStateProps = {
     secondaryAction?: StateAction;
     /** For use inside a list or scroll view: smaller, and with no scrolling of its own. */
     isInline?: boolean;
+    /** Centres an inline state in its list. Not for one under a search field and its keyboard. */
+    isCentered?: boolean;
 };
 
 export function EmptyState({
@@ -27,11 +29,12 @@ export function EmptyState({
     action,
     secondaryAction,
     isInline = false,
+    isCentered = false,
 }: EmptyStateProps): ReactElement {
     const styles = useStyles();
     const isShortWindow = useIsShortWindow();
     const content = (
-        <View style={styles.content}>
+        <View style={[styles.content, isCentered && styles.centered]}>
             <StateIllustration icon={icon} size={isInline || isShortWindow ? 112 : 184} />
             <Text role="heading" variant="title" isCentered style={styles.title}>
                 {title}
@@ -59,10 +62,7 @@ export function EmptyState({
     );
     if (isInline) return content;
     return (
-        <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
-        >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
             {content}
         </ScrollView>
     );
@@ -92,7 +92,7 @@ function StateIllustration({ icon, size }: { icon?: IconName; size: number }): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    scrollContent: { flexGrow: 1, justifyContent: 'center' },
+    centered: { flexGrow: 1, justifyContent: 'center' },
     content: { alignItems: 'center', gap: 6, paddingHorizontal: 24, paddingVertical: 28 },
     circle: {
         alignItems: 'center',

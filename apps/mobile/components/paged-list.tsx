@@ -1,6 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/lib/use-paged-query';
 import { SCREEN_MARGIN } from '@/theme';
 import { ErrorState } from './error-state';
@@ -12,8 +11,6 @@ type PagedListProps<Entry> = Pick<FlashListProps<Entry>, 'keyExtractor' | 'rende
     query: PagedQuery<Entry>;
     skeleton: ReactElement;
     emptyState: ReactElement;
-    /** Leave it unset under a search field, where the keyboard covers the centre. */
-    isEmptyStateCentered?: boolean;
     /** Shown above the entries, when there are any. */
     header?: ReactElement;
 };
@@ -23,7 +20,6 @@ export function PagedList<Entry>({
     query,
     skeleton,
     emptyState,
-    isEmptyStateCentered,
     header,
     ...props
 }: PagedListProps<Entry>): ReactElement {
@@ -41,13 +37,9 @@ export function PagedList<Entry>({
             onEndReached={query.loadMore}
             contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             ListHeaderComponent={query.entries.length > 0 ? header : null}
-            ListEmptyComponent={
-                <View style={isEmptyStateCentered && styles.centered}>{emptyState}</View>
-            }
+            ListEmptyComponent={emptyState}
             ListFooterComponent={<PagedListFooter query={query} />}
             {...props}
         />
     );
 }
-
-const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

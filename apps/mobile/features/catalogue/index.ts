@@ -11,6 +11,7 @@ export { SeriesCelebration } from './components/series-celebration';
 export { SeriesCover } from './components/series-cover';
 export { onSeriesCompleted } from './data/completion';
 export { startCatalogueSync } from './data/start-catalogue-sync';
+export { useBrowseAction } from './hooks/use-browse-action';
 export * from './hooks/use-catalogue';
 export * from './hooks/use-collection-status';
 export { useBoxOdds, useSeriesProgress, useTrackedSeries } from './hooks/use-progress';

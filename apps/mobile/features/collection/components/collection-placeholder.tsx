@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { DownloadFailure } from '@/components/download-failure';
 import { EmptyState } from '@/components/empty-state';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
-import { refreshCollection, useCollectionStatus } from '@/features/catalogue';
+import { refreshCollection, useBrowseAction, useCollectionStatus } from '@/features/catalogue';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '@/theme';
-import { useBrowseAction } from '../hooks/use-browse-action';
 import { CARD_PADDING, TILE_GAP, useGridLayout } from '../hooks/use-grid-layout';
 
 /** The loading, offline, error or empty state of a collection with nothing to list. */
@@ -15,7 +14,7 @@ export function CollectionPlaceholder(): ReactElement {
     const { t } = useTranslation('collection');
     const navigation = useNavigation();
     const status = useCollectionStatus();
-    const browseAction = useBrowseAction();
+    const browseAction = useBrowseAction(t('browse'));
 
     if (status === 'loading') return <CollectionSkeleton />;
     if (status !== 'ready') {

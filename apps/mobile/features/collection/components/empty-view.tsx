@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
-import { useBrowseAction } from '../hooks/use-browse-action';
+import { useBrowseAction } from '@/features/catalogue';
 import type { CollectionView } from '../rules/rows';
 
 const ICONS = {
@@ -18,19 +17,16 @@ type EmptyViewProps = { view: CollectionView; ownsItems: boolean };
 /** The state of one empty view of a collection that tracks something. */
 export function EmptyView({ view, ownsItems }: EmptyViewProps): ReactElement {
     const { t } = useTranslation('collection');
-    const browseAction = useBrowseAction();
+    const browseAction = useBrowseAction(t('browse'));
     const state = view === 'missing' && ownsItems ? 'complete' : view;
     return (
-        <View style={styles.centered}>
-            <EmptyState
-                isInline
-                icon={ICONS[state]}
-                title={t(`empty.${state}.title`)}
-                message={t(`empty.${state}.message`)}
-                action={state === 'spares' ? undefined : browseAction}
-            />
-        </View>
+        <EmptyState
+            isInline
+            isCentered
+            icon={ICONS[state]}
+            title={t(`empty.${state}.title`)}
+            message={t(`empty.${state}.message`)}
+            action={state === 'spares' ? undefined : browseAction}
+        />
     );
 }
-
-const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

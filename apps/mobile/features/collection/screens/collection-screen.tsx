@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { SignInPrompt, useCurrentUser } from '@/features/auth';
-import { useTrackedSeries } from '@/features/catalogue';
+import { useBrowseAction, useTrackedSeries } from '@/features/catalogue';
 import { pullOwnershipInBackground } from '@/features/ownership';
 import { CollectionContent } from '../components/collection-content';
 import { CollectionMenuButton } from '../components/collection-menu-button';
 import { CollectionPlaceholder } from '../components/collection-placeholder';
 import { SyncBadge } from '../components/sync-badge';
-import { useBrowseAction } from '../hooks/use-browse-action';
 
 export function CollectionScreen(): ReactElement {
     const { t } = useTranslation('collection');
     const isSignedIn = useCurrentUser() !== null;
-    const browseAction = useBrowseAction();
+    const browseAction = useBrowseAction(t('browse'));
     useFocusEffect(pullOwnershipInBackground);
 
     return (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
-import { useBrowseAction } from '../hooks/use-browse-action';
+import { useBrowseAction } from '@/features/catalogue';
 import { usePieceActions } from '../hooks/use-piece-actions';
 import type { PosterDraftState } from '../hooks/use-poster-draft';
 
 export function NoPieces({ state }: { state: PosterDraftState }): ReactElement {
     const { t } = useTranslation('poster');
     const { setPieces } = usePieceActions(state);
-    const browseAction = useBrowseAction();
+    const browseAction = useBrowseAction(t('browse'));
     if (state.initialPieces.length > 0) {
         const restoreAction = {
             label: t('empty.restore'),

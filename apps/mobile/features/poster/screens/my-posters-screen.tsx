@@ -7,10 +7,10 @@ import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { useBottomInset } from '@/components/use-bottom-inset';
 import { useCurrentUser } from '@/features/auth';
+import { useBrowseAction } from '@/features/catalogue';
 import { SCREEN_MARGIN } from '@/theme';
 import { PosterSignInPrompt } from '../components/poster-sign-in-prompt';
 import { PosterTile, TILE_MARGIN } from '../components/poster-tile';
-import { useBrowseAction } from '../hooks/use-browse-action';
 import { usePosterStore } from '../store';
 
 const COLUMN_COUNT = 2;
@@ -18,7 +18,7 @@ const LIST_PADDING = SCREEN_MARGIN - TILE_MARGIN;
 
 function PosterList(): ReactElement {
     const { t } = useTranslation('poster');
-    const browseAction = useBrowseAction();
+    const browseAction = useBrowseAction(t('browse'));
     const posters = usePosterStore((state) => state.posters);
     const tileWidth = (useWindowDimensions().width - 2 * LIST_PADDING) / COLUMN_COUNT;
     const paddingBottom = useBottomInset() + LIST_PADDING;

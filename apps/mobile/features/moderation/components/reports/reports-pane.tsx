@@ -20,9 +20,9 @@ export function ReportsPane(): ReactElement {
                     <ReportCardSkeleton />
                 </SkeletonGroup>
             }
-            isEmptyStateCentered
             emptyState={
                 <EmptyState
+                    isCentered
                     isInline
                     icon="shield-checkmark-outline"
                     title={t('reports.emptyTitle')}

@@ -28,9 +28,9 @@ export function SuspensionsPane(): ReactElement {
                 </ListGroupCell>
             )}
             skeleton={<RowsSkeleton />}
-            isEmptyStateCentered
             emptyState={
                 <EmptyState
+                    isCentered
                     isInline
                     icon="people-outline"
                     title={t('suspensions.emptyTitle')}
