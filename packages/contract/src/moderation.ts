@@ -22,6 +22,11 @@ export const brandInputSchema = z.object({
 });
 export type BrandInput = z.infer<typeof brandInputSchema>;
 
+/** Returns null for a brand that is sorted by its name. */
+export function getCustomSortName(brand: { name: string; sortName: string }): string | null {
+    return brand.sortName === brand.name ? null : brand.sortName;
+}
+
 /** Body of `PATCH /brands/:id`. An absent field keeps its value. */
 export const brandUpdateSchema = z
     .object({

@@ -1,18 +1,19 @@
-import type {
-    Brand,
-    BrandInput,
-    DeletionResult,
-    Item,
-    ItemFields,
-    ItemInput,
-    ItemOrder,
-    ReportCount,
-    ReportTarget,
-    Series,
-    SeriesInput,
+import {
+    type Brand,
+    type BrandInput,
+    type DeletionResult,
+    getCustomSortName,
+    type Item,
+    type ItemFields,
+    type ItemInput,
+    type ItemOrder,
+    type ReportCount,
+    type ReportTarget,
+    type Series,
+    type SeriesInput,
 } from '@boxling/contract';
 import { api } from '@/lib/api';
-import { type EntryKind, getCustomSortName, pickChangedFields } from './rules/entries';
+import { type EntryKind, pickChangedFields } from './rules/entries';
 
 const ENTRY_PATHS = { brand: '/brands', series: '/series', item: '/items' };
 const CONTENT_PATHS = { post: '/posts', comment: '/comments' };

@@ -12,11 +12,6 @@ export function isSeries(entry: Entry): entry is Series {
     return 'brandId' in entry;
 }
 
-/** Returns null for a brand that is sorted by its name. */
-export function getCustomSortName({ name, sortName }: Brand): string | null {
-    return sortName === name ? null : sortName;
-}
-
 /** Omits the unchanged fields, which another moderator may have edited since `original` was read. */
 export function pickChangedFields<Fields extends Record<string, unknown>>(
     fields: Fields,

@@ -1,4 +1,4 @@
-import { type Brand, LIMITS } from '@boxling/contract';
+import { type Brand, getCustomSortName, LIMITS } from '@boxling/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -14,7 +14,6 @@ import { ImageField } from '../components/forms/image-field';
 import { NameField } from '../components/forms/name-field';
 import { useCatalogueWriter } from '../hooks/use-catalogue-writer';
 import { useImageUpload } from '../hooks/use-image-upload';
-import { getCustomSortName } from '../rules/entries';
 import { brandFormSchema } from '../rules/forms';
 
 /** Creates a brand when the route has none. */

@@ -1,4 +1,10 @@
-import type { BrandInput, BrandUpdate, SeriesInput, SeriesUpdate } from '@boxling/contract';
+import {
+    type BrandInput,
+    type BrandUpdate,
+    getCustomSortName,
+    type SeriesInput,
+    type SeriesUpdate,
+} from '@boxling/contract';
 import { and, eq, not } from 'drizzle-orm';
 import type { Executor } from '../../database/client';
 import { type BrandRow, brands, type SeriesRow, series } from '../../database/schema';
@@ -59,8 +65,7 @@ export function updateBrand(
     return editCatalogue(database, async (edit) => {
         const { transaction } = edit;
         const stored = await getActiveBrand(transaction, id);
-        const customSortName = stored.sortName === stored.name ? null : stored.sortName;
-        const { name = stored.name, sortName = customSortName, logoUrl } = update;
+        const { name = stored.name, sortName = getCustomSortName(stored), logoUrl } = update;
         const logoMediaId = await resolveImage(
             transaction,
             moderatorId,
