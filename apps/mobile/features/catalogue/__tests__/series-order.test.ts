@@ -1,26 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-    createCatalogue,
-    createLineUp,
-    createRecords,
-    createSeriesFixture,
-} from '@/test/catalogue-fixtures';
 import { listAlmostThereSeries, sortSeries, sortTrackedSeries } from '../rules/series-order';
-import { createTrackedSeriesSelector } from '../rules/tracked-series';
-
-const catalogue = createCatalogue([
-    createSeriesFixture(1, createLineUp(6, 1), { name: 'Series 10', releaseYear: 2026 }),
-    createSeriesFixture(2, createLineUp(2), { name: 'Series 2', releaseYear: 2024 }),
-    createSeriesFixture(3, [{ isArchived: true }, {}], { name: 'Éclair' }),
-]);
-
-function selectTracked(entries: Parameters<typeof createRecords>[0]) {
-    return createTrackedSeriesSelector()(catalogue, createRecords(entries));
-}
-
-function listIds(entries: readonly { id: string }[] = []) {
-    return entries.map(({ id }) => id);
-}
+import { catalogue, listIds, selectTracked } from './tracked-fixtures';
 
 describe('Almost there', () => {
     test('lists the closest series first', () => {

@@ -1,31 +1,11 @@
 import type { CatalogueChange } from '@boxling/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-    createCatalogue,
-    createItem,
-    createLineUp,
-    createRecords,
-    createSeries,
-    createSeriesFixture,
-} from '@/test/catalogue-fixtures';
+import { createItem, createRecords, createSeries } from '@/test/catalogue-fixtures';
 import { applyCatalogueChanges } from '../rules/catalogue';
 import { computeCollectionTotals } from '../rules/collection-totals';
 import { createTrackedSeriesSelector } from '../rules/tracked-series';
-
-const catalogue = createCatalogue([
-    createSeriesFixture(1, createLineUp(6, 1), { name: 'Series 10', releaseYear: 2026 }),
-    createSeriesFixture(2, createLineUp(2), { name: 'Series 2', releaseYear: 2024 }),
-    createSeriesFixture(3, [{ isArchived: true }, {}], { name: 'Éclair' }),
-]);
-
-function selectTracked(entries: Parameters<typeof createRecords>[0]) {
-    return createTrackedSeriesSelector()(catalogue, createRecords(entries));
-}
-
-function listIds(entries: readonly { id: string }[] = []) {
-    return entries.map(({ id }) => id);
-}
+import { catalogue, listIds, selectTracked } from './tracked-fixtures';
 
 describe('tracked series', () => {
     test('a wanted regular item counts as missing', () => {
